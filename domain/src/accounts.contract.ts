@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import type { Endpoint } from './endpoint';
+import { emailField, nameField, newPasswordField, passwordField } from './fields';
+
+export const roleSchema = z.enum(['manager', 'consumer'], { error: 'Choose manager or consumer.' });
+export type Role = z.output<typeof roleSchema>;
+
+export const meSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  emailVerified: z.boolean(),
+  displayName: z.string(),
+  role: roleSchema.nullable(),
+  organisation: z.object({ id: z.string(), name: z.string(), timeZone: z.string() }).nullable(),
+  waitingFor: z.object({ name: z.string() }).nullable(),
+  notice: z.string().nullable(),
+});
+export type Me = z.output<typeof meSchema>;
+
+const signedInSchema = z.object({ token: z.string(), me: meSchema });
+export type SignedIn = z.output<typeof signedInSchema>;
+
+const mailedTokenField = z
+  .string({ error: 'This link is incomplete. Open it again from the email.' })
+  .max(200);
+
+export const accountEndpoints = {
+  register: {
+    method: 'POST',
+    path: '/auth/register',
+    access: 'public',
+    status: 201,
+    summary: 'Create an account and send its verification email',
+    body: z.object({ email: emailField, password: newPasswordField }),
+    reply: signedInSchema,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/login',
+    access: 'public',
+    status: 200,
+    summary: 'Sign in and get a bearer token',
+    body: z.object({ email: emailField, password: passwordField }),
+    reply: signedInSchema,
+  },
+  verifyEmail: {
+    method: 'POST',
+    path: '/auth/verify',
+    access: 'public',
+    status: 204,
+    summary: 'Verify an email address with its mailed token',
+    body: z.object({ token: mailedTokenField }),
+  },
+  forgotPassword: {
+    method: 'POST',
+    path: '/auth/forgot',
+    access: 'public',
+    status: 204,
+    summary: 'Send a reset email, if the address is registered',
+    body: z.object({ email: emailField }),
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset',
+    access: 'public',
+    status: 204,
+    summary: 'Set a new password and sign out every device',
+    body: z.object({ token: mailedTokenField, password: newPasswordField }),
+  },
+  resendVerification: {
+    method: 'POST',
+    path: '/auth/resend',
+    access: 'account',
+    status: 204,
+    summary: 'Send the verification email again',
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/logout',
+    access: 'account',
+    status: 204,
+    summary: 'Revoke this bearer token and its device',
+  },
+  readMe: {
+    method: 'GET',
+    path: '/me',
+    access: 'account',
+    status: 200,
+    summary: "Read the caller's profile",
+    reply: meSchema,
+  },
+  editMe: {
+    method: 'PATCH',
+    path: '/me',
+    access: 'account',
+    status: 200,
+    summary: 'Change the display name',
+    body: z.object({ displayName: nameField(1, 80) }),
+    reply: meSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

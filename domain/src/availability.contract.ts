@@ -1,0 +1,135 @@
+import { z } from 'zod';
+import { datesFrom, daysBetween, isoWeekday } from './calendar';
+import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
+import { dateField, endTimeField, idField, timeField, wholeNumberField } from './fields';
+import { LIMITS } from './limits';
+
+export const slotSchema = z.object({
+  startsAt: z.string(),
+  endsAt: z.string(),
+  localDate: z.string(),
+  localStart: z.string(),
+  localEnd: z.string(),
+});
+export type Slot = z.output<typeof slotSchema>;
+
+const kindField = z.enum(['recurring', 'one_off'], { error: 'Choose recurring or one-off.' });
+
+const ruleSchema = z.object({
+  id: z.string(),
+  resourceId: z.string(),
+  kind: kindField,
+  capabilityIds: z.array(z.string()),
+  weekdays: z.array(z.number()),
+  dayStart: z.string(),
+  dayEnd: z.string(),
+  validFrom: z.string().nullable(),
+  validTo: z.string().nullable(),
+});
+export type Rule = z.output<typeof ruleSchema>;
+
+const NO_CAPABILITY = 'Choose at least one capability.';
+const NO_WEEKDAY = 'Choose at least one weekday.';
+
+const ruleFields = z.object({
+  resourceId: idField,
+  kind: kindField,
+  capabilityIds: z
+    .array(idField, { error: NO_CAPABILITY })
+    .overwrite((ids) => [...new Set(ids)])
+    .min(1, NO_CAPABILITY)
+    .max(LIMITS.capabilitiesPerRule, `A rule can link at most ${LIMITS.capabilitiesPerRule} capabilities.`),
+  weekdays: z
+    .array(wholeNumberField(1, 7, 'Weekdays run from 1 (Monday) to 7 (Sunday).'), { error: NO_WEEKDAY })
+    .overwrite((days) => [...new Set(days)].sort())
+    .min(1, NO_WEEKDAY),
+  dayStart: timeField,
+  dayEnd: endTimeField,
+  validFrom: dateField.nullable(),
+  validTo: dateField.nullable(),
+});
+
+export const ruleInputSchema = ruleFields
+  .extend({
+    kind: kindField.default('recurring'),
+    validFrom: ruleFields.shape.validFrom.default(null),
+    validTo: ruleFields.shape.validTo.default(null),
+  })
+  .superRefine(({ kind, weekdays, dayStart, dayEnd, validFrom, validTo }, context) => {
+    if (context.issues.length > 0) return;
+    const refuse = (field: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+
+    if (dayEnd <= dayStart) refuse('dayEnd', 'The end must be after the start, on the same day.');
+    if (kind === 'one_off' && !validFrom) refuse('validFrom', 'A one-off needs a first date.');
+    if (kind === 'one_off' && !validTo) refuse('validTo', 'A one-off needs a last date.');
+    if (!validFrom || !validTo) return;
+    if (validTo < validFrom) return refuse('validTo', 'The last date cannot be before the first.');
+    const firstWeek = datesFrom(validFrom, Math.min(7, daysBetween(validFrom, validTo) + 1));
+    if (!firstWeek.some((date) => weekdays.includes(isoWeekday(date)))) {
+      refuse('weekdays', 'These dates hold none of the chosen weekdays.');
+    }
+  });
+export type RuleInput = z.output<typeof ruleInputSchema>;
+
+const previewSchema = pageOf(slotSchema.extend({ capabilityId: z.string() })).extend({
+  reason: z.string().optional().meta({ description: 'Why the list is empty' }),
+});
+export type RulePreview = z.output<typeof previewSchema>;
+
+export const availabilityEndpoints = {
+  listRules: {
+    method: 'GET',
+    path: '/rules',
+    access: 'manager',
+    status: 200,
+    summary: 'List the availability rules, oldest first',
+    query: pageQuery.extend({ resource: idField.optional() }),
+    reply: pageOf(ruleSchema),
+  },
+  readRule: {
+    method: 'GET',
+    path: '/rules/:id',
+    access: 'manager',
+    status: 200,
+    summary: 'Read a rule',
+    params: idParams,
+    reply: ruleSchema,
+  },
+  createRule: {
+    method: 'POST',
+    path: '/rules',
+    access: 'manager',
+    status: 201,
+    summary: 'Add a rule',
+    body: ruleInputSchema,
+    reply: ruleSchema,
+  },
+  editRule: {
+    method: 'PATCH',
+    path: '/rules/:id',
+    access: 'manager',
+    status: 200,
+    summary: 'Change a rule; existing bookings stay',
+    params: idParams,
+    body: ruleFields.partial(),
+    reply: ruleSchema,
+  },
+  deleteRule: {
+    method: 'DELETE',
+    path: '/rules/:id',
+    access: 'manager',
+    status: 204,
+    summary: 'Delete a rule; existing bookings stay',
+    params: idParams,
+  },
+  previewRule: {
+    method: 'POST',
+    path: '/rules/preview',
+    access: 'manager',
+    status: 200,
+    summary: 'List the slots that an unsaved rule gives in the next 7 days',
+    body: ruleInputSchema,
+    reply: previewSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,27 @@
+/** Names what to fetch again. It carries no record, so it can tell nobody about another user. */
+export type Stale =
+  | { topic: 'slots'; resourceId: string }
+  | { topic: 'bookings' | 'notifications' | 'catalogue' | 'organisation' | 'me' };
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  bookingId: string;
+}
+
+export interface ServerEvents {
+  stale: (what: Stale[]) => void;
+  /** The device calls `received`, which is what sets `pushed_at`. */
+  push: (message: PushMessage, received: (ok: true) => void) => void;
+}
+
+export interface ClientEvents {
+  /** Asks for one resource's `slots` events in place of the last one's; null asks for none. */
+  watch: (resourceId: string | null, watching: () => void) => void;
+}
+
+/** The handshake is `auth: { token }`. A `connect_error` with this message means the token is not valid. */
+export const LIVE_SIGNED_OUT = 'signed_out';
+
+/** Where the web build serves its screens, and the two that mailed links open with `?token=`. */
+export const WEB_PATHS = { base: '/app', verify: '/app/verify', reset: '/app/reset' } as const;
