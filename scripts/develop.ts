@@ -1,0 +1,45 @@
+// The server and Expo side by side, both reloading. With --phone, they are open to the local network.
+import { once } from 'node:events';
+import { reachableUrl, readSettings } from '../server/src/core/settings';
+import { freePort } from '../server/src/launcher/free-port';
+import { openDatabase } from '../server/src/launcher/open-database';
+import { stopSignal } from '../server/src/launcher/stop-signal';
+import { spawnTool } from './tools';
+
+const forPhone = process.argv.includes('--phone');
+const expoArgs = process.argv.slice(2).filter((arg) => arg !== '--phone');
+const settings = readSettings({ ...process.env, HOST: process.env.HOST || (forPhone ? '0.0.0.0' : '') });
+const port = await freePort(settings);
+const apiUrl = reachableUrl(settings.host, port);
+
+// Held here, so that it stays up while the server reloads.
+const database = await openDatabase(settings);
+const stopped = stopSignal();
+
+const watched = ['server/src', 'server/migrations', 'domain/src'].flatMap((path) => ['--include', path]);
+const server = spawnTool('tsx', ['watch', '--clear-screen=false', ...watched, 'server/src/launcher/cli.ts'], {
+  env: {
+    HOST: settings.host,
+    PORT: String(port),
+    DATABASE_URL: database.url,
+    WORKERS: '1',
+    // Request lines would push Expo's QR code off the screen.
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+  },
+});
+const expo = spawnTool('expo', ['start', ...(forPhone ? [] : ['--localhost']), ...expoArgs], {
+  cwd: 'app',
+  stdio: 'inherit',
+  env: {
+    EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL || apiUrl,
+    ...(forPhone && { REACT_NATIVE_PACKAGER_HOSTNAME: new URL(apiUrl).hostname }),
+  },
+});
+
+const exits = [server, expo].map((child) => once(child, 'exit'));
+await Promise.race([stopped, ...exits]);
+process.exitCode = server.exitCode || expo.exitCode || 0;
+server.kill();
+expo.kill();
+await Promise.all(exits);
+await database.stop();
