@@ -34,7 +34,13 @@ const checks: Check[] = [
   {
     name: 'server',
     run: (file) =>
-      tool('vitest', ['run', '--reporter=default', '--reporter=json', `--outputFile.json=${file}`]),
+      tool('vitest', [
+        'run',
+        '--maxWorkers=100%',
+        '--reporter=default',
+        '--reporter=json',
+        `--outputFile.json=${file}`,
+      ]),
     report: jestReport,
   },
   {

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { socketAnswers } from './sockets';
 
-const ATTEMPTS = 5;
+const ATTEMPTS = 10;
 
 type Unlock = () => Promise<void>;
 
