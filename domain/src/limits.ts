@@ -8,7 +8,7 @@ export const LIMITS = {
   capabilitiesPerOrganisation: 500,
   rulesPerResource: 200,
   capabilitiesPerRule: 30,
-  devicesPerUser: 20,
+  devicesPerUser: 50,
   noteCharacters: 500,
   bodyKilobytes: 64,
   pageSize: 50,

@@ -1,0 +1,54 @@
+import type { Role } from '@resource-booking/domain/accounts.contract';
+import type { Access } from '@resource-booking/domain/endpoint';
+import { Refusal, signedOut } from '@resource-booking/domain/refusal';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Query } from './database';
+import { digestOf } from './tokens';
+
+export const SESSION_IDLE_MS = 90 * millisecondsInDay;
+
+/** Who is calling, read afresh for every request. */
+export interface Caller {
+  sessionId: string;
+  userId: string;
+  role: Role | null;
+  orgId: string | null;
+  timeZone: string | null;
+}
+
+export interface Member extends Caller {
+  role: Role;
+  orgId: string;
+  timeZone: string;
+}
+
+export async function findCaller(query: Query, token: string, now: number): Promise<Caller | undefined> {
+  const [caller] = await query<Caller & { lastUsedAt: number }>(
+    `SELECT s.id AS "sessionId", p.id AS "userId", p.role, p.org_id AS "orgId", o.time_zone AS "timeZone",
+            date_part('epoch', s.last_used_at) * 1000 AS "lastUsedAt"
+       FROM sessions s
+       JOIN profiles p ON p.id = s.user_id
+       LEFT JOIN organisations o ON o.id = p.org_id
+      WHERE s.token_hash = $1`,
+    [digestOf(token)],
+  );
+  if (!caller || now - caller.lastUsedAt > SESSION_IDLE_MS) return undefined;
+  // Use is recorded once a day, so that a read does not cost a write.
+  if (now - caller.lastUsedAt > millisecondsInDay) {
+    await query('UPDATE sessions SET last_used_at = $2 WHERE id = $1', [caller.sessionId, new Date(now)]);
+  }
+  return caller;
+}
+
+export const noOrganisation = (): Refusal =>
+  new Refusal(403, 'no_organisation', 'Join or create an organisation first.');
+
+export function requireAccess(caller: Caller | undefined, access: Exclude<Access, 'public'>): Caller {
+  if (!caller) throw signedOut();
+  if (access === 'account') return caller;
+  if (!caller.role) throw noOrganisation();
+  if (access !== 'member' && access !== caller.role) {
+    throw new Refusal(403, 'wrong_role', `Only a ${access} can do this.`);
+  }
+  return caller;
+}

@@ -1,0 +1,84 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { LIMITS } from '@resource-booking/domain/limits';
+import { Refusal } from '@resource-booking/domain/refusal';
+import fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
+import { TooManyAttempts } from '../attempts';
+import type { Settings } from '../settings';
+import { answerWithRefusal, errorForLog, unreadable } from './errors';
+import { addressOf } from './router';
+
+const REQUESTS_PER_MINUTE = { signedIn: 1200, address: 6000 };
+
+const CONTENT_POLICY = {
+  // A build may name another server, and Sentry.
+  connectSrc: ['*', 'ws:', 'wss:'],
+  // Phones on the local network reach the server over plain HTTP.
+  upgradeInsecureRequests: null,
+};
+
+function acceptJsonOnly(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Clients name a content type even when they send nothing.
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_, body, done) =>
+    done(body ? unreadable() : null),
+  );
+}
+
+/** Fastify with everything that is the same for every route. */
+export async function createHttpServer(settings: Settings): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: { level: settings.logLevel, serializers: { err: errorForLog } },
+    // Its own request lines hold the address and the query string.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.bodyKilobytes * 1024,
+    requestTimeout: 30_000,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    return503OnClosing: false,
+    frameworkErrors: answerWithRefusal,
+  });
+  acceptJsonOnly(app);
+  app.setErrorHandler(answerWithRefusal);
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, 'not_found', 'There is no such route.');
+  });
+  if (settings.logLevel === 'debug') {
+    app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) =>
+      log.debug(
+        { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
+        'request',
+      ),
+    );
+  }
+
+  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  // Any origin is safe: the API takes no cookies, only a token that the page must already hold.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    exposedHeaders: 'retry-after',
+    maxAge: 7200,
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Resource Booking', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  if (settings.rateLimit) {
+    await app.register(rateLimit, {
+      timeWindow: '1 minute',
+      keyGenerator: (request) => request.caller?.userId ?? addressOf(request),
+      max: ({ caller }: FastifyRequest) =>
+        caller ? REQUESTS_PER_MINUTE.signedIn : REQUESTS_PER_MINUTE.address,
+      errorResponseBuilder: (_, { max, ttl }) =>
+        new TooManyAttempts({ what: 'requests', max, minutes: 1 }, Math.ceil(ttl / 1000)),
+    });
+  }
+  return app;
+}

@@ -1,0 +1,20 @@
+import fastifyStatic from '@fastify/static';
+import { WEB_PATHS } from '@resource-booking/domain/live.contract';
+import type { FastifyInstance } from 'fastify';
+
+const PUBLIC_PAGE = { config: { access: 'public', rateLimit: false }, schema: { hide: true } } as const;
+
+export async function serveWebBuild(app: FastifyInstance, webDir: string): Promise<void> {
+  await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true });
+
+  for (const url of ['/', WEB_PATHS.base, `${WEB_PATHS.base}/*`]) {
+    app.get(url, PUBLIC_PAGE, (_, reply) => reply.sendFile('index.html'));
+  }
+  app.get('/favicon.ico', PUBLIC_PAGE, (_, reply) => reply.sendFile('favicon.ico', { maxAge: '1d' }));
+  // The names of these files hold a hash of their content.
+  for (const folder of ['_expo', 'assets']) {
+    app.get<{ Params: { '*': string } }>(`/${folder}/*`, PUBLIC_PAGE, ({ params }, reply) =>
+      reply.sendFile(`${folder}/${params['*']}`, { maxAge: '1y', immutable: true }),
+    );
+  }
+}

@@ -1,0 +1,70 @@
+import { idField } from '@resource-booking/domain/fields';
+import { LIVE_SIGNED_OUT } from '@resource-booking/domain/live.contract';
+import { z } from 'zod';
+import { findCaller } from '../caller';
+import type { Query } from '../database';
+import type { LiveServer, LiveSocket } from './live.types';
+import { rooms } from './rooms';
+
+/** Puts a socket in the rooms that the database allows it now, or disconnects it. */
+export type Reseat = (socket: LiveSocket) => Promise<void>;
+
+export function seatSockets(io: LiveServer, query: Query, now: () => number): Reseat {
+  async function allowedRooms({ data: { token, watching } }: LiveSocket): Promise<string[] | null> {
+    const caller = await findCaller(query, token, now());
+    if (!caller) return null;
+    const { userId, sessionId, orgId, role } = caller;
+    const [profile] = await query<{ waitingOrgId: string | null; devices: string[] }>(
+      `SELECT waiting_org_id AS "waitingOrgId",
+              ARRAY(SELECT token FROM device_tokens WHERE session_id = $2) AS devices
+         FROM profiles WHERE id = $1`,
+      [userId, sessionId],
+    );
+    if (!profile) return null;
+    const allowed = [rooms.user(userId), ...profile.devices.map((device) => rooms.device(userId, device))];
+    if (profile.waitingOrgId) allowed.push(rooms.waiting(profile.waitingOrgId));
+    if (orgId) allowed.push(rooms.members(orgId));
+    if (orgId && role === 'manager') allowed.push(rooms.managers(orgId));
+    if (orgId && watching) allowed.push(rooms.watchers(orgId, watching));
+    return allowed;
+  }
+
+  async function seat(socket: LiveSocket): Promise<void> {
+    if (!socket.connected) return;
+    const allowed = await allowedRooms(socket);
+    if (!allowed) return void socket.disconnect(true);
+    for (const room of socket.rooms)
+      if (room !== socket.id && !allowed.includes(room)) await socket.leave(room);
+    await socket.join(allowed);
+  }
+
+  // Closing the transport, unlike a disconnect, makes the app connect again by itself.
+  const reseat: Reseat = (socket) =>
+    (socket.data.seating = socket.data.seating
+      .then(() => seat(socket))
+      .catch(() => void socket.conn.close()));
+
+  io.use((socket, next) => {
+    const token = z.string().catch('').parse(socket.handshake.auth.token);
+    findCaller(query, token, now()).then(
+      (caller) => {
+        if (!caller) return next(new Error(LIVE_SIGNED_OUT));
+        socket.data = { token, userId: caller.userId, watching: null, seating: Promise.resolve() };
+        next();
+      },
+      () => socket.conn.close(),
+    );
+  });
+
+  io.on('connection', (socket) => {
+    // Joined first, so that a sign-out during the seating finds this socket.
+    void socket.join(rooms.user(socket.data.userId));
+    void reseat(socket);
+    socket.on('watch', (resourceId, watching) => {
+      socket.data.watching = idField.safeParse(resourceId).data ?? null;
+      void reseat(socket).then(() => typeof watching === 'function' && watching());
+    });
+  });
+
+  return reseat;
+}

@@ -1,0 +1,25 @@
+import { endpoints } from '@resource-booking/domain/endpoints';
+import { previewSlots } from '@resource-booking/domain/rule-preview';
+import type { Route } from '../../core/http/router';
+import type { Services } from '../../core/services';
+import { changeCatalogue } from '../catalogue/catalogue.service';
+import { deleteRule, insertRule, listRules, readLinked, readRule, updateRule } from './rules.queries';
+
+export function availabilityRoutes(route: Route, services: Services): void {
+  const { database, now } = services;
+
+  route(endpoints.listRules, ({ caller, query }) => listRules(database.query, caller.orgId, query));
+  route(endpoints.readRule, ({ caller, params }) => readRule(database.query, caller.orgId, params.id));
+  route(endpoints.createRule, ({ caller, body }) =>
+    changeCatalogue(services, caller, (query) => insertRule(query, caller.orgId, body)),
+  );
+  route(endpoints.editRule, ({ caller, params, body }) =>
+    changeCatalogue(services, caller, (query) => updateRule(query, caller.orgId, params.id, body)),
+  );
+  route(endpoints.deleteRule, ({ caller, params }) =>
+    changeCatalogue(services, caller, (query) => deleteRule(query, caller.orgId, params.id)),
+  );
+  route(endpoints.previewRule, async ({ caller, body }) =>
+    previewSlots(body, await readLinked(database.query, caller.orgId, body), caller.timeZone, now()),
+  );
+}

@@ -1,0 +1,60 @@
+import type { Booking } from '@resource-booking/domain/bookings.contract';
+import { noticeBody } from '@resource-booking/domain/notice-body';
+import type { NoticeKind } from '@resource-booking/domain/notifications.contract';
+import type { Member } from '../../core/caller';
+import type { Query } from '../../core/database';
+import { rooms } from '../../core/live/rooms';
+import type { Services } from '../../core/services';
+import { deliverNotices, writeNotices, type WrittenNotice } from '../notifications/notify.service';
+import { markCancelled, type CancelScope } from './bookings.queries';
+
+/** What a transaction did to bookings, kept to be announced once it has committed. */
+export interface BookingChanges {
+  /** Each changed booking; a moved one both as it is and as it was. */
+  touched: Booking[];
+  notices: WrittenNotice[];
+}
+
+export const NO_CHANGES: BookingChanges = { touched: [], notices: [] };
+
+export async function recordChanges(
+  query: Query,
+  actor: Member,
+  { kind, bookings, before }: { kind: NoticeKind; bookings: Booking[]; before?: Booking },
+  now: number,
+): Promise<BookingChanges> {
+  const news = bookings.map((booking) => ({
+    bookingId: booking.id,
+    consumerId: booking.consumer?.id ?? null,
+    body: noticeBody(kind, booking, before),
+  }));
+  return {
+    touched: before ? [...bookings, before] : bookings,
+    notices: await writeNotices(query, actor, kind, news, now),
+  };
+}
+
+export async function cancelBookings(
+  query: Query,
+  actor: Member,
+  scope: CancelScope,
+  id: string,
+  now: number,
+): Promise<BookingChanges> {
+  const bookings = await markCancelled(query, actor, scope, id, now);
+  return recordChanges(query, actor, { kind: 'cancelled', bookings }, now);
+}
+
+export function announceChanges(
+  services: Services,
+  orgId: string,
+  { touched, notices }: BookingChanges,
+): void {
+  const { live } = services;
+  for (const { resource, consumer } of touched) {
+    live.announce(rooms.watchers(orgId, resource.id), { topic: 'slots', resourceId: resource.id });
+    if (consumer) live.announce(rooms.user(consumer.id), { topic: 'bookings' });
+  }
+  if (touched.length > 0) live.announce(rooms.managers(orgId), { topic: 'bookings' });
+  deliverNotices(services, notices);
+}

@@ -1,0 +1,37 @@
+import { notFound, Refusal } from '@resource-booking/domain/refusal';
+import type { Member } from '../../core/caller';
+import type { Query } from '../../core/database';
+import { rooms } from '../../core/live/rooms';
+import { memberLocks, withLocks } from '../../core/locks';
+import type { Services } from '../../core/services';
+
+/** A change to what can be booked: it runs while no booking does, and every member hears of it. */
+export async function changeCatalogue<Result>(
+  { database, live }: Services,
+  manager: Member,
+  change: (query: Query) => Promise<Result>,
+): Promise<Result> {
+  const result = await withLocks(database, memberLocks(manager, 'exclusive'), change);
+  live.announce(rooms.members(manager.orgId), { topic: 'catalogue' });
+  return result;
+}
+
+export const found =
+  (what: string) =>
+  <Row>([row]: Row[]): Row => {
+    if (!row) throw notFound(what);
+    return row;
+  };
+
+/** Reads the result of a `count(*)::int`, and refuses if one more would pass the limit. */
+export const requireRoom =
+  (limit: number, owner: string, things: string) =>
+  ([row]: { count: number }[]): void => {
+    if (row && row.count >= limit) {
+      throw new Refusal(
+        422,
+        'limit_reached',
+        `${owner} can have at most ${limit} ${things}. Delete one first.`,
+      );
+    }
+  };

@@ -1,0 +1,13 @@
+import { endpoints } from '@resource-booking/domain/endpoints';
+import type { Route } from '../../core/http/router';
+import type { Services } from '../../core/services';
+import { registerDevice } from './devices.service';
+import { listNotices, markRead } from './inbox.service';
+
+export function notificationRoutes(route: Route, services: Services): void {
+  route(endpoints.listNotifications, ({ caller, query }) =>
+    listNotices(services.database.query, caller.userId, query),
+  );
+  route(endpoints.markNotificationsRead, ({ caller, body }) => markRead(services, caller, body.ids));
+  route(endpoints.registerDevice, ({ caller, body }) => registerDevice(services, caller, body));
+}

@@ -1,0 +1,13 @@
+import { endpoints } from '@resource-booking/domain/endpoints';
+import type { Route } from '../../core/http/router';
+import type { Services } from '../../core/services';
+import { removeAccount } from './account-removal.service';
+import { removeCapability, removeResource } from './catalogue-removal.service';
+
+export function removalRoutes(route: Route, services: Services): void {
+  route(endpoints.deleteCapability, ({ caller, params }) => removeCapability(services, caller, params.id));
+  route(endpoints.deleteResource, ({ caller, params }) => removeResource(services, caller, params.id));
+  route(endpoints.deleteAccount, ({ caller, query }) =>
+    removeAccount(services, caller, query.deleteOrganisation === 'true'),
+  );
+}

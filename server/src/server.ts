@@ -1,0 +1,101 @@
+import type { AddressInfo } from 'node:net';
+import { endpoints } from '@resource-booking/domain/endpoints';
+import { millisecondsInHour } from 'date-fns/constants';
+import { countedAttempts, uncountedAttempts } from './core/attempts';
+import { Background } from './core/background';
+import { openDatabase } from './core/database';
+import { removeExpired } from './core/housekeeping';
+import { createHttpServer } from './core/http/http-server';
+import { guardRoutes } from './core/http/router';
+import { serveWebBuild } from './core/http/web-build';
+import { Live } from './core/live/live';
+import { createMailer } from './core/mailer';
+import { migrate } from './core/migrate';
+import { LocalPushService, type PushService } from './core/push.service';
+import type { Services } from './core/services';
+import { reachableUrl, type Settings } from './core/settings';
+import { accountRoutes } from './features/accounts/accounts.routes';
+import { availabilityRoutes } from './features/availability/availability.routes';
+import { bookingRoutes } from './features/bookings/bookings.routes';
+import { catalogueRoutes } from './features/catalogue/catalogue.routes';
+import { notificationRoutes } from './features/notifications/notifications.routes';
+import { organisationRoutes } from './features/organisations/organisations.routes';
+import { removalRoutes } from './features/removal/removal.routes';
+
+const FEATURES = [
+  accountRoutes,
+  organisationRoutes,
+  catalogueRoutes,
+  availabilityRoutes,
+  notificationRoutes,
+  bookingRoutes,
+  removalRoutes,
+];
+
+export interface ServerOptions {
+  databaseUrl: string;
+  webDir?: string;
+  now?: () => number;
+  push?: PushService;
+}
+
+export interface RunningServer {
+  url: string;
+  /** Finishes running requests first. */
+  close(): Promise<void>;
+}
+
+export async function startServer(settings: Settings, options: ServerOptions): Promise<RunningServer> {
+  const { databaseUrl, webDir, now = Date.now } = options;
+  await migrate(databaseUrl);
+
+  const app = await createHttpServer(settings);
+  const database = openDatabase(databaseUrl);
+  const live = new Live(app.server, database.query, now);
+  const background = new Background(app.log);
+  let url = '';
+  const services: Services = {
+    database,
+    live,
+    background,
+    now,
+    push: options.push ?? new LocalPushService(live),
+    mailer: createMailer(settings, background),
+    attempts: settings.rateLimit ? countedAttempts(database.query, now) : uncountedAttempts,
+    publicUrl: () => settings.publicUrl ?? url,
+  };
+
+  const route = guardRoutes(app, services);
+  route(endpoints.health, () => database.query('SELECT').then(() => ({ status: 'ok' })));
+  app.get('/openapi.json', { config: { access: 'public' } }, async () => app.swagger());
+  for (const registerRoutes of FEATURES) registerRoutes(route, services);
+  if (webDir) await serveWebBuild(app, webDir);
+
+  const sweep = (): void => background.run('removing expired tokens', removeExpired(services));
+  const sweeper = setInterval(sweep, millisecondsInHour);
+
+  async function close(): Promise<void> {
+    clearInterval(sweeper);
+    // A connection that falls idle or upgrades while the server drains would hold it open.
+    const drainer = setInterval(() => {
+      live.dropClients();
+      app.server.closeIdleConnections();
+    }, 20);
+    await app.close();
+    clearInterval(drainer);
+    await live.close();
+    await background.finish();
+    await database.close();
+  }
+
+  try {
+    await live.link(databaseUrl);
+    await app.listen({ host: settings.host, port: settings.port, listenTextResolver: () => 'listening' });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  url = reachableUrl(settings.host, (app.server.address() as AddressInfo).port);
+  sweep();
+  return { url, close };
+}
