@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createTransport, type SendMailOptions } from 'nodemailer';
+import { createTransport } from 'nodemailer';
+import MimeNode from 'nodemailer/lib/mime-node';
 import type { Background } from './background';
 import { mailFolder, type Settings } from './settings';
 
@@ -9,7 +10,7 @@ export interface Letter {
   userId: string;
   to: string;
   subject: string;
-  lines: string[];
+  text: string;
 }
 
 export interface Mailer {
@@ -21,27 +22,26 @@ export interface Mailer {
 
 const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
-// Written as it is: quoted-printable would split the link for someone who reads the file in an editor.
-const PLAIN_TEXT = ['Content-Type: text/plain; charset=utf-8', 'Content-Transfer-Encoding: 8bit', ''];
-
 export function createMailer(settings: Settings, background: Background): Mailer {
+  const from = settings.mailFrom;
   const folder = mailFolder(settings);
   const smtp = settings.smtpUrl && createTransport({ url: settings.smtpUrl, ...SMTP_TIMEOUTS });
-  const composer = createTransport({ streamTransport: true, newline: 'windows' });
   const ensureFolder = (): Promise<unknown> => mkdir(folder, { recursive: true, mode: 0o700 });
 
-  async function writeToFolder(userId: string, mail: SendMailOptions): Promise<void> {
-    const { message } = await composer.sendMail(mail);
+  async function writeToFolder({ userId, to, subject, text }: Letter): Promise<void> {
+    // The text is written as it is: quoted-printable would split the link for someone reading it in an editor.
+    const headers = new MimeNode('text/plain; charset=utf-8')
+      .setHeader({ from, to, subject, 'content-transfer-encoding': '8bit' })
+      .buildHeaders();
     await ensureFolder();
     const name = `${Date.now()}-${userId}-${randomUUID().slice(0, 8)}.eml`;
-    await writeFile(join(folder, name), message, { mode: 0o600 });
+    await writeFile(join(folder, name), `${headers}\r\n\r\n${text}\r\n`, { mode: 0o600 });
   }
 
   return {
-    async send({ userId, to, subject, lines }, onFailure) {
-      const text = { raw: [...PLAIN_TEXT, ...lines, ''].join('\r\n') };
-      const mail = { from: settings.mailFrom, to: { name: '', address: to }, subject, text };
-      const sending = smtp ? smtp.sendMail(mail) : writeToFolder(userId, mail);
+    async send(letter, onFailure) {
+      const { to, subject, text } = letter;
+      const sending = smtp ? smtp.sendMail({ from, to, subject, text }) : writeToFolder(letter);
       background.run('sending mail', sending);
       const settled = sending.then(() => undefined, onFailure);
       background.run('recording unsent mail', settled);

@@ -39,8 +39,8 @@ export async function mailLink(services: Services, purpose: Purpose, email: stri
   );
   if (!recipient) return;
   const link = `${services.publicUrl()}${WEB_PATHS[purpose]}?token=${token}`;
-  const lines = [invitation, '', link, '', 'If you did not ask for this, you can ignore it.'];
-  await services.mailer.send({ ...recipient, to: email, subject, lines }, refund);
+  const text = [invitation, link, 'If you did not ask for this, you can ignore it.'].join('\r\n\r\n');
+  await services.mailer.send({ ...recipient, to: email, subject, text }, refund);
 }
 
 export async function resendVerification(services: Services, { userId }: Caller): Promise<void> {
