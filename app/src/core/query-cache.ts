@@ -1,0 +1,38 @@
+import type { Page } from '@resource-booking/domain/endpoint';
+import type { Stale } from '@resource-booking/domain/live.contract';
+import { QueryClient } from '@tanstack/react-query';
+
+/** A query's key starts with the live topic that makes it stale. */
+export type Topic = Exclude<Stale['topic'], 'me'>;
+
+export const queryCache = new QueryClient({
+  defaultOptions: {
+    queries: { gcTime: Infinity, retry: false },
+    // A write fails when offline. It is never queued.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** The options of a list that is read a page at a time. */
+export const BY_CURSOR = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: Pick<Page<unknown>, 'next'>): string | null => page.next,
+};
+
+/** The options of a query that follows typing, and is not worth storing. */
+export const TRANSIENT = { gcTime: 60_000, meta: { transient: true } };
+
+/** The options of a list that the passing of time changes, for which the server sends no event. */
+export const CLOCK_REFRESH = { refetchInterval: 60_000 };
+
+export async function fetchAgain(...queryKey: [] | [Topic, ...string[]]): Promise<void> {
+  // A fetch under way may predate the change, so it is repeated. Cancelling it could starve a busy list.
+  const joinRunning = { cancelRefetch: false };
+  await queryCache.refetchQueries({ queryKey, fetchStatus: 'fetching' }, joinRunning);
+  await queryCache.invalidateQueries({ queryKey }, joinRunning);
+}
+
+/** Slots follow from the catalogue, and bookings carry its names. */
+export function catalogueChanged(): void {
+  for (const topic of ['catalogue', 'slots', 'bookings'] as const) void fetchAgain(topic);
+}

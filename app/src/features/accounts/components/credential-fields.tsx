@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { FormText, type FormTextProps } from '../../../components/text-field';
+
+type Preset<Typed extends FieldValues, Parsed> = Omit<FormTextProps<Typed, Parsed>, 'label'>;
+
+export function EmailField<Typed extends FieldValues, Parsed>(props: Preset<Typed, Parsed>): ReactElement {
+  return (
+    <FormText
+      label="Email"
+      icon="mail-outline"
+      placeholder="name@example.com"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField<Typed extends FieldValues, Parsed>({
+  isNew,
+  ...props
+}: Preset<Typed, Parsed> & { isNew: boolean }): ReactElement {
+  return (
+    <FormText
+      label="Password"
+      icon="lock-closed-outline"
+      hint={isNew ? 'At least 8 characters.' : undefined}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      secureTextEntry
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="go"
+      {...props}
+    />
+  );
+}

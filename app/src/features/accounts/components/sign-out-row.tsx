@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { TileRow } from '../../../components/row-group';
+import { signOut } from '../api/accounts.api';
+
+export function SignOutRow(): ReactElement {
+  return <TileRow icon="log-out-outline" tone="muted" title="Sign out" onPress={signOut} />;
+}

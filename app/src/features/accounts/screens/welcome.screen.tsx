@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/button';
+import { EntryPage } from '../../../components/entry-page';
+import { Column } from '../../../components/layout';
+import { RowGroup, TileRow } from '../../../components/row-group';
+import { Txt } from '../../../components/txt';
+import type { GuestRoutes } from '../../../core/route-types';
+import { useStack } from '../../../hooks/use-stack';
+
+export function WelcomeScreen(): ReactElement {
+  const stack = useStack<GuestRoutes>();
+  return (
+    <EntryPage eyebrow="Welcome" headline={'Your slot,\nyours alone.'}>
+      <Txt colour="soft">Share the courts, instruments and rooms of your club, lab or office.</Txt>
+      <RowGroup>
+        <TileRow icon="flash-outline" title="See what is free" detail="Times update as others book." />
+        <TileRow
+          icon="shield-checkmark-outline"
+          tone="green"
+          title="Never booked twice"
+          detail="Once confirmed, it is yours."
+        />
+        <TileRow
+          icon="key-outline"
+          tone="amber"
+          title="Join with a code"
+          detail="Or set up your own organisation."
+        />
+      </RowGroup>
+      <Column fill />
+      <Column gap="m">
+        <Button label="Register" onPress={() => stack.navigate('Register')} />
+        <Button label="Sign in" look="quiet" onPress={() => stack.navigate('SignIn')} />
+      </Column>
+    </EntryPage>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Rule } from '@resource-booking/domain/availability.contract';
+import type { ReactElement } from 'react';
+import { Card } from '../../../components/card';
+import { FactLine } from '../../../components/fact-line';
+import { Column, Row } from '../../../components/layout';
+import { Pill } from '../../../components/pill';
+import { Txt } from '../../../components/txt';
+import { KIND_NAMES, periodText, weekdaysText } from './rule-text';
+
+interface RuleCardProps {
+  rule: Rule;
+  capabilityNames: string;
+  onPress: () => void;
+}
+
+export function RuleCard({ rule, capabilityNames, onPress }: RuleCardProps): ReactElement {
+  const period = periodText(rule);
+  const isSingleDay = rule.validFrom !== null && rule.validFrom === rule.validTo;
+  return (
+    <Card onPress={onPress}>
+      <Column gap="xs">
+        <Row>
+          <Column fill>
+            <Txt as="cardTitle">
+              {rule.dayStart}–{rule.dayEnd}
+            </Txt>
+          </Column>
+          <Pill text={KIND_NAMES[rule.kind]} tone={rule.kind === 'one_off' ? 'amber' : 'accent'} />
+        </Row>
+        {!isSingleDay && <FactLine icon="repeat-outline" text={weekdaysText(rule.weekdays)} />}
+        {period && <FactLine icon="calendar-outline" text={period} />}
+        <FactLine icon="timer-outline" text={capabilityNames} lines={2} />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Chip } from '../../../components/chip';
+import { LabelledField } from '../../../components/field';
+import { Column, Row } from '../../../components/layout';
+import { MomentPicker } from '../../../components/moment-picker';
+import { SwitchRow } from '../../../components/switch-row';
+import { MIDNIGHT, WORKING_HOURS, type RulePartProps } from './rule-draft';
+
+const LAST_HOUR = '23:00';
+
+export function RuleHours({ rule, errors, change }: RulePartProps): ReactElement {
+  const untilMidnight = rule.dayEnd === MIDNIGHT;
+  return (
+    <Column gap="s">
+      <Row top>
+        <Column fill>
+          <LabelledField label="Start" error={errors.dayStart?.message}>
+            <MomentPicker
+              label="Start"
+              mode="time"
+              value={rule.dayStart}
+              onChange={(dayStart) => change({ dayStart })}
+            />
+          </LabelledField>
+        </Column>
+        <Column fill>
+          <LabelledField label="End" error={errors.dayEnd?.message}>
+            <MomentPicker
+              label="End"
+              mode="time"
+              value={untilMidnight ? '00:00' : rule.dayEnd}
+              text={rule.dayEnd}
+              disabled={untilMidnight}
+              onChange={(dayEnd) => change({ dayEnd })}
+            />
+          </LabelledField>
+        </Column>
+      </Row>
+      <SwitchRow
+        label="Until midnight"
+        value={untilMidnight}
+        onChange={(on) => change({ dayEnd: on ? MIDNIGHT : LAST_HOUR })}
+      />
+      <Row wrap>
+        <Chip role="button" label="Working hours" onPress={() => change(WORKING_HOURS)} />
+        <Chip role="button" label="All day" onPress={() => change({ dayStart: '00:00', dayEnd: MIDNIGHT })} />
+      </Row>
+    </Column>
+  );
+}

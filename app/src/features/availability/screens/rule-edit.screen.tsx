@@ -1,0 +1,29 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../../components/empty-state';
+import { Edited, itemOf, NotLoaded } from '../../../components/loaded';
+import { SubPage } from '../../../components/page';
+import type { ManagerRoutes } from '../../../core/route-types';
+import { useCapabilities, useResources } from '../../catalogue/api/catalogue.api';
+import { useCapabilityPrompt } from '../../catalogue/hooks/use-capability-prompt';
+import { useRules } from '../api/rules.api';
+import { RuleForm } from '../components/rule-form';
+
+export function RuleEditScreen({ route }: NativeStackScreenProps<ManagerRoutes, 'RuleEdit'>): ReactElement {
+  const { resourceId, id } = route.params;
+  const resource = itemOf(useResources(), resourceId);
+  const rules = useRules(resourceId);
+  const capabilities = useCapabilities();
+  const { prompt } = useCapabilityPrompt();
+  return (
+    <SubPage title={id ? 'Edit rule' : 'New rule'} subtitle={resource.data?.name}>
+      <Edited list={rules} id={id}>
+        {(saved) => {
+          if (!capabilities.data) return <NotLoaded query={capabilities} />;
+          if (capabilities.data.length === 0) return <EmptyState {...prompt} />;
+          return <RuleForm resourceId={resourceId} saved={saved} capabilities={capabilities.data} />;
+        }}
+      </Edited>
+    </SubPage>
+  );
+}

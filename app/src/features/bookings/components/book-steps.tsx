@@ -1,0 +1,171 @@
+import type { Booking } from '@resource-booking/domain/bookings.contract';
+import { moveBarrier } from '@resource-booking/domain/booking-rules';
+import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
+import type { ReactElement, ReactNode } from 'react';
+import { Callout } from '../../../components/callout';
+import { ChoicePicker } from '../../../components/choice-picker';
+import { EmptyState } from '../../../components/empty-state';
+import { Column } from '../../../components/layout';
+import { Loaded, NotLoaded } from '../../../components/loaded';
+import { ScrollBody } from '../../../components/page';
+import { StepLabel } from '../../../components/step-label';
+import { ZoneNote } from '../../../components/zone-note';
+import { durationText, slotText } from '../../../core/wording';
+import { useNow } from '../../../hooks/use-now';
+import { useFreeSlots } from '../api/slots.api';
+import { useAndroidBack } from '../hooks/use-android-back';
+import { useClaim } from '../hooks/use-claim';
+import { useDayChoice } from '../hooks/use-day-choice';
+import { useLiveSlots } from '../hooks/use-live-slots';
+import { useOfferChoice } from '../hooks/use-offer-choice';
+import { ConfirmDock } from './confirm-dock';
+import { DateStrip } from './date-strip';
+import { SlotGrid } from './slot-grid';
+
+export interface BookStepsProps {
+  resources: readonly Resource[];
+  capabilities: readonly Capability[];
+  /** The booking to reschedule, if this is not a new one. */
+  moving?: Booking;
+  onDone: () => void;
+}
+
+const STEPS = ['Resource', 'Capability', 'Date', 'Time'] as const;
+
+/** `reached` counts the steps that are done. Those after the next one show only their title. */
+function Step({
+  index,
+  reached,
+  children,
+}: {
+  index: 0 | 1 | 2 | 3;
+  reached: number;
+  children: ReactNode;
+}): ReactElement {
+  const pending = index === reached ? 'current' : 'later';
+  return (
+    <Column gap="s">
+      <StepLabel number={index + 1} title={STEPS[index]} state={index < reached ? 'done' : pending} />
+      {index <= reached && children}
+    </Column>
+  );
+}
+
+export function BookSteps({ resources, capabilities, moving, onDone }: BookStepsProps): ReactElement {
+  const now = useNow();
+  const { resource, capability, offer } = useOfferChoice(resources, capabilities, moving);
+  const { days, date, chooseDate } = useDayChoice(offer, moving);
+  const slots = useFreeSlots(offer, date, moving?.id);
+  const claim = useClaim({ offer, free: slots.data, moving, onDone });
+  useLiveSlots(resource.chosen?.id);
+  useAndroidBack(claim.phase === 'ready' ? () => claim.choose(undefined) : undefined);
+
+  /** Changing an earlier step lets go of the slot. Nothing changes while Confirm is under way. */
+  const changing =
+    (current: string | undefined, choose: (value: string) => void) =>
+    (value: string): void => {
+      if (claim.phase === 'sending' || value === current) return;
+      claim.choose(undefined);
+      choose(value);
+    };
+
+  if (resource.options.length === 0 && !claim.slot) {
+    return (
+      <EmptyState
+        icon="hourglass-outline"
+        title="Nothing to book yet"
+        hint="No resource has any availability. It shows here as soon as a manager adds some."
+      />
+    );
+  }
+
+  const reached = [resource.chosen, capability.chosen, date, claim.slot, undefined].findIndex(
+    (done) => !done,
+  );
+  const isHeldOffer =
+    moving?.resource.id === offer?.resourceId && moving?.capability.id === offer?.capabilityId;
+  const offerKey = JSON.stringify(offer);
+  const noneFreeHint = days.data?.some(({ free }) => free > 0)
+    ? 'Choose another day.'
+    : 'Nothing is free on the other days either.';
+
+  return (
+    <>
+      <ScrollBody>
+        {moving && (
+          <Callout
+            tone="accent"
+            text={`Held now: ${moving.resource.name}, ${slotText(moving)}. It is kept until the new time is confirmed.`}
+          />
+        )}
+        <Step index={0} reached={reached}>
+          <ChoicePicker
+            label="Resource"
+            choices={resource.options.map(({ id, name }) => ({ value: id, label: name }))}
+            value={resource.chosen?.id}
+            onChange={changing(resource.chosen?.id, resource.choose)}
+          />
+        </Step>
+        <Step index={1} reached={reached}>
+          <ChoicePicker
+            label="Capability"
+            choices={capability.options.map(({ id, name, durationMin }) => ({
+              value: id,
+              label: `${name} · ${durationText(durationMin)}`,
+            }))}
+            value={capability.chosen?.id}
+            onChange={changing(capability.chosen?.id, capability.choose)}
+          />
+        </Step>
+        <Step index={2} reached={reached}>
+          {days.data && date ? (
+            <DateStrip
+              key={offerKey}
+              days={days.data}
+              value={date}
+              onChange={changing(date, chooseDate)}
+              more={
+                days.hasNextPage
+                  ? { load: () => void days.fetchNextPage(), isLoading: days.isFetchingNextPage }
+                  : undefined
+              }
+            />
+          ) : (
+            <NotLoaded query={{ ...days, data: undefined }} />
+          )}
+        </Step>
+        <Step index={3} reached={reached}>
+          <ZoneNote />
+          <Loaded query={slots}>
+            {(free) =>
+              free.length === 0 ? (
+                <EmptyState
+                  icon="calendar-clear-outline"
+                  title="No free times this day"
+                  hint={noneFreeHint}
+                />
+              ) : (
+                <SlotGrid
+                  key={offerKey + date}
+                  slots={free}
+                  chosen={claim.slot}
+                  held={isHeldOffer ? moving : undefined}
+                  onChoose={(slot) => {
+                    if (claim.phase !== 'sending') chooseDate(slot.localDate);
+                    claim.choose(slot);
+                  }}
+                />
+              )
+            }
+          </Loaded>
+        </Step>
+      </ScrollBody>
+      <ConfirmDock
+        claim={claim}
+        what={[resource.chosen?.name, capability.chosen?.name].join(' · ')}
+        takesNote={!moving}
+        barrier={moving ? moveBarrier(moving, now) : null}
+      />
+    </>
+  );
+}

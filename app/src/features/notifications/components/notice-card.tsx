@@ -1,0 +1,57 @@
+import {
+  NOTICE_TITLES,
+  type BookingNotice,
+  type NoticeKind,
+} from '@resource-booking/domain/notifications.contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/card';
+import { IconTile, type IconName } from '../../../components/icon';
+import { Column, Row } from '../../../components/layout';
+import { Txt } from '../../../components/txt';
+import { ROUND, SPACE, type Tone } from '../../../constants/theme';
+import { agoText } from '../../../core/wording';
+import { paletteStyles } from '../../../hooks/use-palette';
+
+const MARKS: Record<NoticeKind, { name: IconName; tone: Tone }> = {
+  created: { name: 'checkmark-circle-outline', tone: 'green' },
+  rescheduled: { name: 'swap-horizontal-outline', tone: 'accent' },
+  cancelled: { name: 'close-circle-outline', tone: 'red' },
+};
+
+const useStyles = paletteStyles((palette) => ({
+  dot: {
+    width: 10,
+    height: 10,
+    marginTop: SPACE.xs,
+    borderRadius: ROUND.full,
+    backgroundColor: palette.accent,
+  },
+}));
+
+export function NoticeCard({
+  notice,
+  now,
+  onPress,
+}: {
+  notice: BookingNotice;
+  now: number;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card onPress={onPress}>
+      <Row top gap="m">
+        <IconTile round {...MARKS[notice.kind]} />
+        <Column fill gap="xxs">
+          <Txt as="cardTitle">{NOTICE_TITLES[notice.kind]}</Txt>
+          <Txt colour="soft">{notice.body}</Txt>
+          <Txt as="small" colour="muted">
+            {notice.actorName} · {agoText(Date.parse(notice.createdAt), now)}
+          </Txt>
+        </Column>
+        {!notice.read && <View role="img" aria-label="Unread" style={styles.dot} />}
+      </Row>
+    </Card>
+  );
+}

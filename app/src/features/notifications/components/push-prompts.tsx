@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { Button } from '../../../components/button';
+import { Callout } from '../../../components/callout';
+import { askForPush, stopAsking, usePushPermission } from '../push/permission.store';
+import { systemNotices } from '../push/system-notices';
+
+const TURN_ON = {
+  look: 'link',
+  label: 'Turn on',
+  spoken: 'Turn on notifications',
+  onPress: () => void askForPush(),
+} as const;
+
+/** A browser's one invitation, since it may not ask unprompted. */
+export function PushInvitation(): ReactElement | null {
+  const { permission, wasAsked } = usePushPermission();
+  if (!systemNotices.asksOnTap || permission !== 'undetermined' || wasAsked) return null;
+  return (
+    <Callout tone="accent" text="Get a notification when a booking changes?">
+      <Button look="link" label="Not now" onPress={() => void stopAsking()} />
+      <Button {...TURN_ON} />
+    </Callout>
+  );
+}
+
+export function PushHint(): ReactElement | null {
+  const { permission } = usePushPermission();
+  if (permission === null || permission === 'granted') return null;
+  const off = 'Push notifications are off. The list behind the bell still works.';
+  if (permission === 'undetermined') {
+    return (
+      <Callout tone="accent" text={off}>
+        <Button {...TURN_ON} />
+      </Callout>
+    );
+  }
+  if (systemNotices.asksOnTap)
+    return <Callout tone="accent" text={`${off} To get them, allow them in your browser's site settings.`} />;
+  return (
+    <Callout tone="accent" text={off}>
+      <Button look="link" label="Open system settings" onPress={() => void Linking.openSettings()} />
+    </Callout>
+  );
+}

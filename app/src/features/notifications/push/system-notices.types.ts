@@ -1,0 +1,15 @@
+import type { PushMessage } from '@resource-booking/domain/live.contract';
+
+export type Permission = 'granted' | 'denied' | 'undetermined';
+
+/** The notifications of the phone or the browser. */
+export interface SystemNotices {
+  /** A browser asks only in answer to a tap. */
+  asksOnTap: boolean;
+  readPermission: () => Promise<Permission>;
+  askPermission: () => Promise<Permission>;
+  raise: (message: PushMessage) => Promise<void>;
+  /** Returns the way to stop listening. */
+  onTap: (open: (bookingId: string) => void) => () => void;
+  dismissAll: () => void;
+}

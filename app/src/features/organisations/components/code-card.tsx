@@ -1,0 +1,56 @@
+import type { Organisation } from '@resource-booking/domain/organisations.contract';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { Share, StyleSheet } from 'react-native';
+import { Button } from '../../../components/button';
+import { Column, Row } from '../../../components/layout';
+import { SERVER_ADDRESS } from '../../../core/server-address';
+import { toast } from '../../../store/toast.store';
+import { OrganisationCard } from './organisation-card';
+
+const styles = StyleSheet.create({ half: { flex: 1 } });
+
+async function copy(text: string, done: string): Promise<void> {
+  if (await setStringAsync(text).catch(() => false)) toast(done);
+  else toast('Could not copy. Select the code and copy it by hand.', 'problem');
+}
+
+/** Many desktop browsers have no share sheet, and get the invitation on the clipboard. */
+async function share(message: string): Promise<void> {
+  await Share.share({ message }).catch(async (error: Error) => {
+    if (error.name !== 'AbortError') await copy(message, 'Invitation copied');
+  });
+}
+
+export function CodeCard({
+  organisation: { name, code = '' },
+}: {
+  organisation: Organisation;
+}): ReactElement {
+  const invitation = `Join ${name} on Resource Booking with the code ${code}: ${SERVER_ADDRESS}`;
+  return (
+    <Column gap="s">
+      <OrganisationCard name={name} role="manager" code={code} />
+      <Row>
+        <Button
+          compact
+          look="quiet"
+          icon="copy-outline"
+          label="Copy"
+          spoken="Copy code"
+          style={styles.half}
+          onPress={() => void copy(code, 'Code copied')}
+        />
+        <Button
+          compact
+          look="quiet"
+          icon="share-outline"
+          label="Share"
+          spoken="Share code"
+          style={styles.half}
+          onPress={() => void share(invitation)}
+        />
+      </Row>
+    </Column>
+  );
+}

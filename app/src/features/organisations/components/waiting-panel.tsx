@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Callout } from '../../../components/callout';
+import { Card } from '../../../components/card';
+import { EmptyState } from '../../../components/empty-state';
+import { useWrite } from '../../../hooks/use-write';
+import { withdrawJoin } from '../api/organisations.api';
+
+export function WaitingPanel({ organisationName }: { organisationName: string }): ReactElement {
+  const withdraw = useWrite(withdrawJoin);
+  return (
+    <Card>
+      <EmptyState
+        icon="hourglass-outline"
+        title={`Waiting for a manager of ${organisationName}`}
+        hint="They confirm you on their Organisation tab. This screen then moves on by itself."
+        action={{
+          label: 'Withdraw',
+          look: 'quiet',
+          writes: true,
+          busy: withdraw.isPending,
+          onPress: withdraw.run,
+        }}
+      />
+      <Callout text={withdraw.error?.message} />
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Callout } from '../../../components/callout';
+import { EntryPage } from '../../../components/entry-page';
+import { RowGroup, TileRow } from '../../../components/row-group';
+import { useMe } from '../../../store/account.store';
+import { SignOutRow } from '../../accounts/components/sign-out-row';
+import { JoinForm } from '../components/join-form';
+import { WaitingPanel } from '../components/waiting-panel';
+
+export function RoleChoiceScreen({ deleteAccount }: { deleteAccount: ReactNode }): ReactElement {
+  const { email, notice, waitingFor } = useMe();
+  return (
+    <EntryPage eyebrow="One more step" headline={waitingFor ? 'Nearly there.' : 'Choose your role.'}>
+      <Callout tone="amber" text={notice} />
+      {waitingFor ? <WaitingPanel organisationName={waitingFor.name} /> : <JoinForm />}
+      <RowGroup>
+        <TileRow icon="mail-outline" title="Signed in as" detail={email} />
+        <SignOutRow />
+        {deleteAccount}
+      </RowGroup>
+    </EntryPage>
+  );
+}
