@@ -3,13 +3,13 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { exportApp, publicSettingsFingerprint } from './expo-export';
+import { exportApp } from './expo-export';
 import { filesIn, fingerprint } from './fingerprint';
 import { inProject } from './tools';
 
 const STAMP = '.fingerprint';
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ico|ttf|otf)$/;
-const NOT_BUNDLED = /^(\..*|node_modules|android|ios|dist|test|__tests__|.*\.test\.tsx?)$/;
+const NOT_BUNDLED = /^(\.(?!env).*|node_modules|android|ios|dist|test|__tests__|.*\.test\.tsx?)$/;
 
 /** Writes the .br and .gz files that the server sends in a file's place. */
 async function precompress(file: string): Promise<void> {
@@ -21,7 +21,9 @@ async function precompress(file: string): Promise<void> {
 /** Exports the app into dist/web, unless that was built from the same sources and settings. */
 export async function buildWeb(): Promise<void> {
   const web = inProject('dist', 'web');
-  const wanted = fingerprint(publicSettingsFingerprint(), [
+  // Expo writes these into the bundle, and also reads them from app/.env files.
+  const settings = Object.entries(process.env).filter(([name]) => /^EXPO_(PUBLIC_|NO_DOTENV)/.test(name));
+  const wanted = fingerprint(JSON.stringify(settings.sort()), [
     ...filesIn(inProject('app'), NOT_BUNDLED),
     ...filesIn(inProject('domain'), NOT_BUNDLED),
     inProject('package-lock.json'),

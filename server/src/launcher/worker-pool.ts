@@ -6,6 +6,11 @@ const REPLACE_PAUSE_MS = 500;
 // Longer than the app waits for a reply.
 const FINISH_LIMIT_MS = 20_000;
 
+// These keep a worker under 200 MB. V8 collects lazily when it believes the machine's memory is its own,
+// and each thread that hashes a password holds 19 MB.
+const HEAP_FLAGS = ['--max-semi-space-size=8', '--max-old-space-size=512'];
+const HASHING_THREADS = 2;
+
 export interface WorkerJob {
   settings: Settings;
   databaseUrl: string;
@@ -18,13 +23,14 @@ export async function startWorkers(job: WorkerJob): Promise<() => Promise<void>>
   cluster.setupPrimary({
     exec: join(import.meta.dirname, `worker${extname(import.meta.filename)}`),
     args: [],
+    execArgv: [...HEAP_FLAGS, ...process.execArgv],
   });
   const running = new Map<Worker, Promise<void>>();
   let stopping = false;
 
   /** Resolves to whether the worker came to listen. */
   function addWorker(): Promise<boolean> {
-    const worker = cluster.fork({ WORKER_JOB: JSON.stringify(job) });
+    const worker = cluster.fork({ WORKER_JOB: JSON.stringify(job), UV_THREADPOOL_SIZE: HASHING_THREADS });
     // Handing a connection to a worker that has just died is an error; its exit is what we act on.
     worker.on('error', (error) => console.error(`Worker ${worker.id}: ${error.message}`));
     const exited = new Promise<void>((resolve) => worker.once('exit', () => resolve())).then(() => {
