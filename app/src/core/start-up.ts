@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
+import { config as configureZod } from 'zod/v4/core';
 import { useAccount } from '../store/account.store';
 import { isOffline, useReach } from '../store/reach.store';
 import { startCrashReports } from './crash-reports';
@@ -62,6 +63,8 @@ function followAccount(): void {
 }
 
 async function start(): Promise<void> {
+  // The server's content security policy forbids compiling code at run time.
+  configureZod({ jitless: true });
   startCrashReports();
   await useAccount.persist.rehydrate();
   await startStoredCache();

@@ -1,0 +1,16 @@
+import { randomUUID } from 'node:crypto';
+import { endpoints } from '@resource-booking/domain/endpoints';
+import { previewSlots } from '@resource-booking/domain/rule-preview';
+import { added, byId, wholeList } from './records';
+import { route } from './router';
+
+export const availabilityRoutes = [
+  route(endpoints.listRules, ({ caller, query }) =>
+    wholeList(caller.club.rules.filter(({ resourceId }) => resourceId === (query.resource ?? resourceId))),
+  ),
+  route(endpoints.createRule, ({ caller, body }) => added(caller.club.rules, { ...body, id: randomUUID() })),
+  route(endpoints.previewRule, ({ caller: { club }, body, now }) => {
+    const capabilities = body.capabilityIds.map((id) => byId(club.capabilities, id, 'capability'));
+    return previewSlots(body, capabilities, club.timeZone, now);
+  }),
+];

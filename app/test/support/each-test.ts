@@ -1,0 +1,36 @@
+// Every test starts on a fresh install, at the same instant, and fails if it prints a warning.
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native';
+import { usePushPermission } from '../../src/features/notifications/push/permission.store';
+import { useAccount } from '../../src/store/account.store';
+import { useReach } from '../../src/store/reach.store';
+import { replaceBackend, START } from './backend';
+import { resetTray } from './fake-notifications';
+import { settle } from './user';
+
+declare global {
+  function setPhoneZone(zone: string): void;
+}
+
+const complaints: unknown[][] = [];
+console.error = console.warn = (...parts) => void complaints.push(parts);
+
+jest.useFakeTimers({ now: START, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
+beforeEach(async () => {
+  jest.setSystemTime(START);
+  setPhoneZone('America/Los_Angeles');
+  replaceBackend();
+  resetTray();
+  await AsyncStorage.clear();
+});
+
+afterEach(async () => {
+  cleanup();
+  useAccount.setState(useAccount.getInitialState());
+  useReach.setState(useReach.getInitialState());
+  usePushPermission.setState(usePushPermission.getInitialState());
+  await settle();
+  expect(complaints.splice(0)).toEqual([]);
+});

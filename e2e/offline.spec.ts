@@ -1,0 +1,72 @@
+import type { Route } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
+import { expect, test } from './support/fixtures';
+import { withoutLiveEvents } from './support/network';
+import { alert, bookingCards, button, heading, storedOnDevice, tab, text, toggle } from './support/screen';
+
+const apiOnly = (handle: (route: Route) => Promise<void>) => (route: Route) =>
+  route.request().resourceType() === 'xhr' ? handle(route) : route.continue();
+
+test('the cache survives restarts while the server is away, shows its age, and catches up', async ({
+  open,
+  club,
+  site,
+}) => {
+  const ada = await club.join('Ada');
+  await club.book(ada, '10:00', { note: 'Doubles' });
+  const page = await open(ada);
+  await expect.poll(() => storedOnDevice(page)).toContain('Doubles');
+
+  await page.route(
+    '**',
+    apiOnly((route) => route.abort('connectionrefused')),
+  );
+  await page.context().clock.setSystemTime(site.now() + 2.2 * millisecondsInDay);
+  await page.reload();
+  await expect(alert(page, 'You are offline')).toBeVisible();
+  // The second restart reads what the first stored after its fetches had failed.
+  await expect.poll(() => storedOnDevice(page)).toMatch(/errorUpdateCount\\":1/);
+  await page.reload();
+  await expect(text(page, 'Last updated 2 days ago')).toBeVisible();
+  await bookingCards(page).click();
+  await expect(text(page, 'Doubles')).toBeVisible();
+  await expect(button(page, 'Cancel booking')).toBeDisabled();
+  await button(page, 'Back').click();
+
+  await club.book(ada, '11:00');
+  await page.unroute('**');
+  await expect(alert(page, 'You are offline')).toBeHidden();
+  await expect(bookingCards(page)).toHaveCount(2);
+});
+
+test("a manager's lists stay readable offline, and editing is disabled", async ({ open, club }) => {
+  const page = await open(club.manager);
+  await expect.poll(() => storedOnDevice(page)).toMatch(/(?=.*capabilityIds)(?=.*isPublic)/);
+  await page.context().setOffline(true);
+
+  await tab(page, 'Organisation').click();
+  await expect(text(page, club.code)).toBeVisible();
+  await expect(toggle(page, 'Public')).toBeDisabled();
+  await expect(button(page, 'Regenerate code')).toBeDisabled();
+  await tab(page, 'Resources').click();
+  await expect(button(page, 'Add resource')).toBeDisabled();
+  await button(page, /Court 1/).click();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await expect(button(page, 'Delete resource')).toBeDisabled();
+});
+
+test('a list that fails says so and offers Retry', async ({ open, club }) => {
+  const ada = await club.join('Ada');
+  await club.book(ada, '10:00');
+  const lists = /\/bookings\?/;
+  const page = await open(ada, '/', {
+    // A live connection would fetch the list again by itself.
+    prepare: (page) =>
+      Promise.all([withoutLiveEvents(page), page.route(lists, (route) => route.fulfill({ status: 500 }))]),
+  });
+  await expect(heading(page, 'Could not load')).toBeVisible();
+
+  await page.unroute(lists);
+  await button(page, 'Retry').click();
+  await expect(bookingCards(page)).toHaveCount(1);
+});

@@ -1,0 +1,81 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { ensureChromium } from '../../scripts/chromium';
+import { inProject } from '../../scripts/tools';
+import { ok } from '../../server/test/support/api-client';
+import { foundClub, type Club, type Person } from './club';
+import { START, startSite, ZONE, type Site } from './site';
+
+interface OpenOptions extends BrowserContextOptions {
+  /** Runs before the app loads. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+/** Opens the app on a device of its own, signed in as this person or as nobody. */
+export type Open = (person: Person | null, path?: string, options?: OpenOptions) => Promise<Page>;
+
+export const test = base.extend<
+  { open: Open; club: Club; uncaught: Error[] },
+  { site: Site; webDir: string }
+>({
+  launchOptions: [
+    async ({ launchOptions }, use) =>
+      use({ ...launchOptions, executablePath: await ensureChromium(), args: ['--disable-gpu'] }),
+    { scope: 'worker' },
+  ],
+
+  webDir: [process.env.E2E_WEB_DIR ?? inProject('dist', 'web'), { scope: 'worker' }],
+
+  site: [
+    async ({ webDir }, use) => {
+      const site = await startSite(webDir);
+      await use(site);
+      await site.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Starts the clock, and fails the test if a page threw. */
+  uncaught: [
+    async ({ site }, use) => {
+      site.setClock(START);
+      const errors: Error[] = [];
+      await use(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  club: async ({ site }, use) => use(await foundClub(site)),
+
+  open: async ({ browser, site, uncaught }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (person, path = '/', { prepare, ...options } = {}) => {
+      const state = person && { token: person.api.token, me: await ok(person.api.get('/me')) };
+      const localStorage = state ? [{ name: 'account', value: JSON.stringify({ state, version: 0 }) }] : [];
+      const context = await browser.newContext({
+        baseURL: site.url,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        timezoneId: ZONE,
+        storageState: { cookies: [], origins: [{ origin: site.url, localStorage }] },
+        ...options,
+      });
+      contexts.push(context);
+      await context.clock.setSystemTime(site.now());
+      const page = await context.newPage();
+      page.on('pageerror', (error) => uncaught.push(error));
+      await prepare?.(page);
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };
