@@ -36,7 +36,7 @@ export async function randomRun(
 ) {
   const random = seeded(seed);
   const index = (list: unknown[]) => Math.floor(random() * list.length);
-  const pick = <T>(list: T[]) => list[index(list)];
+  const pick = <T>(list: T[]) => list[index(list)]!;
   const startsAt = () => new Date(firstDay + Math.floor(random() * 96) * 3_600_000).toISOString();
   const place = (world: World) => ({
     startsAt: startsAt(),
@@ -101,7 +101,7 @@ export async function randomRun(
       10,
       (world) => {
         const at = index(world.courts);
-        return replacing(pick(world.managers).delete(`/resources/${world.courts[at].id}`), async () => {
+        return replacing(pick(world.managers).delete(`/resources/${world.courts[at]!.id}`), async () => {
           world.courts[at] = await world.addCourt('Again', { capabilityIds: world.capabilityIds });
         });
       },
@@ -120,7 +120,7 @@ export async function randomRun(
       (world) => {
         const at = index(world.consumers);
         return replacing(
-          world.consumers[at].delete('/me'),
+          world.consumers[at]!.delete('/me'),
           async () => (world.consumers[at] = await world.addConsumer()),
         );
       },
@@ -130,7 +130,7 @@ export async function randomRun(
       5,
       (world) =>
         replacing(
-          world.managers[1].delete('/me'),
+          world.managers[1]!.delete('/me'),
           async () => (world.managers[1] = await world.addManager()),
         ),
     ],
@@ -140,7 +140,7 @@ export async function randomRun(
       async (world) => {
         const at = worlds.indexOf(world);
         const replacement = await buildWorld(api);
-        await world.managers[1].delete('/me');
+        await world.managers[1]!.delete('/me');
         const answer = await world.manager.delete('/me?deleteOrganisation=true');
         worlds[at] = replacement;
         return answer;
