@@ -67,7 +67,7 @@ async function checkInstall(source: string, folder: string, webFiles: string[]):
 }
 
 await setUpForTests();
-const scratch = mkdtempSync(join(tmpdir(), 'resource booking-'));
+const scratch = mkdtempSync(join(tmpdir(), 'resource-booking-package-'));
 try {
   const clone = join(scratch, 'clone');
   run('git', ['clone', '--quiet', inProject(), clone], scratch);
@@ -77,8 +77,8 @@ try {
     .flatMap((name) => filesIn(join(web, name), /\.(br|gz)$/))
     .map((file) => relative(web, file));
 
-  await checkInstall(tarball, join(scratch, 'from-tarball'), webFiles);
-  await checkInstall(`git+${pathToFileURL(inProject()).href}`, join(scratch, 'from-git'), webFiles);
+  await checkInstall(tarball, join(scratch, 'from tarball'), webFiles);
+  await checkInstall(`git+${pathToFileURL(clone).href}`, join(scratch, 'from git'), webFiles);
 } finally {
   rmSync(scratch, { recursive: true, force: true });
 }
