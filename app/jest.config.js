@@ -1,3 +1,6 @@
+// React Native's own packages are written in Flow, apart from its prebuilt renderer.
+const FLOW = '/node_modules/(react-native|@react-native[^/]*)/(?!.*/ReactFabric-dev).*\\.js$';
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -6,13 +9,14 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/+([a-z-]).test.ts', `<rootDir>/test/*.${platform}.test.ts`],
   testEnvironment: '<rootDir>/test/support/zoned-environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.ts', '<rootDir>/test/support/each-test.ts'],
+  // Babel on every file would double the time of a first run.
   transform: {
-    // The platform presets expect a Babel config file, which Metro does without.
-    '\\.[jt]sx?$': [
+    [FLOW]: [
       'babel-jest',
       { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
     ],
+    '\\.[jt]sx?$': ['<rootDir>/test/support/esbuild-transform.js', { platform }],
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 120_000 };

@@ -133,6 +133,7 @@ describe('Retry after a lost reply', () => {
 
   test('ends in one booking when the connection broke, once the server answers again', async () => {
     await chooseMondayAtTen();
+    backend.deliversLiveEvents = false;
     backend.loseNextReply(endpoints.createBooking, 'dropped');
     await tap('Confirm');
     expect(screen.getByRole('alert', { name: /^You are offline/ })).toBeOnTheScreen();

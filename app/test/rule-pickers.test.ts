@@ -53,7 +53,7 @@ test.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
 test('"Until midnight" saves 24:00, which no picker can give, and previews the last hour', async () => {
   await openNewRule();
   await pick('Start', { time: '22:00' });
-  await settle(() => fireEvent(screen.getByRole('switch', { name: 'Until midnight' }), 'valueChange', true));
+  await settle(() => fireEvent(screen.getByLabelText('Until midnight'), 'valueChange', true));
 
   expect(button('End: 24:00')).toBeDisabled();
   expect(screen.getAllByText('Match: 22:00, 23:00')).toHaveLength(5);

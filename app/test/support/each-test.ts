@@ -13,6 +13,9 @@ declare global {
   function setPhoneZone(zone: string): void;
 }
 
+// React records a stack for every element, and Jest's 100 frames make that the main cost of a render.
+Error.stackTraceLimit = 6;
+
 const complaints: unknown[][] = [];
 console.error = console.warn = (...parts) => void complaints.push(parts);
 

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { AppState, DeviceEventEmitter } from 'react-native';
 import { AppRoot } from '../../src/navigation/app-root';
+import { enterAccount } from '../../src/store/account.store';
 import { PASSWORD, type User } from './backend';
 
 const ROUND_TRIPS = 8;
@@ -53,8 +54,8 @@ export async function signIn({ email }: User) {
   await tap('Sign in');
 }
 
+/** Launches on a phone where this user has signed in before. */
 export async function launchAs(user: User) {
+  enterAccount({ token: user.token, me: (await user.get('/me')).body });
   await launch();
-  await tap('Sign in');
-  await signIn(user);
 }
