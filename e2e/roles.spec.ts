@@ -116,7 +116,7 @@ test('nothing of one user remains for the next, not even a reply in flight', asy
   await button(page, 'Cancel booking').click();
   await answer(page, 'Cancel it').click();
   await cancellation.answered;
-  await answer(page, 'Close').click();
+  await expect(text(page, /^Cancelled$/)).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();

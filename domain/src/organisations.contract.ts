@@ -24,7 +24,8 @@ const managerSchema = z.object({
 });
 export type Manager = z.output<typeof managerSchema>;
 
-function knownZone(name: string): string | null {
+/** This runtime's name for a zone, or null if it does not know the zone. */
+export function knownZone(name: string): string | null {
   try {
     return /^[a-z]/i.test(name)
       ? new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone

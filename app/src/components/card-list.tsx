@@ -21,7 +21,7 @@ interface CardListProps<Item> {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
-  header: { paddingBottom: SPACE.m },
+  header: { paddingTop: SPACE.xxs, paddingBottom: SPACE.m },
   item: { paddingBottom: SPACE.s },
 });
 

@@ -14,6 +14,8 @@ interface ChipProps extends Pick<TapProps, 'onPress' | 'disabled' | 'style'> {
   label: string;
   role?: 'radio' | 'checkbox' | 'button';
   checked?: boolean;
+  /** Cuts a long label short, for a row that scrolls. */
+  oneLine?: boolean;
 }
 
 const useStyles = paletteStyles((palette) => ({
@@ -29,14 +31,20 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.card,
   },
   checked: { borderColor: palette.accent, backgroundColor: tintOf(palette, 'accent') },
+  short: { maxWidth: 220 },
   equal: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.s, borderRadius: ROUND.field },
 }));
 
-export function Chip({ label, role = 'radio', checked, style, ...rest }: ChipProps): ReactElement {
+export function Chip({ label, role = 'radio', checked, oneLine, style, ...rest }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
-    <Tap role={role} aria-checked={checked} style={[styles.chip, checked && styles.checked, style]} {...rest}>
-      <Txt as="strong" colour={checked ? 'accent' : 'soft'}>
+    <Tap
+      role={role}
+      aria-checked={checked}
+      style={[styles.chip, checked && styles.checked, oneLine && styles.short, style]}
+      {...rest}
+    >
+      <Txt as="strong" colour={checked ? 'accent' : 'soft'} numberOfLines={oneLine ? 1 : undefined}>
         {label}
       </Txt>
     </Tap>

@@ -14,7 +14,7 @@ import { Txt } from './txt';
 
 const MOST_CHIPS = 8;
 
-interface ChoicePickerProps {
+export interface ChoicePickerProps {
   label: string;
   choices: readonly Choice[];
   value: string | undefined;
@@ -95,6 +95,7 @@ export function ChoicePicker(props: ChoicePickerProps): ReactElement {
         <Chip
           key={choice.value}
           label={choice.label}
+          oneLine={oneLine}
           checked={choice.value === value}
           onPress={() => onChange(choice.value)}
         />

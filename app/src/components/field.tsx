@@ -21,6 +21,7 @@ export const useFieldStyles = paletteStyles((palette) => ({
   },
   focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
   wrong: { borderColor: palette.red },
+  focusedWrong: { boxShadow: `0 0 0 1px ${palette.red}` },
   value: { flex: 1, paddingVertical: SPACE.s },
 }));
 

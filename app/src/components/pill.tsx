@@ -9,9 +9,8 @@ const useStyles = paletteStyles((palette) => ({
   count: {
     position: 'absolute',
     top: -4,
-    right: -4,
-    minWidth: 20,
-    paddingHorizontal: SPACE.xxs,
+    left: '100%',
+    marginLeft: -18,
     paddingVertical: 2,
     borderRadius: ROUND.full,
     backgroundColor: palette.red,
@@ -33,10 +32,11 @@ export function Pill({ text, tone = 'accent' }: { text: string; tone?: Tone }): 
 export function CornerCount({ count }: { count: number }): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
+  const text = count > 99 ? '99+' : String(count);
   return (
-    <View aria-hidden style={styles.count}>
+    <View aria-hidden style={[styles.count, { width: 12 + 8 * text.length }]}>
       <Txt as="tag" colour="onAccent" centred allowFontScaling={false}>
-        {count > 99 ? '99+' : count}
+        {text}
       </Txt>
     </View>
   );

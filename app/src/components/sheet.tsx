@@ -22,6 +22,7 @@ const useStyles = paletteStyles((palette) => ({
     width: '100%',
     maxWidth: SIZE.column,
     maxHeight: '88%',
+    boxShadow: `0 0 0 1px ${palette.line}`,
     borderTopLeftRadius: ROUND.panel,
     borderTopRightRadius: ROUND.panel,
     backgroundColor: palette.card,

@@ -40,7 +40,14 @@ export function TextBox({
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
   return (
-    <View style={[frame.box, isFocused && frame.focused, isWrong && frame.wrong]}>
+    <View
+      style={[
+        frame.box,
+        isFocused && frame.focused,
+        isWrong && frame.wrong,
+        isFocused && isWrong && frame.focusedWrong,
+      ]}
+    >
       {icon && <Icon name={icon} colour="muted" size={18} />}
       <TextInput
         aria-label={label}

@@ -12,7 +12,10 @@ interface TxtProps extends TextProps {
 }
 
 const faces = StyleSheet.create(TYPE);
-const styles = StyleSheet.create({ base: { flexShrink: 1 }, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+});
 
 export function Txt({ as = 'body', colour = 'ink', level, centred, style, ...rest }: TxtProps): ReactElement {
   const palette = usePalette();

@@ -74,7 +74,8 @@ export const TYPE = {
   cardTitle: { fontFamily: heading, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 22 },
   strong: { fontFamily: semibold, fontSize: 15, lineHeight: 22 },
-  time: { fontFamily: semibold, fontSize: 15, lineHeight: 22, fontVariant: ['tabular-nums'] },
+  time: { fontFamily: semibold, fontSize: 16, lineHeight: 22, fontVariant: ['tabular-nums'] },
+  code: { fontFamily: semibold, fontSize: 28, lineHeight: 36, letterSpacing: 3 },
   small: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   tag: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
   label: {

@@ -1,7 +1,6 @@
-const resolved = (timeZone?: string): string =>
-  new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+import { knownZone } from '@resource-booking/domain/organisations.contract';
 
-export const deviceZone = (): string => resolved();
+export const deviceZone = (): string => new Intl.DateTimeFormat('en').resolvedOptions().timeZone;
 
 /** Both sides are resolved, because one zone can have an old and a new name. */
-export const isDeviceZone = (zone: string): boolean => resolved(zone) === resolved();
+export const isDeviceZone = (zone: string): boolean => knownZone(zone) === knownZone(deviceZone());

@@ -37,7 +37,10 @@ function followReach(): void {
   useReach.subscribe((reach, before) => {
     onlineManager.setOnline(!isOffline(reach));
     if (before.serverAnswers && !reach.serverAnswers) void waitForServer();
-    if (isOffline(before) && !isOffline(reach)) resume();
+    if (isOffline(reach) || !isOffline(before)) return;
+    // A connection made over the old network may be dead without knowing it.
+    if (!before.hasNetwork) live.disconnect();
+    resume();
   });
   addNetworkStateListener(noteNetwork);
   void getNetworkStateAsync().then(noteNetwork);

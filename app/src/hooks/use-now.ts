@@ -1,5 +1,7 @@
 import { localDateAt } from '@resource-booking/domain/zoned-day';
-import { useEffect, useState } from 'react';
+import { knownZone } from '@resource-booking/domain/organisations.contract';
+import { useEffect, useMemo, useState } from 'react';
+import { deviceZone } from '../core/device-zone';
 import { useMembership } from '../store/account.store';
 
 const TICK_MS = 15_000;
@@ -14,5 +16,11 @@ export function useNow(): number {
   return now;
 }
 
-/** Today on the organisation's wall clock. */
-export const useToday = (): string => localDateAt(useMembership().organisation.timeZone, useNow());
+/** Today on the organisation's wall clock, or on the device's if it is too old to know that zone. */
+export function useToday(): string {
+  const { timeZone } = useMembership().organisation;
+  return localDateAt(
+    useMemo(() => knownZone(timeZone) ?? deviceZone(), [timeZone]),
+    useNow(),
+  );
+}

@@ -29,7 +29,7 @@ export function SettingsScreen({ pushHint, deleteAccount }: SettingsProps): Reac
           <Row gap="l">
             <IconTile round name="person-outline" size={56} />
             <Column fill>
-              <Txt as="section">{me.displayName}</Txt>
+              <Txt as="cardTitle">{me.displayName}</Txt>
               <Txt colour="soft">{me.email}</Txt>
             </Column>
           </Row>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/button';
 import { EntryPage } from '../../../components/entry-page';
 import { Column } from '../../../components/layout';
@@ -7,26 +8,32 @@ import { Txt } from '../../../components/txt';
 import type { GuestRoutes } from '../../../core/route-types';
 import { useStack } from '../../../hooks/use-stack';
 
+/** On a shorter screen the list would push Sign in out of view. */
+const ROOMY = 660;
+
 export function WelcomeScreen(): ReactElement {
   const stack = useStack<GuestRoutes>();
+  const { height } = useWindowDimensions();
   return (
     <EntryPage eyebrow="Welcome" headline={'Your slot,\nyours alone.'}>
       <Txt colour="soft">Share the courts, instruments and rooms of your club, lab or office.</Txt>
-      <RowGroup>
-        <TileRow icon="flash-outline" title="See what is free" detail="Times update as others book." />
-        <TileRow
-          icon="shield-checkmark-outline"
-          tone="green"
-          title="Never booked twice"
-          detail="Once confirmed, it is yours."
-        />
-        <TileRow
-          icon="key-outline"
-          tone="amber"
-          title="Join with a code"
-          detail="Or set up your own organisation."
-        />
-      </RowGroup>
+      {height >= ROOMY && (
+        <RowGroup>
+          <TileRow icon="flash-outline" title="See what is free" detail="Times update as others book." />
+          <TileRow
+            icon="shield-checkmark-outline"
+            tone="green"
+            title="Never booked twice"
+            detail="Once confirmed, it is yours."
+          />
+          <TileRow
+            icon="key-outline"
+            tone="amber"
+            title="Join with a code"
+            detail="Or set up your own organisation."
+          />
+        </RowGroup>
+      )}
       <Column fill />
       <Column gap="m">
         <Button label="Register" onPress={() => stack.navigate('Register')} />

@@ -21,7 +21,7 @@ export function RuleCard({ rule, capabilityNames, onPress }: RuleCardProps): Rea
       <Column gap="xs">
         <Row>
           <Column fill>
-            <Txt as="cardTitle">
+            <Txt as="time">
               {rule.dayStart}–{rule.dayEnd}
             </Txt>
           </Column>

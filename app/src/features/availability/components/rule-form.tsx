@@ -14,6 +14,7 @@ import { WriteSheet } from '../../../components/write-sheet';
 import { ZoneNote } from '../../../components/zone-note';
 import { useFinish } from '../../../hooks/use-stack';
 import { useWriteForm } from '../../../hooks/use-write-form';
+import { linkedCapabilities } from '../../catalogue/components/capability-text';
 import { deleteRule, saveRule } from '../api/rules.api';
 import { toggled, WORKING_HOURS, type RulePartProps } from './rule-draft';
 import { RuleHours } from './rule-hours';
@@ -72,6 +73,8 @@ export function RuleForm({ resourceId, saved, capabilities }: RuleFormProps): Re
     // One field's error is often cured at another.
     if (isSubmitted) void form.trigger();
   };
+  // Another manager may have deleted one meanwhile, and it would have no chip to untick.
+  const linkedIds = linkedCapabilities(capabilities, rule.capabilityIds).map(({ id }) => id);
   const part: RulePartProps = { rule, errors, change };
   // The field at fault may have scrolled out of view.
   const problem = form.problem ?? Object.values(errors)[0]?.message;
@@ -87,7 +90,7 @@ export function RuleForm({ resourceId, saved, capabilities }: RuleFormProps): Re
                 role="checkbox"
                 label={name}
                 checked={rule.capabilityIds.includes(id)}
-                onPress={() => change({ capabilityIds: toggled(rule.capabilityIds, id) })}
+                onPress={() => change({ capabilityIds: toggled(linkedIds, id) })}
               />
             ))}
           </Row>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/chip';
 import { LabelledField } from '../../../components/field';
 import { Column, Row } from '../../../components/layout';
@@ -8,12 +9,15 @@ import { MIDNIGHT, WORKING_HOURS, type RulePartProps } from './rule-draft';
 
 const LAST_HOUR = '23:00';
 
+// Any narrower and a 12-hour time is cut off, so the pair stacks.
+const styles = StyleSheet.create({ half: { minWidth: 136 } });
+
 export function RuleHours({ rule, errors, change }: RulePartProps): ReactElement {
   const untilMidnight = rule.dayEnd === MIDNIGHT;
   return (
     <Column gap="s">
-      <Row top>
-        <Column fill>
+      <Row top wrap>
+        <Column fill style={styles.half}>
           <LabelledField label="Start" error={errors.dayStart?.message}>
             <MomentPicker
               label="Start"
@@ -23,7 +27,7 @@ export function RuleHours({ rule, errors, change }: RulePartProps): ReactElement
             />
           </LabelledField>
         </Column>
-        <Column fill>
+        <Column fill style={styles.half}>
           <LabelledField label="End" error={errors.dayEnd?.message}>
             <MomentPicker
               label="End"

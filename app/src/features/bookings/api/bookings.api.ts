@@ -43,7 +43,7 @@ function listedCopy(id: string): { booking: Booking; at: number } | undefined {
         .filter((booking) => booking.id === id)
         .map((booking) => ({ booking, at: queryCache.getQueryState(key)?.dataUpdatedAt ?? 0 })),
     )
-    .sort((a, b) => b.at - a.at)[0];
+    .sort((a, b) => b.booking.version - a.booking.version)[0];
 }
 
 export function useBooking(id: string): Fetched<Booking> {
@@ -52,7 +52,7 @@ export function useBooking(id: string): Fetched<Booking> {
     queryFn: () => callApi(api.readBooking, { params: { id } }),
   });
   const listed = listedCopy(id);
-  return listed && listed.at > query.dataUpdatedAt
+  return listed && listed.booking.version > (query.data?.version ?? -1)
     ? { ...query, data: listed.booking, dataUpdatedAt: listed.at }
     : query;
 }

@@ -1,14 +1,11 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { moveBarrier } from '@resource-booking/domain/booking-rules';
 import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Callout } from '../../../components/callout';
-import { ChoicePicker } from '../../../components/choice-picker';
 import { EmptyState } from '../../../components/empty-state';
-import { Column } from '../../../components/layout';
 import { Loaded, NotLoaded } from '../../../components/loaded';
 import { ScrollBody } from '../../../components/page';
-import { StepLabel } from '../../../components/step-label';
 import { ZoneNote } from '../../../components/zone-note';
 import { durationText, slotText } from '../../../core/wording';
 import { useNow } from '../../../hooks/use-now';
@@ -21,6 +18,7 @@ import { useOfferChoice } from '../hooks/use-offer-choice';
 import { ConfirmDock } from './confirm-dock';
 import { DateStrip } from './date-strip';
 import { SlotGrid } from './slot-grid';
+import { ChoiceStep, Step } from './step';
 
 export interface BookStepsProps {
   resources: readonly Resource[];
@@ -28,27 +26,6 @@ export interface BookStepsProps {
   /** The booking to reschedule, if this is not a new one. */
   moving?: Booking;
   onDone: () => void;
-}
-
-const STEPS = ['Resource', 'Capability', 'Date', 'Time'] as const;
-
-/** `reached` counts the steps that are done. Those after the next one show only their title. */
-function Step({
-  index,
-  reached,
-  children,
-}: {
-  index: 0 | 1 | 2 | 3;
-  reached: number;
-  children: ReactNode;
-}): ReactElement {
-  const pending = index === reached ? 'current' : 'later';
-  return (
-    <Column gap="s">
-      <StepLabel number={index + 1} title={STEPS[index]} state={index < reached ? 'done' : pending} />
-      {index <= reached && children}
-    </Column>
-  );
 }
 
 export function BookSteps({ resources, capabilities, moving, onDone }: BookStepsProps): ReactElement {
@@ -98,25 +75,23 @@ export function BookSteps({ resources, capabilities, moving, onDone }: BookSteps
             text={`Held now: ${moving.resource.name}, ${slotText(moving)}. It is kept until the new time is confirmed.`}
           />
         )}
-        <Step index={0} reached={reached}>
-          <ChoicePicker
-            label="Resource"
-            choices={resource.options.map(({ id, name }) => ({ value: id, label: name }))}
-            value={resource.chosen?.id}
-            onChange={changing(resource.chosen?.id, resource.choose)}
-          />
-        </Step>
-        <Step index={1} reached={reached}>
-          <ChoicePicker
-            label="Capability"
-            choices={capability.options.map(({ id, name, durationMin }) => ({
-              value: id,
-              label: `${name} · ${durationText(durationMin)}`,
-            }))}
-            value={capability.chosen?.id}
-            onChange={changing(capability.chosen?.id, capability.choose)}
-          />
-        </Step>
+        <ChoiceStep
+          index={0}
+          reached={reached}
+          choices={resource.options.map(({ id, name }) => ({ value: id, label: name }))}
+          value={resource.chosen?.id}
+          onChange={changing(resource.chosen?.id, resource.choose)}
+        />
+        <ChoiceStep
+          index={1}
+          reached={reached}
+          choices={capability.options.map(({ id, name, durationMin }) => ({
+            value: id,
+            label: `${name} · ${durationText(durationMin)}`,
+          }))}
+          value={capability.chosen?.id}
+          onChange={changing(capability.chosen?.id, capability.choose)}
+        />
         <Step index={2} reached={reached}>
           {days.data && date ? (
             <DateStrip

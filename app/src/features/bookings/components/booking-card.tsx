@@ -26,16 +26,12 @@ export function BookingCard({ booking, now, title, person }: BookingCardProps): 
     <Card onPress={() => stack.navigate('BookingDetail', { id: booking.id })}>
       <Column gap="xxs">
         <Row style={styles.head}>
-          <Txt as="cardTitle" colour={booking.status === 'cancelled' ? 'muted' : 'ink'}>
+          <Txt as="time" colour={booking.status === 'cancelled' ? 'muted' : 'ink'}>
             {title}
           </Txt>
           <StatusPill booking={booking} now={now} />
         </Row>
-        {!person && (
-          <Txt as="time" colour="soft">
-            {hoursText(booking)}
-          </Txt>
-        )}
+        {!person && <Txt colour="soft">{hoursText(booking)}</Txt>}
         <FactLine
           icon="cube-outline"
           text={`${booking.resource.name} · ${booking.capability.name}`}

@@ -59,13 +59,13 @@ export function BookingFacts({ booking, now }: { booking: Booking; now: number }
     <>
       <Card>
         <Column gap="xs">
-          <Row top style={styles.head}>
-            <Txt as="section" level={2}>
-              {booking.resource.name}
-            </Txt>
+          <Txt as="section" level={2}>
+            {booking.resource.name}
+          </Txt>
+          <Row style={styles.head}>
+            <Txt colour="soft">{spokenDate(booking.localDate)}</Txt>
             <StatusPill booking={booking} now={now} />
           </Row>
-          <Txt colour="soft">{spokenDate(booking.localDate)}</Txt>
           <ZoneNote />
         </Column>
       </Card>

@@ -29,7 +29,7 @@ export function ConfirmDock({ claim, what, takesNote, barrier }: ConfirmDockProp
       <Callout text={barrier ?? claim.problem} />
       {slot && (
         <Column>
-          <Txt as="cardTitle">{slotText(slot)}</Txt>
+          <Txt as="time">{slotText(slot)}</Txt>
           <Txt as="small" colour="muted" numberOfLines={1}>
             {what}
           </Txt>

@@ -6,6 +6,7 @@ import { refusalOf } from '../../../core/call-failure';
 import { live } from '../../../core/live-connection';
 import { randomId } from '../../../core/random-id';
 import { useWrite } from '../../../hooks/use-write';
+import { clearToast } from '../../../store/toast.store';
 import { sendClaim } from '../api/bookings.api';
 import type { OfferIds } from '../api/slots.api';
 import { announceOutcome, MAY_BE_SAVED, NOT_OFFERED, refusalText, whyGone } from './claim-wording';
@@ -99,6 +100,8 @@ export function useClaim({ offer, free, moving, onDone }: ClaimOptions): ClaimSt
       if (isSending || (slot && slot.startsAt === selection?.slot.startsAt)) return;
       rulesChanged.current = false;
       write.reset();
+      // The last booking's toast would cover this one's summary.
+      clearToast();
       setProblem(undefined);
       setSelection(offer && slot && { ...offer, slot });
     },

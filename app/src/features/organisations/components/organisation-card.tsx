@@ -16,7 +16,6 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: ROUND.field,
     backgroundColor: palette.accent,
   },
-  code: { letterSpacing: 3 },
 }));
 
 export function OrganisationCard({
@@ -46,7 +45,7 @@ export function OrganisationCard({
           <Txt as="label" colour="onInverseSoft">
             Organisation code
           </Txt>
-          <Txt as="title" colour="onInverse" selectable style={styles.code}>
+          <Txt as="code" colour="onInverse" selectable>
             {code}
           </Txt>
         </Column>
