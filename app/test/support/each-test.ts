@@ -7,6 +7,7 @@ import { useAccount } from '../../src/store/account.store';
 import { useReach } from '../../src/store/reach.store';
 import { replaceBackend, START } from './backend';
 import { resetTray } from './fake-notifications';
+import { pickerModule } from './fake-picker-dialog';
 import { settle } from './user';
 
 declare global {
@@ -31,6 +32,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   cleanup();
+  await pickerModule.dismiss();
   useAccount.setState(useAccount.getInitialState());
   useReach.setState(useReach.getInitialState());
   usePushPermission.setState(usePushPermission.getInitialState());
