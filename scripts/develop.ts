@@ -18,6 +18,8 @@ const stopped = stopSignal();
 
 const watched = ['server/src', 'server/migrations', 'domain/src'].flatMap((path) => ['--include', path]);
 const server = spawnTool('tsx', ['watch', '--clear-screen=false', ...watched, 'server/src/launcher/cli.ts'], {
+  // Out of reach of Ctrl-C: tsx takes that and our own signal together as an order to kill.
+  detached: true,
   env: {
     HOST: settings.host,
     PORT: String(port),
