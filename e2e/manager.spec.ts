@@ -92,7 +92,7 @@ test('the rule editor previews a one-off until midnight, and says why a rule giv
   await field(page, 'First date').fill('2027-01-30');
   await expect(field(page, 'Last date')).toHaveValue('2027-01-30');
   await expect(text(page, 'Match: 22:00, 23:00')).toHaveCount(1);
-  await checkbox(page, 'Sat').click();
+  await checkbox(page, 'Sat').press('Space');
   await expect(text(page, 'hold none of the chosen weekdays').first()).toBeVisible();
   await checkbox(page, 'Sat').click();
   await button(page, 'Save').click();

@@ -10,7 +10,6 @@ const useStyles = paletteStyles((palette) => ({
     position: 'absolute',
     top: -4,
     left: '100%',
-    marginLeft: -18,
     paddingVertical: 2,
     borderRadius: ROUND.full,
     backgroundColor: palette.red,
@@ -33,8 +32,9 @@ export function CornerCount({ count }: { count: number }): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
   const text = count > 99 ? '99+' : String(count);
+  const width = 12 + 8 * text.length;
   return (
-    <View aria-hidden style={[styles.count, { width: 12 + 8 * text.length }]}>
+    <View aria-hidden style={[styles.count, { width, marginLeft: -width / 2 - SPACE.s }]}>
       <Txt as="tag" colour="onAccent" centred allowFontScaling={false}>
         {text}
       </Txt>

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { SIZE } from '../constants/theme';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -13,6 +20,15 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
 });
 
+/** A browser presses a button with Space by itself, but not a chip or a tab. */
+const spacePresses = (onPress: () => void): object => ({
+  onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || event.repeat) return;
+    event.preventDefault();
+    onPress();
+  },
+});
+
 /** Whatever can be tapped: big enough for a thumb, and dimmed while pressed. */
 export function Tap({ style, disabled, onPress, ...rest }: TapProps): ReactElement {
   return (
@@ -21,6 +37,11 @@ export function Tap({ style, disabled, onPress, ...rest }: TapProps): ReactEleme
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled, style]}
+      {...(Platform.OS === 'web' &&
+        rest.role &&
+        rest.role !== 'button' &&
+        !disabled &&
+        spacePresses(onPress))}
       {...rest}
     />
   );
