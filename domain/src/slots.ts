@@ -37,8 +37,8 @@ function firstStart(dayStart: number, startMinute: number | null): number {
 
 /** The slot generator: a date's future slots that overlap nothing in `booked`, in order. */
 export function freeSpans(offer: Offer, date: string, now: number, booked: readonly Span[] = []): Span[] {
-  if (date > lastBookableDate(offer.timeZone, now)) return [];
   const day = ZonedDay.of(offer.timeZone, date);
+  if (day.number - ZonedDay.at(offer.timeZone, now).number > BOOKING_WINDOW_DAYS) return [];
   const duration = offer.durationMin * millisecondsInMinute;
   const step = offer.startMinute === null ? offer.durationMin : minutesInHour;
 

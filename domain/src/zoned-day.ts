@@ -19,6 +19,7 @@ function offsetAt(zone: string, instant: number): number {
 export class ZonedDay {
   private static readonly cache = new Map<string, ZonedDay>();
 
+  readonly date: string;
   private readonly utcMidnight: number;
   private readonly offsetBefore: number;
   private readonly offsetAfter: number;
@@ -26,9 +27,11 @@ export class ZonedDay {
 
   private constructor(
     zone: string,
-    readonly date: string,
+    /** Days since 1 January 1970. */
+    readonly number: number,
   ) {
-    this.utcMidnight = Date.parse(date);
+    this.utcMidnight = number * millisecondsInDay;
+    this.date = dateAtUtc(this.utcMidnight);
     // This span holds the date in every zone, from UTC+14 to UTC-12, and at most one clock change.
     let early = this.utcMidnight - 15 * millisecondsInHour;
     let late = this.utcMidnight + millisecondsInDay + 13 * millisecondsInHour;
@@ -42,23 +45,26 @@ export class ZonedDay {
     this.changeAt = late;
   }
 
-  static of(zone: string, date: string): ZonedDay {
-    const key = zone + date;
+  private static numbered(zone: string, number: number): ZonedDay {
+    const key = `${zone} ${number}`;
     let day = this.cache.get(key);
     if (!day) {
       if (this.cache.size >= CACHED_DAYS) this.cache.clear();
-      day = new ZonedDay(zone, date);
+      day = new ZonedDay(zone, number);
       this.cache.set(key, day);
     }
     return day;
   }
 
+  static of(zone: string, date: string): ZonedDay {
+    return this.numbered(zone, Date.parse(date) / millisecondsInDay);
+  }
+
   /** The local day that holds an instant. */
   static at(zone: string, instant: number): ZonedDay {
-    const near = this.of(zone, dateAtUtc(instant));
-    const minute = near.minuteAt(instant);
-    if (minute >= 0 && minute < minutesInDay) return near;
-    return this.of(zone, dateAtUtc(near.utcMidnight + minute * millisecondsInMinute));
+    const near = this.numbered(zone, Math.floor(instant / millisecondsInDay));
+    const daysOff = Math.floor(near.minuteAt(instant) / minutesInDay);
+    return daysOff === 0 ? near : this.numbered(zone, near.number + daysOff);
   }
 
   /** When the wall clock first shows this minute, or null if the clock skips it. */

@@ -3,6 +3,7 @@ import { endpoints } from '@resource-booking/domain/endpoints';
 import { millisecondsInHour } from 'date-fns/constants';
 import { countedAttempts, uncountedAttempts } from './core/attempts';
 import { Background } from './core/background';
+import { callerFinder } from './core/caller';
 import { openDatabase } from './core/database';
 import { removeExpired } from './core/housekeeping';
 import { createHttpServer } from './core/http/http-server';
@@ -51,7 +52,8 @@ export async function startServer(settings: Settings, options: ServerOptions): P
 
   const app = await createHttpServer(settings);
   const database = openDatabase(databaseUrl);
-  const live = new Live(app.server, database.query, now);
+  const findCaller = callerFinder(database.query, now);
+  const live = new Live(app.server, database.query, findCaller);
   const background = new Background(app.log);
   let url = '';
   const services: Services = {
@@ -65,7 +67,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     publicUrl: () => settings.publicUrl ?? url,
   };
 
-  const route = guardRoutes(app, services);
+  const route = guardRoutes(app, findCaller);
   route(endpoints.health, () => database.query('SELECT').then(() => ({ status: 'ok' })));
   app.get('/openapi.json', { config: { access: 'public' } }, async () => app.swagger());
   for (const registerRoutes of FEATURES) registerRoutes(route, services);

@@ -31,6 +31,17 @@ describe('guessing', () => {
     expect(outcome(await signIn(PASSWORD, '192.0.2.1'))).toBe('200');
   });
 
+  test('a reset lets a locked-out owner back in', async () => {
+    const { email } = await signUp(api);
+    const password = 'a new password';
+    const signIn = () => api.post('/auth/login', { email, password }, from('192.0.2.6'));
+    expect(statusCount(await repeat(11, signIn), 429)).toBe(1);
+    await ok(api.post('/auth/forgot', { email }));
+    const token = /reset\?token=(\S+)/.exec((await mailTo(email)).join(''))![1];
+    await ok(api.post('/auth/reset', { token, password }));
+    expect(outcome(await signIn())).toBe('200');
+  });
+
   test('counts are shared by servers, and an untrusted header does not change the address', async () => {
     const guess = { email: 'nobody@example.com', password: 'guess' };
     await repeat(10, () => api.post('/auth/login', guess));

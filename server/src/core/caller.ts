@@ -2,6 +2,7 @@ import type { Role } from '@resource-booking/domain/accounts.contract';
 import type { Access } from '@resource-booking/domain/endpoint';
 import { Refusal, signedOut } from '@resource-booking/domain/refusal';
 import { millisecondsInDay } from 'date-fns/constants';
+import { batched } from './batched';
 import type { Query } from './database';
 import { digestOf } from './tokens';
 
@@ -22,22 +23,35 @@ export interface Member extends Caller {
   timeZone: string;
 }
 
-export async function findCaller(query: Query, token: string, now: number): Promise<Caller | undefined> {
-  const [caller] = await query<Caller & { lastUsedAt: number }>(
-    `SELECT s.id AS "sessionId", p.id AS "userId", p.role, p.org_id AS "orgId", o.time_zone AS "timeZone",
-            date_part('epoch', s.last_used_at) * 1000 AS "lastUsedAt"
-       FROM sessions s
-       JOIN profiles p ON p.id = s.user_id
-       LEFT JOIN organisations o ON o.id = p.org_id
-      WHERE s.token_hash = $1`,
-    [digestOf(token)],
-  );
-  if (!caller || now - caller.lastUsedAt > SESSION_IDLE_MS) return undefined;
-  // Use is recorded once a day, so that a read does not cost a write.
-  if (now - caller.lastUsedAt > millisecondsInDay) {
-    await query('UPDATE sessions SET last_used_at = $2 WHERE id = $1', [caller.sessionId, new Date(now)]);
-  }
-  return caller;
+export type FindCaller = (token: string) => Promise<Caller | undefined>;
+
+export function callerFinder(query: Query, now: () => number): FindCaller {
+  const readSession = batched(async (tokens: readonly string[]) => {
+    // One row per token, in order. LIMIT keeps the plan an index lookup however small the table was.
+    const rows = await query<Caller & { lastUsedAt: number }>(
+      `SELECT found.* FROM unnest($1::bytea[]) WITH ORDINALITY AS asked (token_hash, position)
+         LEFT JOIN LATERAL (
+           SELECT s.id AS "sessionId", p.id AS "userId", p.role, p.org_id AS "orgId",
+                  (SELECT time_zone FROM organisations WHERE id = p.org_id) AS "timeZone",
+                  date_part('epoch', s.last_used_at) * 1000 AS "lastUsedAt"
+             FROM sessions s JOIN profiles p ON p.id = s.user_id
+            WHERE s.token_hash = asked.token_hash LIMIT 1
+         ) found ON true
+        ORDER BY asked.position`,
+      [tokens.map(digestOf)],
+    );
+    return rows.map((row) => (row.sessionId ? row : undefined));
+  });
+
+  return async (token) => {
+    const caller = await readSession(token);
+    if (!caller || now() - caller.lastUsedAt > SESSION_IDLE_MS) return undefined;
+    // Use is recorded once a day, so that a read does not cost a write.
+    if (now() - caller.lastUsedAt > millisecondsInDay) {
+      await query('UPDATE sessions SET last_used_at = $2 WHERE id = $1', [caller.sessionId, new Date(now())]);
+    }
+    return caller;
+  };
 }
 
 export const noOrganisation = (): Refusal =>

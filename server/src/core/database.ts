@@ -42,6 +42,12 @@ const queryOn =
     return target.query(statement).then(({ rows }) => rows as Row[], rethrow);
   };
 
+/** Holds the socket until this run of code ends, so that its statements cost one write and one wake-up. */
+function writeTogether({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 /** A pool that outlives its database: a lost connection fails its statements, not the process. */
 export function openPool(connectionString: string, config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
@@ -72,6 +78,7 @@ export function openDatabase(url: string): Database {
     // Each result waits for those before it, so work never goes on past a failed statement.
     const query: Query = <Row>(...statement: Parameters<Query>): Promise<Row[]> => {
       if (!open) return Promise.reject(new Error('The transaction has ended.'));
+      writeTogether(client);
       const rows = Promise.all([last, send<Row>(...statement)]).then(([, result]) => result);
       last = rows;
       return rows;

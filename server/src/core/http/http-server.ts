@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@resource-booking/domain/limits';
@@ -9,15 +8,9 @@ import { TooManyAttempts } from '../attempts';
 import type { Settings } from '../settings';
 import { answerWithRefusal, errorForLog, unreadable } from './errors';
 import { addressOf } from './router';
+import { API_HEADERS } from './security-headers';
 
 const REQUESTS_PER_MINUTE = { signedIn: 1200, address: 6000 };
-
-const CONTENT_POLICY = {
-  // A build may name another server, and Sentry.
-  connectSrc: ['*', 'ws:', 'wss:'],
-  // Phones on the local network reach the server over plain HTTP.
-  upgradeInsecureRequests: null,
-};
 
 function acceptJsonOnly(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -57,7 +50,10 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
     );
   }
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.addHook('onRequest', (_, reply, done) => {
+    void reply.headers(API_HEADERS);
+    done();
+  });
   // Any origin is safe: the API takes no cookies, only a token that the page must already hold.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],

@@ -3,8 +3,7 @@ import type { Endpoint, ParsedRequestOf, ReplyOf } from '@resource-booking/domai
 import { invalidInput, notFound, refusalSchema } from '@resource-booking/domain/refusal';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import { findCaller, requireAccess, type Caller, type Member } from '../caller';
-import type { Services } from '../services';
+import { requireAccess, type Caller, type FindCaller, type Member } from '../caller';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -67,7 +66,7 @@ function parseParams(schema: z.ZodType | undefined, input: unknown): unknown {
 }
 
 /** Guards every route registered after it, and refuses to register one that does not state its access. */
-export function guardRoutes(app: FastifyInstance, { database, now }: Services): Route {
+export function guardRoutes(app: FastifyInstance, findCaller: FindCaller): Route {
   app.decorateRequest('caller', null);
   // zod validates, below: the JSON schemas of a request only describe it.
   app.setValidatorCompiler(() => () => true);
@@ -76,15 +75,11 @@ export function guardRoutes(app: FastifyInstance, { database, now }: Services): 
     if (!config?.access) throw new Error(`${String(method)} ${url} does not say who may call it.`);
   });
 
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('onRequest', async (request) => {
     const { access = 'public' } = request.routeOptions.config;
-    void reply.header('cache-control', 'no-store');
     if (access === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.caller = requireAccess(
-      token ? await findCaller(database.query, token, now()) : undefined,
-      access,
-    );
+    request.caller = requireAccess(token ? await findCaller(token) : undefined, access);
   });
 
   return (endpoint, handle) =>

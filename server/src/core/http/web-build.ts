@@ -1,8 +1,13 @@
 import fastifyStatic from '@fastify/static';
 import { WEB_PATHS } from '@resource-booking/domain/live.contract';
 import type { FastifyInstance } from 'fastify';
+import { setPageHeaders } from './security-headers';
 
-const PUBLIC_PAGE = { config: { access: 'public', rateLimit: false }, schema: { hide: true } } as const;
+const PUBLIC_PAGE = {
+  config: { access: 'public', rateLimit: false },
+  schema: { hide: true },
+  onRequest: setPageHeaders,
+} as const;
 
 export async function serveWebBuild(app: FastifyInstance, webDir: string): Promise<void> {
   await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true });

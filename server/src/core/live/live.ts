@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Server as HttpServer } from 'node:http';
 import type { PushMessage, Stale } from '@resource-booking/domain/live.contract';
 import { Server } from 'socket.io';
+import type { FindCaller } from '../caller';
 import type { Query } from '../database';
 import type { LiveServer, LiveSocket, Relayed } from './live.types';
 import { linkPeers } from './peers';
@@ -20,9 +21,9 @@ export class Live {
   private delivering = Promise.resolve();
   private unlink?: () => Promise<void>;
 
-  constructor(http: HttpServer, query: Query, now: () => number) {
+  constructor(http: HttpServer, query: Query, findCaller: FindCaller) {
     this.io = new Server(http, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 10_000 });
-    this.reseat = seatSockets(this.io, query, now);
+    this.reseat = seatSockets(this.io, query, findCaller);
     this.io.on('relay', (batch) => void this.enqueue(batch));
   }
 

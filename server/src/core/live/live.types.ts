@@ -18,6 +18,7 @@ interface Seat {
   watching: string | null;
   /** The latest seating; the next waits for it, so that an older read never wins. */
   seating: Promise<void>;
+  seatingQueued: boolean;
 }
 
 export type LiveServer = Server<ClientEvents, ServerEvents, PeerEvents, Seat>;

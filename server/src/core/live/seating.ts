@@ -1,7 +1,7 @@
 import { idField } from '@resource-booking/domain/fields';
 import { LIVE_SIGNED_OUT } from '@resource-booking/domain/live.contract';
 import { z } from 'zod';
-import { findCaller } from '../caller';
+import type { FindCaller } from '../caller';
 import type { Query } from '../database';
 import type { LiveServer, LiveSocket } from './live.types';
 import { rooms } from './rooms';
@@ -9,9 +9,9 @@ import { rooms } from './rooms';
 /** Puts a socket in the rooms that the database allows it now, or disconnects it. */
 export type Reseat = (socket: LiveSocket) => Promise<void>;
 
-export function seatSockets(io: LiveServer, query: Query, now: () => number): Reseat {
+export function seatSockets(io: LiveServer, query: Query, findCaller: FindCaller): Reseat {
   async function allowedRooms({ data: { token, watching } }: LiveSocket): Promise<string[] | null> {
-    const caller = await findCaller(query, token, now());
+    const caller = await findCaller(token);
     if (!caller) return null;
     const { userId, sessionId, orgId, role } = caller;
     const [profile] = await query<{ waitingOrgId: string | null; devices: string[] }>(
@@ -38,18 +38,33 @@ export function seatSockets(io: LiveServer, query: Query, now: () => number): Re
     await socket.join(allowed);
   }
 
-  // Closing the transport, unlike a disconnect, makes the app connect again by itself.
-  const reseat: Reseat = (socket) =>
-    (socket.data.seating = socket.data.seating
-      .then(() => seat(socket))
-      .catch(() => void socket.conn.close()));
+  const reseat: Reseat = (socket) => {
+    const { data } = socket;
+    // One that has not started yet serves this caller too, so a flood of watches cannot pile up.
+    if (data.seatingQueued) return data.seating;
+    data.seatingQueued = true;
+    data.seating = data.seating
+      .then(() => {
+        data.seatingQueued = false;
+        return seat(socket);
+      })
+      // Closing the transport, unlike a disconnect, makes the app connect again by itself.
+      .catch(() => void socket.conn.close());
+    return data.seating;
+  };
 
   io.use((socket, next) => {
     const token = z.string().catch('').parse(socket.handshake.auth.token);
-    findCaller(query, token, now()).then(
+    findCaller(token).then(
       (caller) => {
         if (!caller) return next(new Error(LIVE_SIGNED_OUT));
-        socket.data = { token, userId: caller.userId, watching: null, seating: Promise.resolve() };
+        socket.data = {
+          token,
+          userId: caller.userId,
+          watching: null,
+          seating: Promise.resolve(),
+          seatingQueued: false,
+        };
         next();
       },
       () => socket.conn.close(),

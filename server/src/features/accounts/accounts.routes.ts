@@ -6,7 +6,7 @@ import { register, rename, signIn, signOut } from './accounts.service';
 import { mailLink, resendVerification, resetPassword, verifyEmail } from './mailed-links.service';
 
 export function accountRoutes(route: Route, services: Services): void {
-  route(endpoints.register, ({ body }) => register(services, body));
+  route(endpoints.register, ({ body, address }) => register(services, body, address()));
   route(endpoints.signIn, ({ body, address }) => signIn(services, body, address()));
   route(endpoints.signOut, ({ caller }) => signOut(services, caller));
   route(endpoints.verifyEmail, ({ body }) => verifyEmail(services, body.token));

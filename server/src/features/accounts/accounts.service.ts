@@ -24,7 +24,12 @@ async function admit({ database, now }: Services, account: Account): Promise<Sig
   return { token, me: await readMe(database.query, account.id) };
 }
 
-export async function register(services: Services, { email, password }: Credentials): Promise<SignedIn> {
+export async function register(
+  services: Services,
+  { email, password }: Credentials,
+  address: string,
+): Promise<SignedIn> {
+  await services.attempts.spend({ what: 'registrations from this network', max: 1000, minutes: 15 }, address);
   const passwordHash = await hashPassword(password);
   const account = await insertAccount(services.database.query, { email, passwordHash }, services.now());
   if (!account) {
@@ -43,11 +48,12 @@ export async function signIn(
   { email, password }: Credentials,
   address: string,
 ): Promise<SignedIn> {
-  const guesser = { what: 'wrong passwords', account: email, address };
-  const account = await limitGuesses(services.attempts, guesser, async () => {
-    const found = await findAccount(services.database.query, email);
-    return (await passwordMatches(found?.passwordHash, password)) ? found : undefined;
-  });
+  const found = await findAccount(services.database.query, email);
+  // Guesses count against one password, so that a reset lets the owner straight back in.
+  const guesser = { what: 'wrong passwords', account: `${email} ${found?.passwordHash}`, address };
+  const account = await limitGuesses(services.attempts, guesser, async () =>
+    (await passwordMatches(found?.passwordHash, password)) ? found : undefined,
+  );
   if (!account) throw wrongCredentials();
   return admit(services, account);
 }

@@ -4,13 +4,14 @@ import type { Services } from '../../core/services';
 import { listBookings } from './booking-lists.queries';
 import { readBooking } from './bookings.queries';
 import { book, cancel, move } from './bookings.service';
-import { countSlotsByDay, listSlots } from './slots.service';
+import { slotReader } from './slots.service';
 
 export function bookingRoutes(route: Route, services: Services): void {
   const { database, now } = services;
+  const slots = slotReader(services);
 
-  route(endpoints.listSlots, ({ caller, query }) => listSlots(services, caller, query));
-  route(endpoints.countSlotsByDay, ({ caller, query }) => countSlotsByDay(services, caller, query));
+  route(endpoints.listSlots, ({ caller, query }) => slots.list(caller, query));
+  route(endpoints.countSlotsByDay, ({ caller, query }) => slots.countByDay(caller, query));
   route(endpoints.createBooking, async ({ caller, body, headers, setStatus }) => {
     const { booking, repeated } = await book(services, caller, body, headers['idempotency-key']);
     if (repeated) setStatus(200);

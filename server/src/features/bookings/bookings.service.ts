@@ -26,7 +26,7 @@ import {
   type BookingChanges,
 } from './booking-changes';
 import { insertBooking, readBooking, readStanding, updatePlacement } from './bookings.queries';
-import { readOffer, type CurrentOffer, type OfferRequest } from './offer.queries';
+import { readOffers, requireOffer, type CurrentOffer, type OfferRequest } from './offer.queries';
 
 interface Outcome {
   booking: Booking;
@@ -83,18 +83,17 @@ export async function book(
     consumer,
     { resourceId: asked.resourceId },
     async (query) => {
-      const reading = readOffer(query, consumer, asked, ZonedDay.at(consumer.timeZone, start));
-      // A repeat is answered even if its resource has been deleted since, so the offer's refusal waits.
-      const [standing] = await Promise.all([
+      const [standing, [found]] = await Promise.all([
         readStanding(query, consumer.userId, key, services.now()),
-        reading.catch(() => undefined),
+        readOffers(query, [{ ...asked, member: consumer, during: ZonedDay.at(consumer.timeZone, start) }]),
       ]);
+      // A repeat is answered even if its resource has been deleted since.
       if (standing.earlier) {
         requireSameRequest(standing.earlier.requestedSlot, slot);
         return { booking: await readBooking(query, consumer, standing.earlier.id), changes: NO_CHANGES };
       }
 
-      const offer = await reading;
+      const offer = requireOffer(found);
       const now = services.now();
       const span = requireOfferedSpan(offer, start, now);
       requireRoomUnderCap(standing.futureBookings);
@@ -140,7 +139,10 @@ export async function move(
       requireUnlocked(moveBarrier(before, now));
       requireCurrentVersion(before, asked.version);
       const target = { resourceId, capabilityId, movingId: id };
-      const offer = await readOffer(query, actor, target, ZonedDay.at(actor.timeZone, start));
+      const [found] = await readOffers(query, [
+        { ...target, member: actor, during: ZonedDay.at(actor.timeZone, start) },
+      ]);
+      const offer = requireOffer(found);
       const placed = place(offer, target, requireOfferedSpan(offer, start, now));
       const booking = { ...before, ...placed, version: before.version + 1 };
       const [, changes] = await Promise.all([
