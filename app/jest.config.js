@@ -19,4 +19,5 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 120_000 };
+// One process: each further worker would compile and warm up React Native again.
+module.exports = { projects: [project('ios'), project('android')], maxWorkers: 1, testTimeout: 120_000 };
