@@ -62,10 +62,11 @@ export default defineConfig(
   { ignores: ['app/src/**'], languageOptions: { globals: globals.node } },
   {
     extends: [importPlugin.flatConfigs.typescript],
+    // Following imports into packages takes minutes, and tsc checks those already.
     settings: {
-      'import/resolver': {
-        typescript: { project: join(root, '{app/,}tsconfig.json'), noWarnOnMultipleProjects: true },
-      },
+      'import/resolver': { typescript: true },
+      'import/ignore': ['node_modules'],
+      'import/cache': { lifetime: Infinity },
     },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],

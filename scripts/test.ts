@@ -21,16 +21,27 @@ const tool = (...args: Parameters<typeof spawnTool>): Promise<void> => succeeded
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeArgs = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
-const checks: Check[] = [
+const sourceChecks: Check[] = [
   { name: 'lint', run: () => tool('eslint', ['.', '--max-warnings=0']) },
   { name: 'format', run: () => tool('prettier', ['--check', '.']) },
   { name: 'server-types', run: () => tool('tsc', ['-p', '.']) },
   { name: 'app-types', run: () => tool('tsc', ['-p', 'app']) },
+  {
+    name: 'app',
+    run: (file) => tool('jest', ['--ci', '--json', `--outputFile=${file}`], { cwd: 'app' }),
+    report: jestReport,
+  },
+];
+
+const buildChecks: Check[] = [
   { name: 'build', run: () => buildServer().then(buildWeb) },
   {
     name: 'phone-bundles',
     run: () => exportApp(inProject('.cache', 'phone'), ['-p', 'ios', '-p', 'android', ...bytecodeArgs]),
   },
+];
+
+const systemChecks: Check[] = [
   {
     name: 'server',
     run: (file) =>
@@ -41,11 +52,6 @@ const checks: Check[] = [
         '--reporter=json',
         `--outputFile.json=${file}`,
       ]),
-    report: jestReport,
-  },
-  {
-    name: 'app',
-    run: (file) => tool('jest', ['--ci', '--json', `--outputFile=${file}`], { cwd: 'app' }),
     report: jestReport,
   },
   {
@@ -82,7 +88,7 @@ async function runCheck({ name, run, report }: Check): Promise<Tally> {
   return { passed: tally.passed, failed };
 }
 
-const names = checks.map(({ name }) => name);
+const names = [...sourceChecks, ...buildChecks, ...systemChecks].map(({ name }) => name);
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : names;
 if (!chosen.every((name) => names.includes(name))) throw new Error(`The checks are: ${names.join(', ')}.`);
 
@@ -90,12 +96,19 @@ await setUpForTests();
 mkdirSync(inProject('.cache', 'reports'), { recursive: true });
 const total: Tally = { passed: 0, failed: 0 };
 const failedChecks: string[] = [];
-for (const check of checks.filter(({ name }) => chosen.includes(name))) {
-  const { passed, failed } = await runCheck(check);
-  total.passed += passed;
-  total.failed += failed;
-  if (failed) failedChecks.push(check.name);
+
+async function runInTurn(checks: Check[]): Promise<void> {
+  for (const check of checks.filter(({ name }) => chosen.includes(name))) {
+    const { passed, failed } = await runCheck(check);
+    total.passed += passed;
+    total.failed += failed;
+    if (failed) failedChecks.push(check.name);
+  }
 }
+
+// The first two groups keep about one core busy each. The system checks need every core.
+await Promise.all([runInTurn(sourceChecks), runInTurn(buildChecks)]);
+await runInTurn(systemChecks);
 if (failedChecks.length) console.log(`\nFailed checks: ${failedChecks.join(', ')}`);
 console.log(`\n${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed ? 1 : 0;
