@@ -11,6 +11,14 @@ import { ok } from '../../server/test/support/api-client';
 import { foundClub, type Club, type Person } from './club';
 import { START, startSite, ZONE, type Site } from './site';
 
+// Chromium builds its address bar's pop-ups for every window, which costs a third of the run.
+// This list replaces Playwright's own, so it repeats the entries that keep the browser off the network.
+const UNWANTED_FEATURES = [
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess', 'PaintHolding'],
+  ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+];
+const CHROMIUM_ARGS = ['--disable-gpu', `--disable-features=${UNWANTED_FEATURES.join()}`];
+
 interface OpenOptions extends BrowserContextOptions {
   /** Runs before the app loads. */
   prepare?: (page: Page) => Promise<unknown>;
@@ -25,7 +33,7 @@ export const test = base.extend<
 >({
   launchOptions: [
     async ({ launchOptions }, use) =>
-      use({ ...launchOptions, executablePath: await ensureChromium(), args: ['--disable-gpu'] }),
+      use({ ...launchOptions, executablePath: await ensureChromium(), args: CHROMIUM_ARGS }),
     { scope: 'worker' },
   ],
 
