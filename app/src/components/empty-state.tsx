@@ -15,7 +15,13 @@ export interface EmptyStateProps {
 }
 
 const styles = StyleSheet.create({
-  box: { alignItems: 'center', alignSelf: 'center', maxWidth: 340, paddingVertical: SPACE.xxl },
+  box: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    maxWidth: 340,
+    paddingVertical: SPACE.xxl,
+    paddingHorizontal: SPACE.s,
+  },
   action: { marginTop: SPACE.s, paddingHorizontal: SPACE.xl },
 });
 

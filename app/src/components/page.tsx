@@ -11,7 +11,9 @@ import { Txt } from './txt';
 const useStyles = paletteStyles((palette) => ({
   bar: { minHeight: SIZE.target + SPACE.xl, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   body: { gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xxs },
+  scroller: { flex: 1 },
   dock: {
+    flexShrink: 1,
     padding: SPACE.l,
     marginHorizontal: -1,
     borderWidth: 1,
@@ -67,8 +69,13 @@ export function SubPage({ title, subtitle, action, children }: PageProps): React
 }
 
 export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().body}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.body}
+    >
       {children}
     </ScrollView>
   );

@@ -1,5 +1,6 @@
 import { noteField } from '@resource-booking/domain/bookings.contract';
 import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/button';
 import { Callout } from '../../../components/callout';
 import { DiscardGuard } from '../../../components/discard-guard';
@@ -8,6 +9,7 @@ import { Column } from '../../../components/layout';
 import { Dock } from '../../../components/page';
 import { TextBox } from '../../../components/text-field';
 import { Txt } from '../../../components/txt';
+import { SPACE } from '../../../constants/theme';
 import { slotText } from '../../../core/wording';
 import type { ClaimState } from '../hooks/use-claim';
 
@@ -20,33 +22,44 @@ interface ConfirmDockProps {
   barrier: string | null;
 }
 
+// The padding leaves room for the note's focus ring.
+const styles = StyleSheet.create({ details: { gap: SPACE.m, padding: 1 } });
+
 export function ConfirmDock({ claim, what, takesNote, barrier }: ConfirmDockProps): ReactElement {
   const { slot, phase } = claim;
   const [note, setNote] = useState('');
   const noteError = noteField.safeParse(note).error?.issues[0]?.message;
+  const problem = barrier ?? claim.problem;
+  const isSent = phase === 'sending' || phase === 'unanswered';
+  const showsNote = takesNote && (note !== '' || (!!slot && phase !== 'unanswered'));
   return (
     <Dock>
-      <Callout text={barrier ?? claim.problem} />
-      {slot && (
-        <Column>
-          <Txt as="time">{slotText(slot)}</Txt>
-          <Txt as="small" colour="muted" numberOfLines={1}>
-            {what}
-          </Txt>
-        </Column>
-      )}
-      {takesNote && (slot || note !== '') && (
-        <LabelledField label="Note (optional)" error={noteError}>
-          <TextBox
-            label="Note (optional)"
-            placeholder="Only you and the managers see it"
-            value={note}
-            onChangeText={setNote}
-            isWrong={!!noteError}
-            readOnly={phase === 'sending' || phase === 'unanswered'}
-            returnKeyType="done"
-          />
-        </LabelledField>
+      {/* With the keyboard up or large text, this part scrolls and Confirm stays in view. */}
+      {(problem || slot || showsNote) && (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.details}>
+          <Callout text={problem} />
+          {slot && (
+            <Column>
+              <Txt as="time">{slotText(slot)}</Txt>
+              <Txt as="small" colour="muted" numberOfLines={1}>
+                {what}
+              </Txt>
+            </Column>
+          )}
+          {showsNote && (
+            <LabelledField label="Note (optional)" error={noteError}>
+              <TextBox
+                label="Note (optional)"
+                placeholder="Only you and the managers see it"
+                value={note}
+                onChangeText={setNote}
+                isWrong={!!noteError}
+                readOnly={isSent}
+                returnKeyType="done"
+              />
+            </LabelledField>
+          )}
+        </ScrollView>
       )}
       <Button
         writes
@@ -55,7 +68,7 @@ export function ConfirmDock({ claim, what, takesNote, barrier }: ConfirmDockProp
         disabled={phase === 'choosing' || !!noteError || !!barrier}
         onPress={() => claim.confirm(note)}
       />
-      <DiscardGuard when={note !== '' && phase !== 'sending' && phase !== 'unanswered'} />
+      <DiscardGuard when={note !== '' && !isSent} />
     </Dock>
   );
 }

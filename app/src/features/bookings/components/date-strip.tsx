@@ -67,7 +67,7 @@ export function DateStrip({ days, value, onChange, more }: DateStripProps): Reac
                 date === opening
                   ? ({ nativeEvent }) =>
                       strip.current?.scrollTo({
-                        x: Math.max(0, nativeEvent.layout.x - 2 * CELL_WIDTH),
+                        x: Math.max(0, nativeEvent.layout.x - 2 * (CELL_WIDTH + SPACE.s)),
                         animated: false,
                       })
                   : undefined

@@ -13,7 +13,7 @@ const spanOf = (slot: Slot): Span => ({ start: Date.parse(slot.startsAt), end: D
 
 const ALREADY_YOURS = 'You already have a booking at this time. It is in My bookings.';
 export const NOT_OFFERED = 'This time is no longer offered. Choose another.';
-export const MAY_BE_SAVED = 'It may have gone through. Retry is safe, and never books twice.';
+export const MAY_BE_SAVED = 'This may already be saved. Retry is safe, and never books twice.';
 
 export const refusalText = ({ yours, message }: RefusalBody): string =>
   yours && !isManager() ? ALREADY_YOURS : message;
