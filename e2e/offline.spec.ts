@@ -4,8 +4,12 @@ import { expect, test } from './support/fixtures';
 import { withoutLiveEvents } from './support/network';
 import { alert, bookingCards, button, heading, storedOnDevice, tab, text, toggle } from './support/screen';
 
-const apiOnly = (handle: (route: Route) => Promise<void>) => (route: Route) =>
-  route.request().resourceType() === 'xhr' ? handle(route) : route.continue();
+/** The profile call is left hanging: if it failed first, the lists would pause and never fail. */
+async function serverAway(route: Route) {
+  const request = route.request();
+  if (request.resourceType() !== 'xhr') await route.continue();
+  else if (!request.url().endsWith('/me')) await route.abort('connectionrefused');
+}
 
 test('the cache survives restarts while the server is away, shows its age, and catches up', async ({
   open,
@@ -17,12 +21,10 @@ test('the cache survives restarts while the server is away, shows its age, and c
   const page = await open(ada);
   await expect.poll(() => storedOnDevice(page)).toContain('Doubles');
 
-  await page.route(
-    '**',
-    apiOnly((route) => route.abort('connectionrefused')),
-  );
+  await page.goto('about:blank');
+  await page.route('**', serverAway);
   await page.context().clock.setSystemTime(site.now() + 2.2 * millisecondsInDay);
-  await page.reload();
+  await page.goto('/');
   await expect(alert(page, 'You are offline')).toBeVisible();
   // The second restart reads what the first stored after its fetches had failed.
   await expect.poll(() => storedOnDevice(page)).toMatch(/errorUpdateCount\\":1/);

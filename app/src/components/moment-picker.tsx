@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { dateAtUtc, spokenDate } from '@resource-booking/domain/calendar';
 import { useContext, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -26,10 +26,13 @@ export function MomentPicker({
     timeZoneName: 'UTC',
     value: new Date(isDate ? `${value}T12:00:00Z` : `2024-01-01T${value}:00Z`),
   };
-  const pick = (_event: unknown, moment: Date): void => {
-    if (Platform.OS === 'android') close();
+  const pick = (_event: unknown, moment: Date): void =>
     onChange(isDate ? dateAtUtc(moment.getTime()) : moment.toISOString().slice(11, 16));
-  };
+  // As a component, Android's dialog would jump back to the old value whenever this screen redraws.
+  const open = (): void =>
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open({ ...shared, is24Hour: true, onValueChange: pick })
+      : setOpen(true);
 
   return (
     <>
@@ -38,12 +41,9 @@ export function MomentPicker({
         text={text ?? (isDate ? spokenDate(value) : value)}
         icon={isDate ? 'calendar-outline' : 'time-outline'}
         disabled={disabled}
-        onPress={() => setOpen(true)}
+        onPress={open}
       />
-      {isOpen && Platform.OS === 'android' && (
-        <DateTimePicker {...shared} is24Hour onValueChange={pick} onDismiss={close} />
-      )}
-      {isOpen && Platform.OS === 'ios' && (
+      {isOpen && (
         <Sheet title={label} onClose={close}>
           <DateTimePicker
             {...shared}
