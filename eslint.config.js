@@ -35,8 +35,8 @@ const layers = [
     except: ['node_modules'],
     message: 'The domain imports neither side.',
   },
-  { target: 'app', from: 'server', message: 'The app reaches the server only through the contract.' },
-  { target: 'server', from: 'app', message: 'The server imports nothing of the app.' },
+  { target: 'app/src', from: 'server', message: 'The app reaches the server only through the contract.' },
+  { target: 'server/src', from: 'app', message: 'The server imports nothing of the app.' },
   { target: 'app/src/features', from: 'app/src/navigation', message: 'Navigation is above the features.' },
   {
     target: ['components', 'core', 'store', 'hooks', 'constants'].map((layer) => `app/src/${layer}`),

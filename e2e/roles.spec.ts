@@ -120,6 +120,8 @@ test('nothing of one user remains for the next, not even a reply in flight', asy
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await storedOnDevice(page)).not.toContain('Private note');
   await expect.poll(async () => (await ada.api.get('/me')).status).toBe(401);
 
   await enterCredentials(page, 'Sign in', ben.email);

@@ -5,7 +5,7 @@ const CONTROL = /\p{Cc}/u;
 const VISIBLE = /[^\s\p{Cf}]/u;
 const EMAIL = /^[^\s@"<>(),;:\\[\]\p{C}]{1,64}@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;
 
-export const characterCount = (text: string): number => [...text].length;
+const characterCount = (text: string): number => [...text].length;
 
 /** Any text that PostgreSQL can hold, counted in characters. */
 export const textField = (label: string, max: number): z.ZodString =>

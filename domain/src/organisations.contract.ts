@@ -3,7 +3,7 @@ import { meSchema, roleSchema } from './accounts.contract';
 import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
 import { idField, nameField, textField } from './fields';
 
-export const organisationSchema = z.object({
+const organisationSchema = z.object({
   id: z.string(),
   name: z.string(),
   timeZone: z.string(),

@@ -5,6 +5,12 @@ CREATE EXTENSION IF NOT EXISTS btree_gist;
 -- Sorts as people do: case plays no part, and "Court 2" comes before "Court 10".
 CREATE COLLATION natural_order (provider = icu, locale = 'und-u-kn-true');
 
+-- A version 7 UUID. Ids that rise with time keep the busy tables' index writes on a few pages.
+CREATE FUNCTION time_ordered_id() RETURNS uuid LANGUAGE sql VOLATILE RETURN (
+  lpad(to_hex(floor(date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0')
+    || '7' || right(gen_random_uuid()::text, 21)
+)::uuid;
+
 CREATE TYPE member_role AS ENUM ('manager', 'consumer');
 CREATE TYPE rule_kind AS ENUM ('recurring', 'one_off');
 CREATE TYPE booking_status AS ENUM ('active', 'cancelled');
@@ -107,7 +113,7 @@ CREATE INDEX availability_rules_by_resource ON availability_rules (resource_id, 
 CREATE INDEX availability_rules_by_organisation ON availability_rules (org_id, position);
 
 CREATE TABLE bookings (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid PRIMARY KEY DEFAULT time_ordered_id(),
   org_id uuid NOT NULL,
   resource_id uuid NOT NULL,
   capability_id uuid NOT NULL,
@@ -139,7 +145,7 @@ CREATE INDEX bookings_by_capability ON bookings (capability_id, starts_at);
 CREATE INDEX bookings_by_canceller ON bookings (cancelled_by) WHERE cancelled_by IS NOT NULL;
 
 CREATE TABLE notifications (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid PRIMARY KEY DEFAULT time_ordered_id(),
   position bigint GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
   booking_id uuid NOT NULL REFERENCES bookings ON DELETE CASCADE,

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-// eslint-disable-next-line import/no-restricted-paths -- this test holds the fake to the server's contract
 import { FakeServer } from '../../app/test/fake-server/fake-server';
 import { apiClient } from './support/api-client';
 import { bookingContract } from './support/booking-contract';

@@ -83,8 +83,9 @@ test('one address gets five mails of a kind an hour, and an unknown one is answe
 
 test('a user past 1,200 requests a minute is refused, and others are not', async () => {
   const [user, other] = [await signUp(api), await signUp(api)];
+  // Half are refused, and count all the same.
   for (let wave = 0; wave < 24; wave++)
-    expect(statusCount(await repeat(50, () => user.get('/me')), 200)).toBe(50);
+    expect(statusCount(await repeat(50, (index) => user.get(index % 2 ? '/me' : '/rules')), 200)).toBe(25);
   const refused = await user.get('/me');
   expect([refused.status, refused.body.message]).toEqual([
     429,

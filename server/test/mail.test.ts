@@ -19,7 +19,11 @@ await new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve));
 afterAll(() => new Promise<void>((resolve) => smtp.close(resolve)));
 
 const SMTP_URL = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
-const { api } = await testServer({ SMTP_URL, MAIL_FROM: 'Court Club <desk@example.com>' });
+const { api } = await testServer({
+  SMTP_URL,
+  DATA_DIR: '/dev/null/unusable',
+  MAIL_FROM: 'Court Club <desk@example.com>',
+});
 
 test('a mail server that hangs and then refuses fails no registration, and Resend recovers', async () => {
   const hanging = new Promise<(error: Error) => void>((resolve) => (greet = resolve));
@@ -37,4 +41,8 @@ test('a mail server that hangs and then refuses fails no registration, and Resen
   const link = new URL(/http\S+/.exec(inbox[0].text!)![0]);
   expect(link.origin + link.pathname).toBe(`${api.url}/app/verify`);
   expect(outcome(await api.post('/auth/verify', { token: link.searchParams.get('token') }))).toBe('204');
+});
+
+test('with a mail server, deleting an account needs no data folder', async () => {
+  expect(outcome(await (await signUp(api)).delete('/me'))).toBe('204');
 });

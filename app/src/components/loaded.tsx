@@ -21,7 +21,12 @@ const styles = StyleSheet.create({ spinner: { padding: SPACE.xxl } });
 
 export function Spinner(): ReactElement {
   return (
-    <ActivityIndicator aria-label="Loading" size="large" color={usePalette().accent} style={styles.spinner} />
+    <ActivityIndicator
+      accessibilityLabel="Loading"
+      size="large"
+      color={usePalette().accent}
+      style={styles.spinner}
+    />
   );
 }
 

@@ -36,7 +36,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
         )}
       </Tap>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

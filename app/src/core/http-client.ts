@@ -25,8 +25,13 @@ interface RequestParts {
   body?: unknown;
 }
 
-function failureOf({ response, code }: AxiosError<Partial<RefusalBody> | undefined>): CallFailure {
-  if (!response) return new CallFailure(code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+function failureOf(
+  { response, code }: AxiosError<Partial<RefusalBody> | undefined>,
+  waitedMs: number,
+): CallFailure {
+  // Android reports a timeout as any other network error.
+  if (!response)
+    return new CallFailure(code === 'ETIMEDOUT' || waitedMs >= TIMEOUT_MS ? 'timeout' : 'offline');
   const { status, data } = response;
   if (UNREACHABLE.includes(status)) return new CallFailure('offline');
   if (status >= 500 || !data?.code || !data.message) return new CallFailure('fault');
@@ -39,6 +44,7 @@ export async function callApi<E extends Endpoint>(
   request: RequestOf<E> & RequestParts,
 ): Promise<ReplyOf<E>> {
   const { token } = useAccount.getState();
+  const sentAt = performance.now();
   try {
     const { data, status } = await http.request<ReplyOf<E>>({
       method: endpoint.method,
@@ -60,7 +66,7 @@ export async function callApi<E extends Endpoint>(
   } catch (error) {
     if (!isAxiosError<Partial<RefusalBody> | undefined>(error)) throw error;
     if (useAccount.getState().token !== token) throw new CallFailure('abandoned');
-    const failure = failureOf(error);
+    const failure = failureOf(error, performance.now() - sentAt);
     reportFailedCall(`${endpoint.method} ${endpoint.path}`, error.response?.status ?? failure.kind);
     if (failure.kind === 'offline') useReach.setState({ serverAnswers: false });
     if (token && failure.refusal?.code === 'signed_out') forgetAccount('expired');

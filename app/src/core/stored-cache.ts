@@ -4,9 +4,11 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
   removeOldestQuery,
   type PersistedClient,
+  type PersistedQueryClientSaveOptions,
 } from '@tanstack/react-query-persist-client';
 import { useAccount, type AccountState } from '../store/account.store';
 import { queryCache } from './query-cache';
@@ -35,30 +37,27 @@ function isWorthKeeping({ state, meta }: Query): boolean {
 
 const ownerOf = ({ me }: AccountState): string => (me ? `${me.id} ${me.organisation?.id}` : '');
 
-const saveFor = (owner: string): (() => void) =>
-  persistQueryClientSubscribe({
-    queryClient: queryCache,
-    persister,
-    buster: owner,
-    dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
-  });
+const storeFor = (owner: string): PersistedQueryClientSaveOptions => ({
+  queryClient: queryCache,
+  persister,
+  buster: owner,
+  dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
+});
 
 /** Restores the stored lists, and keeps them only while the same user is in the same organisation. */
 export async function startStoredCache(): Promise<void> {
   const owner = ownerOf(useAccount.getState());
   // An unreadable cache has been removed by the time this rejects, and the app starts without it.
-  await persistQueryClientRestore({
-    queryClient: queryCache,
-    persister,
-    buster: owner,
-    maxAge: Infinity,
-  }).catch(() => undefined);
-  let stopSaving = saveFor(owner);
+  await persistQueryClientRestore({ ...storeFor(owner), maxAge: Infinity }).catch(() => undefined);
+  let stopSaving = persistQueryClientSubscribe(storeFor(owner));
   useAccount.subscribe((state, before) => {
     if (ownerOf(state) === ownerOf(before)) return;
     stopSaving();
-    stopSaving = saveFor(ownerOf(state));
     queryCache.clear();
+    const store = storeFor(ownerOf(state));
+    // Saving is throttled: the removal acts at once, and the empty save replaces one that still waits.
     void persister.removeClient();
+    void persistQueryClientSave(store);
+    stopSaving = persistQueryClientSubscribe(store);
   });
 }

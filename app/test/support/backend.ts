@@ -1,4 +1,3 @@
-/* eslint-disable import/no-restricted-paths -- the tests of both sides set up their club in one way */
 import type { Endpoint } from '@resource-booking/domain/endpoint';
 import { apiClient } from '../../../server/test/support/api-client';
 import { openClub, type User } from '../../../server/test/support/club';

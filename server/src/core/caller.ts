@@ -57,12 +57,11 @@ export function callerFinder(query: Query, now: () => number): FindCaller {
 export const noOrganisation = (): Refusal =>
   new Refusal(403, 'no_organisation', 'Join or create an organisation first.');
 
-export function requireAccess(caller: Caller | undefined, access: Exclude<Access, 'public'>): Caller {
+export function requireAccess(caller: Caller | undefined, access: Exclude<Access, 'public'>): void {
   if (!caller) throw signedOut();
-  if (access === 'account') return caller;
+  if (access === 'account') return;
   if (!caller.role) throw noOrganisation();
   if (access !== 'member' && access !== caller.role) {
     throw new Refusal(403, 'wrong_role', `Only a ${access} can do this.`);
   }
-  return caller;
 }

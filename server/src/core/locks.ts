@@ -13,32 +13,15 @@ export interface Locks {
   resourceId?: string;
 }
 
-const ORGANISATION_LOCK = {
-  shared: 'SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0))',
-  exclusive: 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-};
-
-/** The one lock order: organisation, acting user, booking, then resources by id. */
+/** The order is in `take_locks`, in the migrations, so that it costs one statement. */
 async function takeLocks(query: Query, locks: Locks): Promise<void> {
   const { organisation, userId, asMember, bookingId, resourceId } = locks;
-  const [, [user]] = await Promise.all([
-    organisation && query(ORGANISATION_LOCK[organisation.mode], [organisation.id]),
-    query<{ orgId: string | null }>(
-      'SELECT org_id AS "orgId" FROM profiles WHERE id = $1 FOR NO KEY UPDATE',
-      [userId],
-    ),
-    bookingId &&
-      query('SELECT FROM bookings WHERE id = $1 AND org_id = $2 FOR NO KEY UPDATE', [
-        bookingId,
-        organisation?.id,
-      ]),
-    (bookingId ?? resourceId) &&
-      query(
-        `SELECT FROM resources
-          WHERE id IN ($1, (SELECT resource_id FROM bookings WHERE id = $2)) AND org_id = $3
-          ORDER BY id FOR NO KEY UPDATE`,
-        [resourceId, bookingId, organisation?.id],
-      ),
+  const [user] = await query<{ orgId: string | null }>('SELECT take_locks($1, $2, $3, $4, $5) AS "orgId"', [
+    organisation?.id,
+    organisation?.mode === 'exclusive',
+    userId,
+    bookingId,
+    resourceId,
   ]);
   if (!user) throw signedOut();
   if (asMember && user.orgId !== organisation?.id) throw noOrganisation();

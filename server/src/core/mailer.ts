@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
@@ -26,14 +27,13 @@ export function createMailer(settings: Settings, background: Background): Mailer
   const from = settings.mailFrom;
   const folder = mailFolder(settings);
   const smtp = settings.smtpUrl && createTransport({ url: settings.smtpUrl, ...SMTP_TIMEOUTS });
-  const ensureFolder = (): Promise<unknown> => mkdir(folder, { recursive: true, mode: 0o700 });
 
   async function writeToFolder({ userId, to, subject, text }: Letter): Promise<void> {
     // The text is written as it is: quoted-printable would split the link for someone reading it in an editor.
     const headers = new MimeNode('text/plain; charset=utf-8')
       .setHeader({ from, to, subject, 'content-transfer-encoding': '8bit' })
       .buildHeaders();
-    await ensureFolder();
+    await mkdir(folder, { recursive: true, mode: 0o700 });
     const name = `${Date.now()}-${userId}-${randomUUID().slice(0, 8)}.eml`;
     await writeFile(join(folder, name), `${headers}\r\n\r\n${text}\r\n`, { mode: 0o600 });
   }
@@ -48,7 +48,7 @@ export function createMailer(settings: Settings, background: Background): Mailer
       if (!smtp) await settled;
     },
     async forget(userId) {
-      await ensureFolder();
+      if (!existsSync(folder)) return;
       const theirs = (await readdir(folder)).filter((name) => name.includes(userId));
       await Promise.all(theirs.map((name) => rm(join(folder, name), { force: true })));
     },

@@ -6,7 +6,7 @@ import { z } from 'zod';
 export const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
 export const cursorInstant = z.iso
-  .datetime()
+  .datetime({ precision: 3 })
   .refine((instant) => dateField.safeParse(instant.slice(0, 10)).success);
 export const cursorPosition = z.string().regex(/^\d{1,18}$/);
 

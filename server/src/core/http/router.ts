@@ -7,7 +7,7 @@ import { requireAccess, type Caller, type FindCaller, type Member } from '../cal
 
 declare module 'fastify' {
   interface FastifyRequest {
-    caller: Caller | null;
+    caller: Caller | undefined;
   }
   interface FastifyContextConfig {
     access?: Endpoint['access'];
@@ -15,7 +15,7 @@ declare module 'fastify' {
 }
 
 type CallerOf<E extends Endpoint> = E['access'] extends 'public'
-  ? null
+  ? undefined
   : E['access'] extends 'account'
     ? Caller
     : Member;
@@ -30,6 +30,10 @@ export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
 export type Route = <E extends Endpoint>(endpoint: E, handle: (call: Call<E>) => Promise<ReplyOf<E>>) => void;
 
 export const addressOf = (request: FastifyRequest): string => normalizeIP(request.ip ?? '');
+
+// Only an address that no route serves has none.
+const accessOf = (request: FastifyRequest): Endpoint['access'] =>
+  request.routeOptions.config.access ?? 'public';
 
 const jsonSchemaOf = (schema: z.ZodType, io: 'input' | 'output'): object =>
   z.toJSONSchema(schema, { target: 'openapi-3.0', io });
@@ -67,7 +71,7 @@ function parseParams(schema: z.ZodType | undefined, input: unknown): unknown {
 
 /** Guards every route registered after it, and refuses to register one that does not state its access. */
 export function guardRoutes(app: FastifyInstance, findCaller: FindCaller): Route {
-  app.decorateRequest('caller', null);
+  app.decorateRequest('caller');
   // zod validates, below: the JSON schemas of a request only describe it.
   app.setValidatorCompiler(() => () => true);
 
@@ -76,10 +80,16 @@ export function guardRoutes(app: FastifyInstance, findCaller: FindCaller): Route
   });
 
   app.addHook('onRequest', async (request) => {
-    const { access = 'public' } = request.routeOptions.config;
-    if (access === 'public') return;
+    if (accessOf(request) === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.caller = requireAccess(token ? await findCaller(token) : undefined, access);
+    request.caller = token ? await findCaller(token) : undefined;
+  });
+
+  // After the rate limit, so that refused requests count too, and before the body is read.
+  app.addHook('preParsing', (request, _, payload, done) => {
+    const access = accessOf(request);
+    if (access !== 'public') requireAccess(request.caller, access);
+    done(null, payload);
   });
 
   return (endpoint, handle) =>

@@ -10,6 +10,8 @@ import { seatSockets, type Reseat } from './seating';
 
 /** Events gather this long, so that a burst of bookings costs one NOTIFY and one fetch per client. */
 const BATCH_MS = 25;
+/** About what fits one NOTIFY. A larger batch would take a detour through a table. */
+const BATCH_SIZE = 32;
 const RECEIPT_TIMEOUT_MS = 5_000;
 
 /** The live connection of all server processes. Call it only after the commit. */
@@ -18,6 +20,7 @@ export class Live {
   private readonly reseat: Reseat;
   private readonly awaitedReceipts = new Map<string, (received: boolean) => void>();
   private outbox: Relayed[] = [];
+  private flushTimer?: NodeJS.Timeout;
   private delivering = Promise.resolve();
   private unlink?: () => Promise<void>;
 
@@ -69,10 +72,13 @@ export class Live {
   }
 
   private relay(message: Relayed): void {
-    if (this.outbox.push(message) === 1) setTimeout(() => void this.flush(), BATCH_MS);
+    const size = this.outbox.push(message);
+    if (size === 1) this.flushTimer = setTimeout(() => void this.flush(), BATCH_MS);
+    if (size === BATCH_SIZE) void this.flush();
   }
 
   private flush(): Promise<void> {
+    clearTimeout(this.flushTimer);
     const batch = this.outbox;
     if (batch.length === 0) return this.delivering;
     this.outbox = [];

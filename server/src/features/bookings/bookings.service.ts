@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Slot } from '@resource-booking/domain/availability.contract';
 import {
   cancelBarrier,
@@ -14,6 +13,7 @@ import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { slotTaken } from '@resource-booking/domain/refusal';
 import { describeSpan, overlaps, type Span } from '@resource-booking/domain/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
+import { v7 as timeOrderedId } from 'uuid';
 import type { Member } from '../../core/caller';
 import type { Query } from '../../core/database';
 import { memberLocks, withLocks, type Locks } from '../../core/locks';
@@ -99,7 +99,7 @@ export async function book(
       requireRoomUnderCap(standing.futureBookings);
       const booking: Booking = {
         ...place(offer, asked, span),
-        id: randomUUID(),
+        id: timeOrderedId(),
         status: 'active',
         note: asked.note || null,
         version: 1,

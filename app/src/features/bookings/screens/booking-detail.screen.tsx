@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Role } from '@resource-booking/domain/accounts.contract';
 import { cancelBarrier, moveBarrier } from '@resource-booking/domain/booking-rules';
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { useState, type ReactElement } from 'react';
@@ -20,13 +21,19 @@ import { BookingFacts } from '../components/booking-facts';
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '40%' } });
 
+function cancelConsequences(booking: Booking, role: Role, now: number): string {
+  const fate = Date.parse(booking.startsAt) > now ? 'becomes free for others' : 'is marked as cancelled';
+  const slot = `${booking.resource.name}, ${slotText(booking)}, ${fate}.`;
+  if (role === 'consumer') return `${slot} The managers are notified.`;
+  return booking.consumer ? `${slot} ${booking.consumer.displayName} is notified.` : slot;
+}
+
 function Actions({ booking, now }: { booking: Booking; now: number }): ReactElement {
   const stack = useStack<MemberRoutes>();
   const { role } = useMembership();
   const [isAsking, setAsking] = useState(false);
   const cannotCancel = cancelBarrier(booking, role, now);
   const cannotMove = moveBarrier(booking, now);
-  const told = role === 'manager' ? 'Whoever booked it is' : 'The managers are';
   return (
     <Dock>
       {cannotMove && (
@@ -55,7 +62,7 @@ function Actions({ booking, now }: { booking: Booking; now: number }): ReactElem
       {isAsking && (
         <WriteSheet
           title="Cancel this booking?"
-          text={`${booking.resource.name}, ${slotText(booking)}, becomes free for others. ${told} notified.`}
+          text={cancelConsequences(booking, role, now)}
           no="Keep it"
           yes="Cancel it"
           send={() => cancelBooking(booking.id).then(() => toast('Booking cancelled'))}
@@ -76,7 +83,7 @@ export function BookingDetailScreen({
       <ScrollBody>
         <Loaded query={query}>{(booking) => <BookingFacts booking={booking} now={now} />}</Loaded>
       </ScrollBody>
-      {query.data?.status === 'active' && <Actions booking={query.data} now={now} />}
+      {query.data?.status === 'active' && <Actions key={query.data.id} booking={query.data} now={now} />}
     </SubPage>
   );
 }

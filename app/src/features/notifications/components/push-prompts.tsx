@@ -36,7 +36,12 @@ export function PushHint(): ReactElement | null {
     );
   }
   if (systemNotices.asksOnTap)
-    return <Callout tone="accent" text={`${off} To get them, allow them in your browser's site settings.`} />;
+    return (
+      <Callout
+        tone="accent"
+        text={`${off} A desktop browser on HTTPS can allow them in its site settings.`}
+      />
+    );
   return (
     <Callout tone="accent" text={off}>
       <Button look="link" label="Open system settings" onPress={() => void Linking.openSettings()} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { RoundButton } from '../../../components/button';
 import { CardList } from '../../../components/card-list';
 import { SubPage } from '../../../components/page';
+import { ZoneNote } from '../../../components/zone-note';
 import type { MemberRoutes } from '../../../core/route-types';
 import { useNow } from '../../../hooks/use-now';
 import { useStack } from '../../../hooks/use-stack';
@@ -36,6 +37,7 @@ export function NotificationsScreen(): ReactElement {
     >
       <CardList
         query={{ ...notices, data: notices.data?.items }}
+        header={<ZoneNote />}
         card={(notice) => <NoticeCard notice={notice} now={now} onPress={() => open(notice)} />}
         empty={{
           icon: 'notifications-outline',
