@@ -1,6 +1,7 @@
 import type { DayCount } from '@resource-booking/domain/bookings.contract';
-import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../components/button';
 import { Row } from '../../../components/layout';
 import { Tap } from '../../../components/tap';
@@ -36,11 +37,54 @@ const useStyles = paletteStyles((palette) => ({
   chosen: { borderColor: palette.accent, backgroundColor: palette.accent },
 }));
 
+interface DayCellProps extends DayCount {
+  isChosen: boolean;
+  onChoose: (date: string) => void;
+  onLayout: ((event: LayoutChangeEvent) => void) | undefined;
+}
+
+// Memoised, so that a tap redraws two cells and not the whole strip.
+const DayCell = memo(function DayCell({
+  date,
+  free,
+  isChosen,
+  onChoose,
+  onLayout,
+}: DayCellProps): ReactElement {
+  const styles = useStyles();
+  const { weekday, day, month } = dateParts(date);
+  const ink = free > 0 ? 'ink' : 'muted';
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={`${shortDate(date)}, ${free > 0 ? free : 'nothing'} free`}
+      style={[styles.cell, free === 0 && styles.full, isChosen && styles.chosen]}
+      onPress={() => onChoose(date)}
+      onLayout={onLayout}
+    >
+      <Txt as="tag" colour={isChosen ? 'onAccent' : 'muted'}>
+        {weekday}
+      </Txt>
+      <Txt as="section" colour={isChosen ? 'onAccent' : ink} style={free === 0 && styles.struck}>
+        {day}
+      </Txt>
+      <Txt as="small" colour={isChosen ? 'onAccent' : 'muted'}>
+        {month}
+      </Txt>
+    </Tap>
+  );
+});
+
 export function DateStrip({ days, value, onChange, more }: DateStripProps): ReactElement {
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   // It scrolls to the day it opens on, and never again: a strip that moves under a thumb is mis-tapped.
   const [opening] = useState(value);
+  const reveal = useLatestCallback(({ nativeEvent }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * CELL_WIDTH), animated: false }),
+  );
+  const choose = useLatestCallback(onChange);
 
   return (
     <ScrollView
@@ -51,40 +95,15 @@ export function DateStrip({ days, value, onChange, more }: DateStripProps): Reac
       contentContainerStyle={styles.content}
     >
       <Row role="radiogroup" aria-label="Date">
-        {days.map(({ date, free }) => {
-          const { weekday, day, month } = dateParts(date);
-          const isChosen = date === value;
-          const ink = free > 0 ? 'ink' : 'muted';
-          return (
-            <Tap
-              key={date}
-              role="radio"
-              aria-checked={isChosen}
-              aria-label={`${shortDate(date)}, ${free > 0 ? free : 'nothing'} free`}
-              style={[styles.cell, free === 0 && styles.full, isChosen && styles.chosen]}
-              onPress={() => onChange(date)}
-              onLayout={
-                date === opening
-                  ? ({ nativeEvent }) =>
-                      strip.current?.scrollTo({
-                        x: Math.max(0, nativeEvent.layout.x - 2 * (CELL_WIDTH + SPACE.s)),
-                        animated: false,
-                      })
-                  : undefined
-              }
-            >
-              <Txt as="tag" colour={isChosen ? 'onAccent' : 'muted'}>
-                {weekday}
-              </Txt>
-              <Txt as="section" colour={isChosen ? 'onAccent' : ink} style={free === 0 && styles.struck}>
-                {day}
-              </Txt>
-              <Txt as="small" colour={isChosen ? 'onAccent' : 'muted'}>
-                {month}
-              </Txt>
-            </Tap>
-          );
-        })}
+        {days.map((day) => (
+          <DayCell
+            key={day.date}
+            {...day}
+            isChosen={day.date === value}
+            onChoose={choose}
+            onLayout={day.date === opening ? reveal : undefined}
+          />
+        ))}
       </Row>
       {more && <Button look="link" label="Later dates" busy={more.isLoading} onPress={more.load} />}
     </ScrollView>

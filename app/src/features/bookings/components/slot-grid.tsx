@@ -1,6 +1,7 @@
 import type { Slot } from '@resource-booking/domain/availability.contract';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { ChoicePicker } from '../../../components/choice-picker';
 import { Column } from '../../../components/layout';
 import { Tap } from '../../../components/tap';
@@ -36,9 +37,49 @@ const useStyles = paletteStyles((palette) => ({
   held: { opacity: 1, borderStyle: 'dashed', borderColor: palette.muted, backgroundColor: palette.well },
 }));
 
+interface SlotCellProps extends Slot {
+  width: '25%' | '50%';
+  isChosen: boolean;
+  isHeld: boolean;
+  onChoose: (slot: Slot) => void;
+}
+
+// Memoised on the slot's fields, so that a tap or a live change redraws only the cells that it touches.
+const SlotCell = memo(function SlotCell({
+  width,
+  isChosen,
+  isHeld,
+  onChoose,
+  ...slot
+}: SlotCellProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.place, { width }]}>
+      <Tap
+        role="radio"
+        aria-checked={isChosen}
+        aria-label={`${slot.localStart} to ${slot.localEnd}${isHeld ? ', held now' : ''}`}
+        disabled={isHeld}
+        style={[styles.slot, isChosen && styles.chosen, isHeld && styles.held]}
+        onPress={() => onChoose(slot)}
+      >
+        <Txt as="time" colour={isChosen ? 'onAccent' : 'ink'}>
+          {slot.localStart}
+        </Txt>
+        {isHeld && (
+          <Txt as="tag" colour="muted">
+            Held
+          </Txt>
+        )}
+      </Tap>
+    </View>
+  );
+});
+
 export function SlotGrid({ slots, chosen, held, onChoose }: SlotGridProps): ReactElement {
   const styles = useStyles();
   const width = useWindowDimensions().fontScale > 1.3 ? '50%' : '25%';
+  const choose = useLatestCallback(onChoose);
   const parts = byPartOfDay(slots);
   // Decided once, so that the page is not laid out anew when a slot goes.
   const [isDense] = useState(slots.length > MOST_AT_ONCE);
@@ -62,31 +103,16 @@ export function SlotGrid({ slots, chosen, held, onChoose }: SlotGridProps): Reac
             {group.title}
           </Txt>
           <View role="radiogroup" aria-label={group.title} style={styles.grid}>
-            {group.slots.map((slot) => {
-              const isChosen = slot.startsAt === chosen?.startsAt;
-              const isHeld = slot.startsAt === held?.startsAt;
-              return (
-                <View key={slot.startsAt} style={[styles.place, { width }]}>
-                  <Tap
-                    role="radio"
-                    aria-checked={isChosen}
-                    aria-label={`${slot.localStart} to ${slot.localEnd}${isHeld ? ', held now' : ''}`}
-                    disabled={isHeld}
-                    style={[styles.slot, isChosen && styles.chosen, isHeld && styles.held]}
-                    onPress={() => onChoose(slot)}
-                  >
-                    <Txt as="time" colour={isChosen ? 'onAccent' : 'ink'}>
-                      {slot.localStart}
-                    </Txt>
-                    {isHeld && (
-                      <Txt as="tag" colour="muted">
-                        Held
-                      </Txt>
-                    )}
-                  </Tap>
-                </View>
-              );
-            })}
+            {group.slots.map((slot) => (
+              <SlotCell
+                key={slot.startsAt}
+                {...slot}
+                width={width}
+                isChosen={slot.startsAt === chosen?.startsAt}
+                isHeld={slot.startsAt === held?.startsAt}
+                onChoose={choose}
+              />
+            ))}
           </View>
         </Column>
       ))}
