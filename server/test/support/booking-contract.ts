@@ -170,7 +170,13 @@ export function bookingContract(api: Api, clock: Clock) {
       expect(await noticesOf(club.manager)).toHaveLength(2);
       await ok(club.manager.patch(`/bookings/${id}`, { startsAt: monday('15:00') }));
       expect(outcome(await retry())).toBe('422 booking_changed');
-      expect(await noticesOf(one)).toMatchObject([{ kind: 'rescheduled', bookingId: id }]);
+      expect(await noticesOf(one)).toMatchObject([
+        {
+          kind: 'rescheduled',
+          bookingId: id,
+          body: 'Moved from Court 1, Match, Mon 1 Feb 2027 11:00–12:00 to Mon 1 Feb 2027 15:00–16:00.',
+        },
+      ]);
     });
 
     test('is refused to everyone once the booking has started or is cancelled', async () => {
