@@ -120,8 +120,6 @@ test('nothing of one user remains for the next, not even a reply in flight', asy
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
-  expect(await storedOnDevice(page)).not.toContain('Private note');
   await expect.poll(async () => (await ada.api.get('/me')).status).toBe(401);
 
   await enterCredentials(page, 'Sign in', ben.email);
@@ -134,6 +132,19 @@ test('nothing of one user remains for the next, not even a reply in flight', asy
   const left = (await storedOnDevice(page)) + (await page.content());
   for (const trace of ['Private note', 'Adalind', ada.email, ada.api.token!, id])
     expect(left).not.toContain(trace);
+});
+
+test('signing out takes the stored lists off the device at once', async ({ open, club }) => {
+  const ada = await club.join('Ada');
+  await club.book(ada, '10:00', { note: 'Private note' });
+  const page = await open(ada, '/app/settings');
+  await expect.poll(() => storedOnDevice(page)).toContain('Private note');
+  // Saving is throttled to once a second. After a pause, a wrong save would land at once.
+  await page.waitForTimeout(2500);
+
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await storedOnDevice(page)).not.toContain('Private note');
 });
 
 test('the last manager confirms twice, and the consumers return to Role choice', async ({ open, club }) => {
