@@ -17,6 +17,8 @@ const features = [
   'availability',
   'notifications',
   'bookings',
+  'closures',
+  'members',
   'removal',
 ];
 
@@ -64,7 +66,7 @@ export default defineConfig(
     extends: [importPlugin.flatConfigs.typescript],
     // Following imports into packages takes minutes, and tsc checks those already.
     settings: {
-      'import/resolver': { typescript: true },
+      'import/resolver': { typescript: { project: join(root, 'app', 'tsconfig.json') } },
       'import/ignore': ['node_modules'],
       'import/cache': { lifetime: Infinity },
     },

@@ -4,6 +4,7 @@ const FLOW = '/node_modules/(react-native|@react-native[^/]*)/(?!.*/ReactFabric-
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   roots: ['<rootDir>/test'],
   // A file named *.android.test.ts runs on that platform alone.
   testMatch: ['<rootDir>/test/+([a-z-]).test.ts', `<rootDir>/test/*.${platform}.test.ts`],

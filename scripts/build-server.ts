@@ -9,7 +9,7 @@ import { inProject } from './tools';
 export async function buildServer(): Promise<void> {
   const { outputFiles } = await build({
     absWorkingDir: inProject(),
-    entryPoints: ['server/src/launcher/cli.ts', 'server/src/launcher/worker.ts'],
+    entryPoints: { cli: 'server/src/launcher/cli.ts', worker: 'server/src/launcher/serving/worker.ts' },
     outdir: 'dist',
     bundle: true,
     platform: 'node',

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { findOnPath, findOrInstall } from '../server/src/launcher/system-packages';
+import { findOnPath, findOrInstall } from '#server/launcher/system/system-packages';
 
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 

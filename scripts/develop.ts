@@ -1,9 +1,9 @@
 // The server and Expo side by side, both reloading. With --phone, they are open to the local network.
 import { once } from 'node:events';
-import { reachableUrl, readSettings } from '../server/src/core/settings';
-import { freePort } from '../server/src/launcher/free-port';
-import { openDatabase } from '../server/src/launcher/open-database';
-import { stopSignal } from '../server/src/launcher/stop-signal';
+import { reachableUrl, readSettings } from '#server/core/settings';
+import { freePort } from '#server/launcher/serving/free-port';
+import { startConfiguredDatabase } from '#server/launcher/postgres/configured-database';
+import { stopSignal } from '#server/launcher/system/stop-signal';
 import { spawnTool } from './tools';
 
 const forPhone = process.argv.includes('--phone');
@@ -13,7 +13,7 @@ const port = await freePort(settings);
 const apiUrl = reachableUrl(settings.host, port);
 
 // Held here, so that it stays up while the server reloads.
-const database = await openDatabase(settings);
+const database = await startConfiguredDatabase(settings);
 const stopped = stopSignal();
 
 const watched = ['server/src', 'server/migrations', 'domain/src'].flatMap((path) => ['--include', path]);

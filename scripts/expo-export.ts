@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { succeeded } from '../server/src/launcher/child-exit';
+import { succeeded } from '#server/launcher/system/child-exit';
 import { inProject, spawnTool } from './tools';
 
 export async function exportApp(outputDir: string, args: string[]): Promise<void> {

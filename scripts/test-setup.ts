@@ -1,4 +1,4 @@
-import { ensurePostgresProgram } from '../server/src/launcher/postgres-programs';
+import { ensurePostgresProgram } from '#server/launcher/postgres/postgres-programs';
 import { ensureChromium } from './chromium';
 
 const USERS_OWN = /^(DATABASE_URL|DATA_DIR|SMTP_URL|PUBLIC_URL|HOST|PORT|NODE_ENV|EXPO_PUBLIC_.*)$/;

@@ -1,7 +1,7 @@
 // Runs every check, also after one has failed, and ends with the sum. Arguments choose checks by name.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import type { z } from 'zod';
-import { succeeded } from '../server/src/launcher/child-exit';
+import { succeeded } from '#server/launcher/system/child-exit';
 import { buildServer } from './build-server';
 import { buildWeb } from './build-web';
 import { exportApp } from './expo-export';

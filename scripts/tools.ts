@@ -1,6 +1,6 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
 import { join } from 'node:path';
-import { packageRoot } from '../server/src/core/package-root';
+import { packageRoot } from '#server/core/package-root';
 
 export const inProject = (...parts: string[]): string => join(packageRoot, ...parts);
 

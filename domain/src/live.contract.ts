@@ -22,6 +22,3 @@ export interface ClientEvents {
 
 /** The handshake is `auth: { token }`. A `connect_error` with this message means the token is not valid. */
 export const LIVE_SIGNED_OUT = 'signed_out';
-
-/** Where the web build serves its screens, and the two that mailed links open with `?token=`. */
-export const WEB_PATHS = { base: '/app', verify: '/app/verify', reset: '/app/reset' } as const;

@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { readSettings } from '../../server/src/core/settings';
-import { startPrivateDatabase } from '../../server/src/launcher/private-database';
-import { startServer } from '../../server/src/server';
+import { readSettings } from '#server/core/settings';
+import { startPrivateDatabase } from '#server/launcher/postgres/private-database';
+import { startServer } from '#server/server';
 
 /** Every test starts at this moment, in the server and in the browser: Friday 18:00 in Berlin. */
 export const START = Date.parse('2027-01-29T17:00:00Z');

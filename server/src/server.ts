@@ -1,27 +1,27 @@
 import type { AddressInfo } from 'node:net';
 import { endpoints } from '@resource-booking/domain/endpoints';
 import { millisecondsInHour } from 'date-fns/constants';
-import { countedAttempts, uncountedAttempts } from './core/attempts';
-import { Background } from './core/background';
-import { callerFinder } from './core/caller';
-import { openDatabase } from './core/database';
-import { removeExpired } from './core/housekeeping';
-import { createHttpServer } from './core/http/http-server';
-import { guardRoutes } from './core/http/router';
-import { serveWebBuild } from './core/http/web-build';
-import { Live } from './core/live/live';
-import { createMailer } from './core/mailer';
-import { migrate } from './core/migrate';
-import { LocalPushService, type PushService } from './core/push.service';
-import type { Services } from './core/services';
-import { reachableUrl, type Settings } from './core/settings';
-import { accountRoutes } from './features/accounts/accounts.routes';
-import { availabilityRoutes } from './features/availability/availability.routes';
-import { bookingRoutes } from './features/bookings/bookings.routes';
-import { catalogueRoutes } from './features/catalogue/catalogue.routes';
-import { notificationRoutes } from './features/notifications/notifications.routes';
-import { organisationRoutes } from './features/organisations/organisations.routes';
-import { removalRoutes } from './features/removal/removal.routes';
+import { countedAttempts, uncountedAttempts } from '#server/core/attempts';
+import { Background } from '#server/core/background';
+import { callerFinder } from '#server/core/caller';
+import { openDatabase } from '#server/core/database';
+import { removeExpired } from '#server/core/housekeeping';
+import { createHttpServer } from '#server/core/http/http-server';
+import { guardRoutes } from '#server/core/http/router';
+import { serveWebBuild } from '#server/core/http/web-build';
+import { Live } from '#server/core/live/live';
+import { createMailer } from '#server/core/mailer';
+import { migrate } from '#server/core/migrate';
+import { LocalPushService, type PushService } from '#server/core/push.service';
+import type { Services } from '#server/core/services';
+import { reachableUrl, type Settings } from '#server/core/settings';
+import { accountRoutes } from '#server/features/accounts/accounts.routes';
+import { availabilityRoutes } from '#server/features/availability/availability.routes';
+import { bookingRoutes } from '#server/features/bookings/bookings.routes';
+import { catalogueRoutes } from '#server/features/catalogue/catalogue.routes';
+import { notificationRoutes } from '#server/features/notifications/notifications.routes';
+import { organisationRoutes } from '#server/features/organisations/organisations.routes';
+import { removalRoutes } from '#server/features/removal/removal.routes';
 
 const FEATURES = [
   accountRoutes,

@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
-import { createHttpServer } from '../src/core/http/http-server';
-import { guardRoutes } from '../src/core/http/router';
-import { readSettings } from '../src/core/settings';
+import { createHttpServer } from '#server/core/http/http-server';
+import { guardRoutes } from '#server/core/http/router';
+import { readSettings } from '#server/core/settings';
 import { ok, type Api } from './support/api-client';
 import { MONDAY, monday } from './support/clock';
 import { openClub, PASSWORD, signUp } from './support/club';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { readSettings } from '../src/core/settings';
-import { startServer } from '../src/server';
+import { readSettings } from '#server/core/settings';
+import { startServer } from '#server/server';
 import { ok, outcome } from './support/api-client';
 import { PASSWORD, signInAgain, signUp } from './support/club';
 import { listen } from './support/live-client';

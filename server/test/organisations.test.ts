@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { withFreshCode } from '../src/features/organisations/organisation-code';
+import { withFreshCode } from '#server/features/organisations/organisation-code';
 import { allPages, ok, outcome } from './support/api-client';
 import { openClub, signUp } from './support/club';
 import { listen } from './support/live-client';

@@ -2,8 +2,8 @@ import type { Endpoint, Page, ReplyOf, RequestOf } from '@resource-booking/domai
 import { LIMITS } from '@resource-booking/domain/limits';
 import type { RefusalBody } from '@resource-booking/domain/refusal';
 import { create, isAxiosError, type AxiosError } from 'axios';
-import { forgetAccount, useAccount } from '../store/account.store';
-import { useReach } from '../store/reach.store';
+import { forgetAccount, useAccount } from '@/store/account.store';
+import { useReach } from '@/store/reach.store';
 import { CallFailure } from './call-failure';
 import { reportFailedCall } from './crash-reports';
 import { SERVER_ADDRESS } from './server-address';

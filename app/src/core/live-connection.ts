@@ -1,6 +1,6 @@
 import type { ClientEvents, ServerEvents, Stale } from '@resource-booking/domain/live.contract';
 import { io, type Socket } from 'socket.io-client';
-import { useAccount } from '../store/account.store';
+import { useAccount } from '@/store/account.store';
 import { catalogueChanged, fetchAgain } from './query-cache';
 import { refreshMe } from './refresh-me';
 import { SERVER_ADDRESS } from './server-address';

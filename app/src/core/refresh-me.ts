@@ -1,5 +1,5 @@
 import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
-import { useAccount } from '../store/account.store';
+import { useAccount } from '@/store/account.store';
 import { callApi } from './http-client';
 
 let lastAsked = 0;

@@ -10,7 +10,7 @@ import {
   type PersistedClient,
   type PersistedQueryClientSaveOptions,
 } from '@tanstack/react-query-persist-client';
-import { useAccount, type AccountState } from '../store/account.store';
+import { useAccount, type AccountState } from '@/store/account.store';
 import { queryCache } from './query-cache';
 
 /** A list is kept through a failed fetch, but the failure is not. */

@@ -1,8 +1,8 @@
 import { localDateAt } from '@resource-booking/domain/zoned-day';
 import { knownZone } from '@resource-booking/domain/organisations.contract';
 import { useEffect, useMemo, useState } from 'react';
-import { deviceZone } from '../core/device-zone';
-import { useMembership } from '../store/account.store';
+import { deviceZone } from '@/core/device-zone';
+import { useMembership } from '@/store/account.store';
 
 const TICK_MS = 15_000;
 

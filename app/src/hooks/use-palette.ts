@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { PALETTES, type Palette, type Scheme } from '../constants/theme';
+import { PALETTES, type Palette, type Scheme } from '@/constants/theme';
 
 export const SchemeContext = createContext<Scheme>('light');
 

@@ -1,6 +1,6 @@
 import { useNavigation, type ParamListBase } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { toast } from '../store/toast.store';
+import { toast } from '@/store/toast.store';
 
 export const useStack = <Routes extends ParamListBase>(): NativeStackNavigationProp<Routes> =>
   useNavigation<NativeStackNavigationProp<Routes>>();

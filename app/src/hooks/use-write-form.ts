@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { refusalOf } from '../core/call-failure';
+import { refusalOf } from '@/core/call-failure';
 import { useWrite } from './use-write';
 
 interface WriteFormOptions<Typed extends FieldValues, Parsed, Reply> {

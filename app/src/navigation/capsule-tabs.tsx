@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../components/icon';
-import { CornerCount } from '../components/pill';
-import { Tap } from '../components/tap';
-import { Txt } from '../components/txt';
-import { ROUND, SPACE } from '../constants/theme';
-import { paletteStyles } from '../hooks/use-palette';
+import { Icon, type IconName } from '@/components/base/icon';
+import { CornerCount } from '@/components/content/pill';
+import { Tap } from '@/components/base/tap';
+import { Txt } from '@/components/base/txt';
+import { ROUND, SPACE } from '@/constants/theme';
+import { paletteStyles } from '@/hooks/use-palette';
 
 const ICONS: Record<string, IconName> = {
   Bookings: 'calendar-outline',

@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import type { ConsumerRoutes } from '../core/route-types';
-import { BookScreen } from '../features/bookings/screens/book.screen';
-import { MyBookingsScreen } from '../features/bookings/screens/my-bookings.screen';
-import { PushInvitation } from '../features/notifications/components/push-prompts';
-import { useMe } from '../store/account.store';
+import type { ConsumerRoutes } from '@/core/route-types';
+import { BookScreen } from '@/features/bookings/screens/book.screen';
+import { MyBookingsScreen } from '@/features/bookings/screens/my-bookings.screen';
+import { PushInvitation } from '@/features/notifications/components/push-prompts';
+import { useMe } from '@/store/account.store';
 import { HomeFrame } from './home-frame';
 import { memberScreens } from './member-screens';
 

@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import type { GuestRoutes } from '../core/route-types';
-import { ForgotPasswordScreen } from '../features/accounts/screens/forgot-password.screen';
-import { RegisterScreen } from '../features/accounts/screens/register.screen';
-import { SignInScreen } from '../features/accounts/screens/sign-in.screen';
-import { WelcomeScreen } from '../features/accounts/screens/welcome.screen';
-import { useAccount } from '../store/account.store';
+import type { GuestRoutes } from '@/core/route-types';
+import { ForgotPasswordScreen } from '@/features/accounts/screens/forgot-password.screen';
+import { RegisterScreen } from '@/features/accounts/screens/register.screen';
+import { SignInScreen } from '@/features/accounts/screens/sign-in.screen';
+import { WelcomeScreen } from '@/features/accounts/screens/welcome.screen';
+import { useAccount } from '@/store/account.store';
 
 const Guest = createNativeStackNavigator<GuestRoutes>();
 

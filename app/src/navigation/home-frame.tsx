@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RoundButton } from '../components/button';
-import { Column } from '../components/layout';
-import { BarPage } from '../components/page';
-import { Txt } from '../components/txt';
-import type { MemberRoutes } from '../core/route-types';
-import { Bell } from '../features/notifications/components/bell';
-import { usePush } from '../features/notifications/hooks/use-push';
-import { useStack } from '../hooks/use-stack';
+import { RoundButton } from '@/components/controls/button';
+import { Column } from '@/components/base/layout';
+import { BarPage } from '@/components/pages/page';
+import { Txt } from '@/components/base/txt';
+import type { MemberRoutes } from '@/core/route-types';
+import { Bell } from '@/features/notifications/components/bell';
+import { usePush } from '@/features/notifications/hooks/use-push';
+import { useStack } from '@/hooks/use-stack';
 
 interface HomeFrameProps {
   eyebrow: string;

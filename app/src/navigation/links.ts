@@ -1,8 +1,8 @@
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
-import { WEB_PATHS } from '@resource-booking/domain/live.contract';
+import { WEB_PATHS } from '@resource-booking/domain/web-paths';
 import { createURL } from 'expo-linking';
-import type { RootRoutes } from '../core/route-types';
-import type { Stage } from '../store/account.store';
+import type { RootRoutes } from '@/core/route-types';
+import type { Stage } from '@/store/account.store';
 
 const MEMBER_PATHS = {
   BookingDetail: 'bookings/:id',

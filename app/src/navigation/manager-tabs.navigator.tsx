@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import type { ManagerTabRoutes } from '../core/route-types';
-import { DayBookingsScreen } from '../features/bookings/screens/day-bookings.screen';
-import { CapabilitiesScreen } from '../features/catalogue/screens/capabilities.screen';
-import { ResourcesScreen } from '../features/catalogue/screens/resources.screen';
-import { PushInvitation } from '../features/notifications/components/push-prompts';
-import { useManagers } from '../features/organisations/api/organisations.api';
-import { OrganisationScreen } from '../features/organisations/screens/organisation.screen';
-import { useMembership } from '../store/account.store';
+import type { ManagerTabRoutes } from '@/core/route-types';
+import { DayBookingsScreen } from '@/features/bookings/screens/day-bookings.screen';
+import { CapabilitiesScreen } from '@/features/catalogue/screens/capabilities.screen';
+import { ResourcesScreen } from '@/features/catalogue/screens/resources.screen';
+import { PushInvitation } from '@/features/notifications/components/push-prompts';
+import { useManagers } from '@/features/organisations/api/organisations.api';
+import { OrganisationScreen } from '@/features/organisations/screens/organisation.screen';
+import { useMembership } from '@/store/account.store';
 import { CapsuleTabs } from './capsule-tabs';
 import { HomeFrame } from './home-frame';
 

@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import type { ManagerRoutes } from '../core/route-types';
-import { AvailabilityScreen } from '../features/availability/screens/availability.screen';
-import { RuleEditScreen } from '../features/availability/screens/rule-edit.screen';
-import { CapabilityEditScreen } from '../features/catalogue/screens/capability-edit.screen';
-import { ResourceEditScreen } from '../features/catalogue/screens/resource-edit.screen';
-import { DeleteCapabilityRow } from '../features/removal/components/delete-capability-row';
-import { DeleteResourceRow } from '../features/removal/components/delete-resource-row';
+import type { ManagerRoutes } from '@/core/route-types';
+import { AvailabilityScreen } from '@/features/availability/screens/availability.screen';
+import { RuleEditScreen } from '@/features/availability/screens/rule-edit.screen';
+import { CapabilityEditScreen } from '@/features/catalogue/screens/capability-edit.screen';
+import { ResourceEditScreen } from '@/features/catalogue/screens/resource-edit.screen';
+import { DeleteCapabilityRow } from '@/features/removal/components/delete-capability-row';
+import { DeleteResourceRow } from '@/features/removal/components/delete-resource-row';
 import { ManagerHome } from './manager-tabs.navigator';
 import { memberScreens } from './member-screens';
 

@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { MemberRoutes } from '../core/route-types';
-import { SettingsScreen } from '../features/accounts/screens/settings.screen';
-import { RescheduleScreen } from '../features/bookings/screens/book.screen';
-import { BookingDetailScreen } from '../features/bookings/screens/booking-detail.screen';
-import { PushHint } from '../features/notifications/components/push-prompts';
-import { NotificationsScreen } from '../features/notifications/screens/notifications.screen';
-import { DeleteAccountRow } from '../features/removal/components/delete-account-row';
+import type { MemberRoutes } from '@/core/route-types';
+import { SettingsScreen } from '@/features/accounts/screens/settings.screen';
+import { RescheduleScreen } from '@/features/bookings/screens/book.screen';
+import { BookingDetailScreen } from '@/features/bookings/screens/booking-detail.screen';
+import { PushHint } from '@/features/notifications/components/push-prompts';
+import { NotificationsScreen } from '@/features/notifications/screens/notifications.screen';
+import { DeleteAccountRow } from '@/features/removal/components/delete-account-row';
 
 const { Screen } = createNativeStackNavigator<MemberRoutes>();
 

@@ -2,9 +2,9 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
-import { usePushPermission } from '../../src/features/notifications/push/permission.store';
-import { useAccount } from '../../src/store/account.store';
-import { useReach } from '../../src/store/reach.store';
+import { usePushPermission } from '@/features/notifications/push/permission.store';
+import { useAccount } from '@/store/account.store';
+import { useReach } from '@/store/reach.store';
 import { replaceBackend, START } from './backend';
 import { resetTray } from './fake-notifications';
 import { pickerModule } from './fake-picker-dialog';

@@ -2,8 +2,8 @@ import { jest } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { AppState, DeviceEventEmitter } from 'react-native';
-import { AppRoot } from '../../src/navigation/app-root';
-import { enterAccount } from '../../src/store/account.store';
+import { AppRoot } from '@/navigation/app-root';
+import { enterAccount } from '@/store/account.store';
 import { PASSWORD, type User } from './backend';
 
 const ROUND_TRIPS = 8;

@@ -1,11 +1,11 @@
 #!/usr/bin/env node
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { readSettings } from '../core/settings';
-import { backUp } from './backup';
-import { serveDemo } from './demo';
-import { restore } from './restore';
-import { serve } from './serve';
+import { readSettings } from '#server/core/settings';
+import { backUp } from './backups/backup';
+import { serveDemo } from './demo/demo';
+import { restore } from './backups/restore';
+import { serve } from './serving/serve';
 
 const HELP = `Usage: resource-booking [command]
 

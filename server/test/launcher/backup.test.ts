@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { migrate } from '../../src/core/migrate';
-import { programConnection } from '../../src/launcher/database-connection';
+import { migrate } from '#server/core/migrate';
+import { programConnection } from '#server/launcher/postgres/database-connection';
 import { createDatabase } from '../support/test-server';
 import { book, createClub } from './support/club';
 import {

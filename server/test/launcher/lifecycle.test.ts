@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { withConnection } from '../../src/launcher/database-connection';
-import { lockFolder } from '../../src/launcher/folder-lock';
+import { withConnection } from '#server/launcher/postgres/database-connection';
+import { lockFolder } from '#server/launcher/postgres/folder-lock';
 import { book, createClub, healthOf } from './support/club';
 import {
   allEnd,

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { packageRoot } from '../../src/core/package-root';
+import { packageRoot } from '#server/core/package-root';
 import { apiClient, ok } from '../support/api-client';
 import { listen } from '../support/live-client';
 import { createDatabase } from '../support/test-server';

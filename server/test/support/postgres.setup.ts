@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { startPrivateDatabase } from '../../src/launcher/private-database';
+import { startPrivateDatabase } from '#server/launcher/postgres/private-database';
 
 declare module 'vitest' {
   interface ProvidedContext {

@@ -4,8 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeEach, inject } from 'vitest';
-import { mailFolder, readSettings } from '../../src/core/settings';
-import { startServer, type ServerOptions } from '../../src/server';
+import { mailFolder, readSettings } from '#server/core/settings';
+import { startServer, type ServerOptions } from '#server/server';
 import { apiClient } from './api-client';
 import { START, type Clock } from './clock';
 

@@ -1,8 +1,8 @@
 import { LIMITS } from '@resource-booking/domain/limits';
 import { Refusal, slotTaken } from '@resource-booking/domain/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { TooManyAttempts } from '../attempts';
-import { DatabaseUnavailable } from '../database';
+import { TooManyAttempts } from '#server/core/attempts';
+import { DatabaseUnavailable } from '#server/core/database';
 
 type Failure = Error & { statusCode?: number; code?: string; constraint?: string };
 

@@ -3,7 +3,7 @@ import type { Endpoint, ParsedRequestOf, ReplyOf } from '@resource-booking/domai
 import { invalidInput, notFound, refusalSchema } from '@resource-booking/domain/refusal';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import { requireAccess, type Caller, type FindCaller, type Member } from '../caller';
+import { requireAccess, type Caller, type FindCaller, type Member } from '#server/core/caller';
 
 declare module 'fastify' {
   interface FastifyRequest {

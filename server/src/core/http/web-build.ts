@@ -1,5 +1,5 @@
 import fastifyStatic from '@fastify/static';
-import { WEB_PATHS } from '@resource-booking/domain/live.contract';
+import { WEB_PATHS } from '@resource-booking/domain/web-paths';
 import type { FastifyInstance } from 'fastify';
 import { setPageHeaders } from './security-headers';
 

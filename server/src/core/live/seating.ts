@@ -1,8 +1,8 @@
 import { idField } from '@resource-booking/domain/fields';
 import { LIVE_SIGNED_OUT } from '@resource-booking/domain/live.contract';
 import { z } from 'zod';
-import type { FindCaller } from '../caller';
-import type { Query } from '../database';
+import type { FindCaller } from '#server/core/caller';
+import type { Query } from '#server/core/database';
 import type { LiveServer, LiveSocket } from './live.types';
 import { rooms } from './rooms';
 

@@ -1,7 +1,7 @@
 import type { Me } from '@resource-booking/domain/accounts.contract';
 import { signedOut } from '@resource-booking/domain/refusal';
-import type { Query } from '../../core/database';
-import { digestOf, newToken } from '../../core/tokens';
+import type { Query } from '#server/core/database';
+import { digestOf, newToken } from '#server/core/tokens';
 
 export interface Account {
   id: string;

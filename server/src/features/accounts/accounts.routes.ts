@@ -1,6 +1,6 @@
 import { endpoints } from '@resource-booking/domain/endpoints';
-import type { Route } from '../../core/http/router';
-import type { Services } from '../../core/services';
+import type { Route } from '#server/core/http/router';
+import type { Services } from '#server/core/services';
 import { readMe } from './accounts.queries';
 import { register, rename, signIn, signOut } from './accounts.service';
 import { mailLink, resendVerification, resetPassword, verifyEmail } from './mailed-links.service';

@@ -1,10 +1,10 @@
 import type { Me, SignedIn } from '@resource-booking/domain/accounts.contract';
 import { Refusal } from '@resource-booking/domain/refusal';
-import { limitGuesses, TooManyAttempts } from '../../core/attempts';
-import type { Caller } from '../../core/caller';
-import { rooms } from '../../core/live/rooms';
-import { withLocks } from '../../core/locks';
-import type { Services } from '../../core/services';
+import { limitGuesses, TooManyAttempts } from '#server/core/attempts';
+import type { Caller } from '#server/core/caller';
+import { rooms } from '#server/core/live/rooms';
+import { withLocks } from '#server/core/locks';
+import type { Services } from '#server/core/services';
 import { findAccount, insertAccount, openSession, readMe, type Account } from './accounts.queries';
 import { mailLink } from './mailed-links.service';
 import { hashPassword, passwordMatches } from './passwords';

@@ -1,11 +1,11 @@
-import { WEB_PATHS } from '@resource-booking/domain/live.contract';
+import { WEB_PATHS } from '@resource-booking/domain/web-paths';
 import { Refusal } from '@resource-booking/domain/refusal';
 import { millisecondsInHour } from 'date-fns/constants';
-import type { Caller } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { rooms } from '../../core/live/rooms';
-import type { Services } from '../../core/services';
-import { digestOf, newToken } from '../../core/tokens';
+import type { Caller } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { rooms } from '#server/core/live/rooms';
+import type { Services } from '#server/core/services';
+import { digestOf, newToken } from '#server/core/tokens';
 import { readMe } from './accounts.queries';
 import { hashPassword } from './passwords';
 import { announceProfile } from './profile.events';

@@ -1,5 +1,5 @@
-import { rooms } from '../../core/live/rooms';
-import type { Services } from '../../core/services';
+import { rooms } from '#server/core/live/rooms';
+import type { Services } from '#server/core/services';
 import { organisationOf } from './accounts.queries';
 
 /** Tells the user's devices, and the managers who see this name in a list, that the profile changed. */

@@ -1,8 +1,8 @@
 import { endpoints } from '@resource-booking/domain/endpoints';
 import { previewSlots } from '@resource-booking/domain/rule-preview';
-import type { Route } from '../../core/http/router';
-import type { Services } from '../../core/services';
-import { changeCatalogue } from '../catalogue/catalogue.service';
+import type { Route } from '#server/core/http/router';
+import type { Services } from '#server/core/services';
+import { changeCatalogue } from '#server/features/catalogue/catalogue.service';
 import { deleteRule, insertRule, listRules, readLinked, readRule, updateRule } from './rules.queries';
 
 export function availabilityRoutes(route: Route, services: Services): void {

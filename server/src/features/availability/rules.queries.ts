@@ -3,11 +3,11 @@ import type { Capability } from '@resource-booking/domain/catalogue.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import { LIMITS } from '@resource-booking/domain/limits';
 import { invalidInput } from '@resource-booking/domain/refusal';
-import type { Query } from '../../core/database';
-import { cursorPosition, readCursor, toPage } from '../../core/paging';
-import { readCapabilities } from '../catalogue/capabilities.queries';
-import { found, requireRoom } from '../catalogue/catalogue.service';
-import { readResource } from '../catalogue/resources.queries';
+import type { Query } from '#server/core/database';
+import { cursorPosition, readCursor, toPage } from '#server/core/paging';
+import { readCapabilities } from '#server/features/catalogue/capabilities.queries';
+import { found, requireRoom } from '#server/features/catalogue/catalogue.service';
+import { readResource } from '#server/features/catalogue/resources.queries';
 
 // Dates are read as text: pg would turn them into local midnights, which shifts the day.
 export const RULE_WINDOW = `weekdays, left(day_start::text, 5) AS "dayStart", left(day_end::text, 5) AS "dayEnd",

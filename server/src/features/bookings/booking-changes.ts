@@ -1,11 +1,15 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { noticeBody } from '@resource-booking/domain/notice-body';
 import type { NoticeKind } from '@resource-booking/domain/notifications.contract';
-import type { Member } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { rooms } from '../../core/live/rooms';
-import type { Services } from '../../core/services';
-import { deliverNotices, writeNotices, type WrittenNotice } from '../notifications/notify.service';
+import type { Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { rooms } from '#server/core/live/rooms';
+import type { Services } from '#server/core/services';
+import {
+  deliverNotices,
+  writeNotices,
+  type WrittenNotice,
+} from '#server/features/notifications/notify.service';
 import { markCancelled, type CancelScope } from './bookings.queries';
 
 /** What a transaction did to bookings, kept to be announced once it has committed. */

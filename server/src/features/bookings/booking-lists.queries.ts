@@ -4,10 +4,10 @@ import { idField } from '@resource-booking/domain/fields';
 import { localDateAt, ZonedDay } from '@resource-booking/domain/zoned-day';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
-import type { Member } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { cursorInstant, NIL_ID, readCursor, toPage } from '../../core/paging';
-import { found } from '../catalogue/catalogue.service';
+import type { Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { cursorInstant, NIL_ID, readCursor, toPage } from '#server/core/paging';
+import { found } from '#server/features/catalogue/catalogue.service';
 import { BOOKING, queryBookings } from './bookings.queries';
 
 type ListQuery = PageQuery & { date?: string; resource?: string; when: 'upcoming' | 'past' };

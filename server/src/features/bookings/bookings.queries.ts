@@ -2,8 +2,8 @@ import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { notFound } from '@resource-booking/domain/refusal';
 import { describeSpan, type Span } from '@resource-booking/domain/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
-import type { Member } from '../../core/caller';
-import type { Query } from '../../core/database';
+import type { Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
 
 interface BookingRow extends Span, Pick<Booking, 'id' | 'status' | 'note' | 'version'> {
   resourceId: string;

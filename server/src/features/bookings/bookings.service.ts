@@ -14,10 +14,10 @@ import { slotTaken } from '@resource-booking/domain/refusal';
 import { describeSpan, overlaps, type Span } from '@resource-booking/domain/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import { v7 as timeOrderedId } from 'uuid';
-import type { Member } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { memberLocks, withLocks, type Locks } from '../../core/locks';
-import type { Services } from '../../core/services';
+import type { Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { memberLocks, withLocks, type Locks } from '#server/core/locks';
+import type { Services } from '#server/core/services';
 import {
   announceChanges,
   cancelBookings,

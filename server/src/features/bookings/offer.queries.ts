@@ -1,9 +1,9 @@
 import { notFound } from '@resource-booking/domain/refusal';
 import type { Offer, Span } from '@resource-booking/domain/slots';
-import type { Member } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { NIL_ID } from '../../core/paging';
-import { RULE_WINDOW } from '../availability/rules.queries';
+import type { Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { NIL_ID } from '#server/core/paging';
+import { RULE_WINDOW } from '#server/features/availability/rules.queries';
 
 export interface OfferRequest {
   resourceId: string;

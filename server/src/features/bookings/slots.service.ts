@@ -5,9 +5,9 @@ import type { Page } from '@resource-booking/domain/endpoint';
 import { STRIP_DAYS } from '@resource-booking/domain/limits';
 import { freeSlots, freeSpans, lastBookableDate } from '@resource-booking/domain/slots';
 import { localDateAt, ZonedDay } from '@resource-booking/domain/zoned-day';
-import { batched } from '../../core/batched';
-import type { Member } from '../../core/caller';
-import type { Services } from '../../core/services';
+import { batched } from '#server/core/batched';
+import type { Member } from '#server/core/caller';
+import type { Services } from '#server/core/services';
 import { readBooking } from './bookings.queries';
 import { readOffers, requireOffer, type CurrentOffer, type OfferQuestion } from './offer.queries';
 

@@ -2,8 +2,8 @@ import type { Capability } from '@resource-booking/domain/catalogue.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import { LIMITS } from '@resource-booking/domain/limits';
 import { notFound } from '@resource-booking/domain/refusal';
-import type { Query } from '../../core/database';
-import { readNameCursor, toNamePage } from '../../core/paging';
+import type { Query } from '#server/core/database';
+import { readNameCursor, toNamePage } from '#server/core/paging';
 import { found, requireRoom } from './catalogue.service';
 
 type Changes = Partial<Omit<Capability, 'id'>>;

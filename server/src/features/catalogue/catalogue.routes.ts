@@ -1,6 +1,6 @@
 import { endpoints } from '@resource-booking/domain/endpoints';
-import type { Route } from '../../core/http/router';
-import type { Services } from '../../core/services';
+import type { Route } from '#server/core/http/router';
+import type { Services } from '#server/core/services';
 import { insertCapability, listCapabilities, readCapability, updateCapability } from './capabilities.queries';
 import { changeCatalogue } from './catalogue.service';
 import {

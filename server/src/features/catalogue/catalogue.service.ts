@@ -1,9 +1,9 @@
 import { notFound, Refusal } from '@resource-booking/domain/refusal';
-import type { Member } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { rooms } from '../../core/live/rooms';
-import { memberLocks, withLocks } from '../../core/locks';
-import type { Services } from '../../core/services';
+import type { Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { rooms } from '#server/core/live/rooms';
+import { memberLocks, withLocks } from '#server/core/locks';
+import type { Services } from '#server/core/services';
 
 /** A change to what can be booked: it runs while no booking does, and every member hears of it. */
 export async function changeCatalogue<Result>(

@@ -1,8 +1,8 @@
 import type { Resource } from '@resource-booking/domain/catalogue.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import { LIMITS } from '@resource-booking/domain/limits';
-import type { Query } from '../../core/database';
-import { readNameCursor, toNamePage } from '../../core/paging';
+import type { Query } from '#server/core/database';
+import { readNameCursor, toNamePage } from '#server/core/paging';
 import { found, requireRoom } from './catalogue.service';
 
 const RESOURCE = `id, name,

@@ -1,8 +1,8 @@
 import { LIMITS } from '@resource-booking/domain/limits';
 import { Refusal, signedOut } from '@resource-booking/domain/refusal';
-import type { Caller } from '../../core/caller';
-import { withLocks } from '../../core/locks';
-import type { Services } from '../../core/services';
+import type { Caller } from '#server/core/caller';
+import { withLocks } from '#server/core/locks';
+import type { Services } from '#server/core/services';
 
 /** A token belongs to the last session that registered it, and goes with that session. */
 export async function registerDevice(

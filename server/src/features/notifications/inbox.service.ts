@@ -3,12 +3,12 @@ import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import type { BookingNotice } from '@resource-booking/domain/notifications.contract';
 import { notFound } from '@resource-booking/domain/refusal';
 import { z } from 'zod';
-import type { Caller } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { rooms } from '../../core/live/rooms';
-import { memberLocks, withLocks } from '../../core/locks';
-import { cursorInstant, cursorPosition, readCursor, toPage } from '../../core/paging';
-import type { Services } from '../../core/services';
+import type { Caller } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { rooms } from '#server/core/live/rooms';
+import { memberLocks, withLocks } from '#server/core/locks';
+import { cursorInstant, cursorPosition, readCursor, toPage } from '#server/core/paging';
+import type { Services } from '#server/core/services';
 
 const noticeKey = z.tuple([cursorInstant, cursorPosition]);
 

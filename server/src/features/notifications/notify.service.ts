@@ -1,8 +1,8 @@
 import { NOTICE_TITLES, type NoticeKind } from '@resource-booking/domain/notifications.contract';
-import type { Member } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { rooms } from '../../core/live/rooms';
-import type { Services } from '../../core/services';
+import type { Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { rooms } from '#server/core/live/rooms';
+import type { Services } from '#server/core/services';
 
 export interface News {
   bookingId: string;

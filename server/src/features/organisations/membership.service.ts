@@ -2,14 +2,14 @@ import type { Me, Role } from '@resource-booking/domain/accounts.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import type { Manager } from '@resource-booking/domain/organisations.contract';
 import { notFound, Refusal } from '@resource-booking/domain/refusal';
-import { limitGuesses } from '../../core/attempts';
-import type { Caller, Member } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { rooms } from '../../core/live/rooms';
-import { memberLocks, withLocks } from '../../core/locks';
-import { readNameCursor, toPage } from '../../core/paging';
-import type { Services } from '../../core/services';
-import { readMe } from '../accounts/accounts.queries';
+import { limitGuesses } from '#server/core/attempts';
+import type { Caller, Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { rooms } from '#server/core/live/rooms';
+import { memberLocks, withLocks } from '#server/core/locks';
+import { readNameCursor, toPage } from '#server/core/paging';
+import type { Services } from '#server/core/services';
+import { readMe } from '#server/features/accounts/accounts.queries';
 
 interface JoinRequest {
   code?: string;

@@ -1,12 +1,12 @@
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import { foldForSearch } from '@resource-booking/domain/fields';
 import type { Organisation, PublicOrganisation } from '@resource-booking/domain/organisations.contract';
-import { noOrganisation, type Caller, type Member } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { rooms } from '../../core/live/rooms';
-import { memberLocks, withLocks } from '../../core/locks';
-import { readNameCursor, toNamePage } from '../../core/paging';
-import type { Services } from '../../core/services';
+import { noOrganisation, type Caller, type Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { rooms } from '#server/core/live/rooms';
+import { memberLocks, withLocks } from '#server/core/locks';
+import { readNameCursor, toNamePage } from '#server/core/paging';
+import type { Services } from '#server/core/services';
 import { enrol, requireUnattached } from './membership.service';
 import { withFreshCode } from './organisation-code';
 

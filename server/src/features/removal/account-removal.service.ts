@@ -1,17 +1,17 @@
 import { Refusal } from '@resource-booking/domain/refusal';
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { Caller } from '../../core/caller';
-import type { Query } from '../../core/database';
-import { rooms } from '../../core/live/rooms';
-import { withLocks } from '../../core/locks';
-import type { Services } from '../../core/services';
-import { organisationOf, readMe } from '../accounts/accounts.queries';
+import type { Caller } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { rooms } from '#server/core/live/rooms';
+import { withLocks } from '#server/core/locks';
+import type { Services } from '#server/core/services';
+import { organisationOf, readMe } from '#server/features/accounts/accounts.queries';
 import {
   announceChanges,
   cancelBookings,
   NO_CHANGES,
   type BookingChanges,
-} from '../bookings/booking-changes';
+} from '#server/features/bookings/booking-changes';
 
 /** Years of history may go in one statement. */
 const LONG_STATEMENT_MS = 10 * millisecondsInMinute;

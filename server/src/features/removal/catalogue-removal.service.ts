@@ -1,10 +1,10 @@
 import { Refusal } from '@resource-booking/domain/refusal';
-import type { Member } from '../../core/caller';
-import type { Services } from '../../core/services';
-import { announceChanges, cancelBookings } from '../bookings/booking-changes';
-import { readCapability } from '../catalogue/capabilities.queries';
-import { changeCatalogue } from '../catalogue/catalogue.service';
-import { readResource } from '../catalogue/resources.queries';
+import type { Member } from '#server/core/caller';
+import type { Services } from '#server/core/services';
+import { announceChanges, cancelBookings } from '#server/features/bookings/booking-changes';
+import { readCapability } from '#server/features/catalogue/capabilities.queries';
+import { changeCatalogue } from '#server/features/catalogue/catalogue.service';
+import { readResource } from '#server/features/catalogue/resources.queries';
 
 // Both kinds are archived, not deleted, so that past bookings keep their names.
 

@@ -1,6 +1,6 @@
 import { endpoints } from '@resource-booking/domain/endpoints';
-import type { Route } from '../../core/http/router';
-import type { Services } from '../../core/services';
+import type { Route } from '#server/core/http/router';
+import type { Services } from '#server/core/services';
 import { removeAccount } from './account-removal.service';
 import { removeCapability, removeResource } from './catalogue-removal.service';
 

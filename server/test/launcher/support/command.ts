@@ -4,10 +4,10 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 import { buildServer } from '../../../../scripts/build-server';
-import { packageRoot } from '../../../src/core/package-root';
-import { createClusterIfMissing } from '../../../src/launcher/database-cluster';
-import { withConnection } from '../../../src/launcher/database-connection';
-import { joinPrivateDatabase, startPrivateDatabase } from '../../../src/launcher/private-database';
+import { packageRoot } from '#server/core/package-root';
+import { createClusterIfMissing } from '#server/launcher/postgres/database-cluster';
+import { withConnection } from '#server/launcher/postgres/database-connection';
+import { joinPrivateDatabase, startPrivateDatabase } from '#server/launcher/postgres/private-database';
 
 type Env = Record<string, string>;
 

@@ -1,7 +1,7 @@
 import { accountEndpoints as api } from '@resource-booking/domain/accounts.contract';
-import { callApi } from '../../../core/http-client';
-import { refreshMe } from '../../../core/refresh-me';
-import { enterAccount, forgetAccount } from '../../../store/account.store';
+import { callApi } from '@/core/http-client';
+import { refreshMe } from '@/core/refresh-me';
+import { enterAccount, forgetAccount } from '@/store/account.store';
 
 export interface Credentials {
   email: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { FormText, type FormTextProps } from '../../../components/text-field';
+import { FormText, type FormTextProps } from '@/components/forms/text-field';
 
 type Preset<Typed extends FieldValues, Parsed> = Omit<FormTextProps<Typed, Parsed>, 'label'>;
 

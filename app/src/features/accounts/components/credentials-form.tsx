@@ -1,8 +1,8 @@
 import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
 import type { ReactElement } from 'react';
-import { FieldPanel } from '../../../components/card';
-import { SubmitBlock } from '../../../components/editor';
-import { useWriteForm } from '../../../hooks/use-write-form';
+import { FieldPanel } from '@/components/content/card';
+import { SubmitBlock } from '@/components/forms/editor';
+import { useWriteForm } from '@/hooks/use-write-form';
 import { registerAccount, signIn } from '../api/accounts.api';
 import { EmailField, PasswordField } from './credential-fields';
 

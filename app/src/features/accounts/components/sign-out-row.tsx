@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TileRow } from '../../../components/row-group';
+import { TileRow } from '@/components/content/row-group';
 import { signOut } from '../api/accounts.api';
 
 export function SignOutRow(): ReactElement {

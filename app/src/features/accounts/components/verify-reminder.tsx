@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/button';
-import { Callout } from '../../../components/callout';
-import { useWrite } from '../../../hooks/use-write';
-import { toast } from '../../../store/toast.store';
+import { Button } from '@/components/controls/button';
+import { Callout } from '@/components/feedback/callout';
+import { useWrite } from '@/hooks/use-write';
+import { toast } from '@/store/toast.store';
 import { resendVerification } from '../api/accounts.api';
 
 export function VerifyReminder(): ReactElement {

@@ -1,13 +1,13 @@
 import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
 import type { ReactElement } from 'react';
-import { Callout } from '../../../components/callout';
-import { FieldPanel } from '../../../components/card';
-import { SubmitBlock } from '../../../components/editor';
-import { EntryPage } from '../../../components/entry-page';
-import type { GuestRoutes } from '../../../core/route-types';
-import { useStack } from '../../../hooks/use-stack';
-import { useWriteForm } from '../../../hooks/use-write-form';
-import { toast } from '../../../store/toast.store';
+import { Callout } from '@/components/feedback/callout';
+import { FieldPanel } from '@/components/content/card';
+import { SubmitBlock } from '@/components/forms/editor';
+import { EntryPage } from '@/components/pages/entry-page';
+import type { GuestRoutes } from '@/core/route-types';
+import { useStack } from '@/hooks/use-stack';
+import { useWriteForm } from '@/hooks/use-write-form';
+import { toast } from '@/store/toast.store';
 import { askForReset } from '../api/accounts.api';
 import { EmailField } from '../components/credential-fields';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/button';
-import { EntryPage } from '../../../components/entry-page';
-import type { GuestRoutes } from '../../../core/route-types';
-import { useStack } from '../../../hooks/use-stack';
+import { Button } from '@/components/controls/button';
+import { EntryPage } from '@/components/pages/entry-page';
+import type { GuestRoutes } from '@/core/route-types';
+import { useStack } from '@/hooks/use-stack';
 import { CredentialsForm } from '../components/credentials-form';
 
 export function RegisterScreen(): ReactElement {

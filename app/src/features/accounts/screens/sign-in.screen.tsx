@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/button';
-import { Callout } from '../../../components/callout';
-import { EntryPage } from '../../../components/entry-page';
-import { Column } from '../../../components/layout';
-import type { GuestRoutes } from '../../../core/route-types';
-import { useStack } from '../../../hooks/use-stack';
-import { useAccount } from '../../../store/account.store';
+import { Button } from '@/components/controls/button';
+import { Callout } from '@/components/feedback/callout';
+import { EntryPage } from '@/components/pages/entry-page';
+import { Column } from '@/components/base/layout';
+import type { GuestRoutes } from '@/core/route-types';
+import { useStack } from '@/hooks/use-stack';
+import { useAccount } from '@/store/account.store';
 import { CredentialsForm } from '../components/credentials-form';
 
 export function SignInScreen(): ReactElement {

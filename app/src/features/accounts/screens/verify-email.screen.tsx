@@ -1,12 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
-import { Button } from '../../../components/button';
-import { Callout } from '../../../components/callout';
-import { EntryPage } from '../../../components/entry-page';
-import { Spinner } from '../../../components/loaded';
-import { refusalOf } from '../../../core/call-failure';
-import type { RootRoutes } from '../../../core/route-types';
-import { useWrite } from '../../../hooks/use-write';
+import { Button } from '@/components/controls/button';
+import { Callout } from '@/components/feedback/callout';
+import { EntryPage } from '@/components/pages/entry-page';
+import { Spinner } from '@/components/feedback/loaded';
+import { refusalOf } from '@/core/call-failure';
+import type { RootRoutes } from '@/core/route-types';
+import { useWrite } from '@/hooks/use-write';
 import { verifyEmail } from '../api/accounts.api';
 import { useLeaveLink } from '../hooks/use-leave-link';
 

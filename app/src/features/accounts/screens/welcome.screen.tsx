@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button } from '../../../components/button';
-import { EntryPage } from '../../../components/entry-page';
-import { Column } from '../../../components/layout';
-import { RowGroup, TileRow } from '../../../components/row-group';
-import { Txt } from '../../../components/txt';
-import type { GuestRoutes } from '../../../core/route-types';
-import { useStack } from '../../../hooks/use-stack';
+import { Button } from '@/components/controls/button';
+import { EntryPage } from '@/components/pages/entry-page';
+import { Column } from '@/components/base/layout';
+import { RowGroup, TileRow } from '@/components/content/row-group';
+import { Txt } from '@/components/base/txt';
+import type { GuestRoutes } from '@/core/route-types';
+import { useStack } from '@/hooks/use-stack';
 
 /** On a shorter screen the list would push Sign in out of view. */
 const ROOMY = 660;

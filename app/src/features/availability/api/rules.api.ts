@@ -5,8 +5,8 @@ import {
   type RulePreview,
 } from '@resource-booking/domain/availability.contract';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi, readAllPages } from '../../../core/http-client';
-import { catalogueChanged, TRANSIENT } from '../../../core/query-cache';
+import { callApi, readAllPages } from '@/core/http-client';
+import { catalogueChanged, TRANSIENT } from '@/core/query-cache';
 
 export const useRules = (resource: string): UseQueryResult<Rule[]> =>
   useQuery({

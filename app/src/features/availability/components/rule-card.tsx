@@ -1,11 +1,11 @@
 import type { Rule } from '@resource-booking/domain/availability.contract';
 import type { ReactElement } from 'react';
-import { Card } from '../../../components/card';
-import { FactLine } from '../../../components/fact-line';
-import { Column, Row } from '../../../components/layout';
-import { Pill } from '../../../components/pill';
-import { Txt } from '../../../components/txt';
-import { KIND_NAMES, periodText, weekdaysText } from './rule-text';
+import { Card } from '@/components/content/card';
+import { FactLine } from '@/components/content/fact-line';
+import { Column, Row } from '@/components/base/layout';
+import { Pill } from '@/components/content/pill';
+import { Txt } from '@/components/base/txt';
+import { KIND_NAMES, periodText, weekdaysText } from '../lib/rule-text';
 
 interface RuleCardProps {
   rule: Rule;

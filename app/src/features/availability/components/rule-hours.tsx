@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../../components/chip';
-import { LabelledField } from '../../../components/field';
-import { Column, Row } from '../../../components/layout';
-import { MomentPicker } from '../../../components/moment-picker';
-import { SwitchRow } from '../../../components/switch-row';
-import { MIDNIGHT, WORKING_HOURS, type RulePartProps } from './rule-draft';
+import { Chip } from '@/components/controls/chip';
+import { LabelledField } from '@/components/forms/field';
+import { Column, Row } from '@/components/base/layout';
+import { MomentPicker } from '@/components/forms/moment-picker';
+import { SwitchRow } from '@/components/controls/switch-row';
+import { MIDNIGHT, WORKING_HOURS, type RulePartProps } from '../lib/rule-draft';
 
 const LAST_HOUR = '23:00';
 

@@ -1,13 +1,13 @@
 import type { RuleInput } from '@resource-booking/domain/availability.contract';
 import type { ReactElement } from 'react';
-import { Button, RoundButton } from '../../../components/button';
-import { EitherOr } from '../../../components/chip';
-import { LabelledField } from '../../../components/field';
-import { Column, Row } from '../../../components/layout';
-import { MomentPicker } from '../../../components/moment-picker';
-import { useToday } from '../../../hooks/use-now';
-import type { RulePartProps } from './rule-draft';
-import { EVERY_DAY, KIND_NAMES } from './rule-text';
+import { Button, RoundButton } from '@/components/controls/button';
+import { EitherOr } from '@/components/controls/chip';
+import { LabelledField } from '@/components/forms/field';
+import { Column, Row } from '@/components/base/layout';
+import { MomentPicker } from '@/components/forms/moment-picker';
+import { useToday } from '@/hooks/use-now';
+import type { RulePartProps } from '../lib/rule-draft';
+import { EVERY_DAY, KIND_NAMES } from '../lib/rule-text';
 
 const KINDS = (['recurring', 'one_off'] as const).map((value) => ({ value, label: KIND_NAMES[value] }));
 

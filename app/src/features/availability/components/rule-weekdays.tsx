@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/button';
-import { Chip } from '../../../components/chip';
-import { LabelledField } from '../../../components/field';
-import { Row } from '../../../components/layout';
-import { toggled, type RulePartProps } from './rule-draft';
-import { WEEKDAY_NAMES, WEEKDAY_SETS } from './rule-text';
+import { Button } from '@/components/controls/button';
+import { Chip } from '@/components/controls/chip';
+import { LabelledField } from '@/components/forms/field';
+import { Row } from '@/components/base/layout';
+import { toggled, type RulePartProps } from '../lib/rule-draft';
+import { WEEKDAY_NAMES, WEEKDAY_SETS } from '../lib/rule-text';
 
 const styles = StyleSheet.create({ day: { minWidth: 56, paddingHorizontal: 0 } });
 

@@ -5,12 +5,12 @@ import {
 } from '@resource-booking/domain/availability.contract';
 import type { Capability } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement } from 'react';
-import { Callout } from '../../../components/callout';
-import { Column } from '../../../components/layout';
-import { Loaded } from '../../../components/loaded';
-import { RowGroup } from '../../../components/row-group';
-import { Txt } from '../../../components/txt';
-import { countOf, shortDate } from '../../../core/wording';
+import { Callout } from '@/components/feedback/callout';
+import { Column } from '@/components/base/layout';
+import { Loaded } from '@/components/feedback/loaded';
+import { RowGroup } from '@/components/content/row-group';
+import { Txt } from '@/components/base/txt';
+import { countOf, shortDate } from '@/core/wording';
 import { useRulePreview } from '../api/rules.api';
 
 const MOST_TIMES = 24;

@@ -1,14 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { RoundButton } from '../../../components/button';
-import { CardList } from '../../../components/card-list';
-import { itemOf } from '../../../components/loaded';
-import { SubPage } from '../../../components/page';
-import { ZoneNote } from '../../../components/zone-note';
-import type { ManagerRoutes } from '../../../core/route-types';
-import { useCapabilities, useResources } from '../../catalogue/api/catalogue.api';
-import { linkedCapabilities, namesText } from '../../catalogue/components/capability-text';
-import { useCapabilityPrompt } from '../../catalogue/hooks/use-capability-prompt';
+import { RoundButton } from '@/components/controls/button';
+import { CardList } from '@/components/content/card-list';
+import { itemOf } from '@/components/feedback/loaded';
+import { SubPage } from '@/components/pages/page';
+import { ZoneNote } from '@/components/content/zone-note';
+import type { ManagerRoutes } from '@/core/route-types';
+import { useCapabilities, useResources } from '@/features/catalogue/api/catalogue.api';
+import { linkedCapabilities, namesText } from '@/features/catalogue/lib/capability-text';
+import { useCapabilityPrompt } from '@/features/catalogue/hooks/use-capability-prompt';
 import { useRules } from '../api/rules.api';
 import { RuleCard } from '../components/rule-card';
 

@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../components/empty-state';
-import { Edited, itemOf, NotLoaded } from '../../../components/loaded';
-import { SubPage } from '../../../components/page';
-import type { ManagerRoutes } from '../../../core/route-types';
-import { useCapabilities, useResources } from '../../catalogue/api/catalogue.api';
-import { useCapabilityPrompt } from '../../catalogue/hooks/use-capability-prompt';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { Edited, itemOf, NotLoaded } from '@/components/feedback/loaded';
+import { SubPage } from '@/components/pages/page';
+import type { ManagerRoutes } from '@/core/route-types';
+import { useCapabilities, useResources } from '@/features/catalogue/api/catalogue.api';
+import { useCapabilityPrompt } from '@/features/catalogue/hooks/use-capability-prompt';
 import { useRules } from '../api/rules.api';
 import { RuleForm } from '../components/rule-form';
 

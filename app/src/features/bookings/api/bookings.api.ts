@@ -8,9 +8,9 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Fetched } from '../../../components/loaded';
-import { callApi, readAllPages } from '../../../core/http-client';
-import { BY_CURSOR, CLOCK_REFRESH, fetchAgain, queryCache } from '../../../core/query-cache';
+import type { Fetched } from '@/components/feedback/loaded';
+import { callApi, readAllPages } from '@/core/http-client';
+import { BY_CURSOR, CLOCK_REFRESH, fetchAgain, queryCache } from '@/core/query-cache';
 import type { OfferIds } from './slots.api';
 
 type Pages = InfiniteData<Page<Booking>>;

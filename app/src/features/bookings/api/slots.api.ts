@@ -9,8 +9,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
-import { callApi } from '../../../core/http-client';
-import { CLOCK_REFRESH } from '../../../core/query-cache';
+import { callApi } from '@/core/http-client';
+import { CLOCK_REFRESH } from '@/core/query-cache';
 
 /** One capability on one resource. */
 export interface OfferIds {

@@ -1,13 +1,13 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/card';
-import { FactLine } from '../../../components/fact-line';
-import { Column, Row } from '../../../components/layout';
-import { Txt } from '../../../components/txt';
-import type { MemberRoutes } from '../../../core/route-types';
-import { hoursText } from '../../../core/wording';
-import { useStack } from '../../../hooks/use-stack';
+import { Card } from '@/components/content/card';
+import { FactLine } from '@/components/content/fact-line';
+import { Column, Row } from '@/components/base/layout';
+import { Txt } from '@/components/base/txt';
+import type { MemberRoutes } from '@/core/route-types';
+import { hoursText } from '@/core/wording';
+import { useStack } from '@/hooks/use-stack';
 import { StatusPill } from './status-pill';
 
 interface BookingCardProps {

@@ -3,15 +3,15 @@ import { spokenDate } from '@resource-booking/domain/calendar';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/card';
-import { Icon, type IconName } from '../../../components/icon';
-import { Column, Row } from '../../../components/layout';
-import { RowGroup } from '../../../components/row-group';
-import { Txt } from '../../../components/txt';
-import { ZoneNote } from '../../../components/zone-note';
-import { SPACE } from '../../../constants/theme';
-import { durationText } from '../../../core/wording';
-import { useMembership } from '../../../store/account.store';
+import { Card } from '@/components/content/card';
+import { Icon, type IconName } from '@/components/base/icon';
+import { Column, Row } from '@/components/base/layout';
+import { RowGroup } from '@/components/content/row-group';
+import { Txt } from '@/components/base/txt';
+import { ZoneNote } from '@/components/content/zone-note';
+import { SPACE } from '@/constants/theme';
+import { durationText } from '@/core/wording';
+import { useMembership } from '@/store/account.store';
 import { StatusPill } from './status-pill';
 
 const styles = StyleSheet.create({

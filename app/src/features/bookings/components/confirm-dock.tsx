@@ -1,16 +1,16 @@
 import { noteField } from '@resource-booking/domain/bookings.contract';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../../components/button';
-import { Callout } from '../../../components/callout';
-import { DiscardGuard } from '../../../components/discard-guard';
-import { LabelledField } from '../../../components/field';
-import { Column } from '../../../components/layout';
-import { Dock } from '../../../components/page';
-import { TextBox } from '../../../components/text-field';
-import { Txt } from '../../../components/txt';
-import { SPACE } from '../../../constants/theme';
-import { slotText } from '../../../core/wording';
+import { Button } from '@/components/controls/button';
+import { Callout } from '@/components/feedback/callout';
+import { DiscardGuard } from '@/components/forms/discard-guard';
+import { LabelledField } from '@/components/forms/field';
+import { Column } from '@/components/base/layout';
+import { Dock } from '@/components/pages/page';
+import { TextBox } from '@/components/forms/text-field';
+import { Txt } from '@/components/base/txt';
+import { SPACE } from '@/constants/theme';
+import { slotText } from '@/core/wording';
 import type { ClaimState } from '../hooks/use-claim';
 
 interface ConfirmDockProps {

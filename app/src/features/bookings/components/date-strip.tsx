@@ -2,13 +2,13 @@ import type { DayCount } from '@resource-booking/domain/bookings.contract';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Button } from '../../../components/button';
-import { Row } from '../../../components/layout';
-import { Tap } from '../../../components/tap';
-import { Txt } from '../../../components/txt';
-import { ROUND, SPACE } from '../../../constants/theme';
-import { dateParts, shortDate } from '../../../core/wording';
-import { paletteStyles } from '../../../hooks/use-palette';
+import { Button } from '@/components/controls/button';
+import { Row } from '@/components/base/layout';
+import { Tap } from '@/components/base/tap';
+import { Txt } from '@/components/base/txt';
+import { ROUND, SPACE } from '@/constants/theme';
+import { dateParts, shortDate } from '@/core/wording';
+import { paletteStyles } from '@/hooks/use-palette';
 
 const CELL_WIDTH = 56;
 

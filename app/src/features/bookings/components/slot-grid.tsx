@@ -2,13 +2,13 @@ import type { Slot } from '@resource-booking/domain/availability.contract';
 import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { ChoicePicker } from '../../../components/choice-picker';
-import { Column } from '../../../components/layout';
-import { Tap } from '../../../components/tap';
-import { Txt } from '../../../components/txt';
-import { ROUND, SPACE } from '../../../constants/theme';
-import { paletteStyles } from '../../../hooks/use-palette';
-import { byHour, byPartOfDay } from './slot-groups';
+import { ChoicePicker } from '@/components/forms/choice-picker';
+import { Column } from '@/components/base/layout';
+import { Tap } from '@/components/base/tap';
+import { Txt } from '@/components/base/txt';
+import { ROUND, SPACE } from '@/constants/theme';
+import { paletteStyles } from '@/hooks/use-palette';
+import { byHour, byPartOfDay } from '../lib/slot-groups';
 
 /** A day with more slots than this is shown a part at a time, hour by hour. */
 const MOST_AT_ONCE = 60;

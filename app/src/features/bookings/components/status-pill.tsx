@@ -1,6 +1,6 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { ReactElement } from 'react';
-import { Pill } from '../../../components/pill';
+import { Pill } from '@/components/content/pill';
 
 export function StatusPill({ booking, now }: { booking: Booking; now: number }): ReactElement {
   if (booking.status === 'cancelled') return <Pill text="Cancelled" tone="red" />;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChoicePicker, type ChoicePickerProps } from '../../../components/choice-picker';
-import { Column, Row } from '../../../components/layout';
-import { StepLabel } from '../../../components/step-label';
-import { Txt } from '../../../components/txt';
+import { ChoicePicker, type ChoicePickerProps } from '@/components/forms/choice-picker';
+import { Column, Row } from '@/components/base/layout';
+import { StepLabel } from '@/components/content/step-label';
+import { Txt } from '@/components/base/txt';
 
 const TITLES = ['Resource', 'Capability', 'Date', 'Time'] as const;
 

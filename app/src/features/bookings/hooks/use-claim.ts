@@ -2,14 +2,14 @@ import type { Slot } from '@resource-booking/domain/availability.contract';
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { ServerEvents } from '@resource-booking/domain/live.contract';
 import { useEffect, useRef, useState } from 'react';
-import { refusalOf } from '../../../core/call-failure';
-import { live } from '../../../core/live-connection';
-import { randomId } from '../../../core/random-id';
-import { useWrite } from '../../../hooks/use-write';
-import { clearToast } from '../../../store/toast.store';
+import { refusalOf } from '@/core/call-failure';
+import { live } from '@/core/live-connection';
+import { randomId } from '@/core/random-id';
+import { useWrite } from '@/hooks/use-write';
+import { clearToast } from '@/store/toast.store';
 import { sendClaim } from '../api/bookings.api';
 import type { OfferIds } from '../api/slots.api';
-import { announceOutcome, MAY_BE_SAVED, NOT_OFFERED, refusalText, whyGone } from './claim-wording';
+import { announceOutcome, MAY_BE_SAVED, NOT_OFFERED, refusalText, whyGone } from '../lib/claim-wording';
 
 /** After these refusals the slot cannot be had. After the others it can be confirmed again. */
 const SLOT_IS_LOST = ['slot_taken', 'slot_not_offered', 'not_found'];

@@ -1,7 +1,7 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
 import { useState } from 'react';
-import { linkedCapabilities } from '../../catalogue/components/capability-text';
+import { linkedCapabilities } from '@/features/catalogue/lib/capability-text';
 import type { OfferIds } from '../api/slots.api';
 
 interface Step<Item> {

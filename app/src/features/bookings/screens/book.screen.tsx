@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { NotLoaded } from '../../../components/loaded';
-import { SubPage } from '../../../components/page';
-import type { ConsumerRoutes, MemberRoutes } from '../../../core/route-types';
-import { useStack } from '../../../hooks/use-stack';
-import { useMembership } from '../../../store/account.store';
-import { useCapabilities, useResources } from '../../catalogue/api/catalogue.api';
+import { NotLoaded } from '@/components/feedback/loaded';
+import { SubPage } from '@/components/pages/page';
+import type { ConsumerRoutes, MemberRoutes } from '@/core/route-types';
+import { useStack } from '@/hooks/use-stack';
+import { useMembership } from '@/store/account.store';
+import { useCapabilities, useResources } from '@/features/catalogue/api/catalogue.api';
 import { useBooking } from '../api/bookings.api';
 import { BookSteps, type BookStepsProps } from '../components/book-steps';
 

@@ -5,8 +5,8 @@ import {
 } from '@resource-booking/domain/catalogue.contract';
 import type { RequestOf } from '@resource-booking/domain/endpoint';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi, readAllPages } from '../../../core/http-client';
-import { catalogueChanged } from '../../../core/query-cache';
+import { callApi, readAllPages } from '@/core/http-client';
+import { catalogueChanged } from '@/core/query-cache';
 
 export const useResources = (): UseQueryResult<Resource[]> =>
   useQuery({

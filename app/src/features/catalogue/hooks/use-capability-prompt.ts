@@ -1,6 +1,6 @@
-import type { EmptyStateProps } from '../../../components/empty-state';
-import type { ManagerRoutes } from '../../../core/route-types';
-import { useStack } from '../../../hooks/use-stack';
+import type { EmptyStateProps } from '@/components/feedback/empty-state';
+import type { ManagerRoutes } from '@/core/route-types';
+import { useStack } from '@/hooks/use-stack';
 
 /** What to show while there is no capability, and the way to its editor. */
 export function useCapabilityPrompt(): { prompt: EmptyStateProps; edit: (id?: string) => void } {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { RoundButton } from '../../../components/button';
-import { LinkCard } from '../../../components/card';
-import { CardList } from '../../../components/card-list';
-import { TabTitle } from '../../../components/page';
-import { Txt } from '../../../components/txt';
-import { countOf } from '../../../core/wording';
+import { RoundButton } from '@/components/controls/button';
+import { LinkCard } from '@/components/content/card';
+import { CardList } from '@/components/content/card-list';
+import { TabTitle } from '@/components/pages/page';
+import { Txt } from '@/components/base/txt';
+import { countOf } from '@/core/wording';
 import { useCapabilities } from '../api/catalogue.api';
-import { timingText } from '../components/capability-text';
+import { timingText } from '../lib/capability-text';
 import { useCapabilityPrompt } from '../hooks/use-capability-prompt';
 
 export function CapabilitiesScreen(): ReactElement {

@@ -1,16 +1,16 @@
 import { catalogueEndpoints, type Capability } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
-import { FieldPanel } from '../../../components/card';
-import { EditorBody } from '../../../components/editor';
-import { Edited } from '../../../components/loaded';
-import { SubPage } from '../../../components/page';
-import { RowGroup } from '../../../components/row-group';
-import { FormText } from '../../../components/text-field';
-import { useFinish } from '../../../hooks/use-stack';
-import { useWriteForm } from '../../../hooks/use-write-form';
+import { FieldPanel } from '@/components/content/card';
+import { EditorBody } from '@/components/forms/editor';
+import { Edited } from '@/components/feedback/loaded';
+import { SubPage } from '@/components/pages/page';
+import { RowGroup } from '@/components/content/row-group';
+import { FormText } from '@/components/forms/text-field';
+import { useFinish } from '@/hooks/use-stack';
+import { useWriteForm } from '@/hooks/use-write-form';
 import { saveCapability, useCapabilities } from '../api/catalogue.api';
-import { typedNumber } from '../components/typed-number';
+import { typedNumber } from '../lib/typed-number';
 
 const rules = catalogueEndpoints.createCapability.body.shape;
 const schema = z.object({

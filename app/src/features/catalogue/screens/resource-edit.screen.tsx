@@ -1,14 +1,14 @@
 import { catalogueEndpoints, type Resource } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement, ReactNode } from 'react';
-import { FieldPanel } from '../../../components/card';
-import { EditorBody } from '../../../components/editor';
-import { Edited } from '../../../components/loaded';
-import { SubPage } from '../../../components/page';
-import { RowGroup, TileRow } from '../../../components/row-group';
-import { FormText } from '../../../components/text-field';
-import type { ManagerRoutes } from '../../../core/route-types';
-import { useFinish, useStack } from '../../../hooks/use-stack';
-import { useWriteForm } from '../../../hooks/use-write-form';
+import { FieldPanel } from '@/components/content/card';
+import { EditorBody } from '@/components/forms/editor';
+import { Edited } from '@/components/feedback/loaded';
+import { SubPage } from '@/components/pages/page';
+import { RowGroup, TileRow } from '@/components/content/row-group';
+import { FormText } from '@/components/forms/text-field';
+import type { ManagerRoutes } from '@/core/route-types';
+import { useFinish, useStack } from '@/hooks/use-stack';
+import { useWriteForm } from '@/hooks/use-write-form';
 import { saveResource, useResources } from '../api/catalogue.api';
 
 interface ResourceEditProps {

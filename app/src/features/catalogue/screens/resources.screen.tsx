@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { RoundButton } from '../../../components/button';
-import { LinkCard } from '../../../components/card';
-import { CardList } from '../../../components/card-list';
-import { TabTitle } from '../../../components/page';
-import { Txt } from '../../../components/txt';
-import type { ManagerRoutes } from '../../../core/route-types';
-import { countOf } from '../../../core/wording';
-import { useStack } from '../../../hooks/use-stack';
+import { RoundButton } from '@/components/controls/button';
+import { LinkCard } from '@/components/content/card';
+import { CardList } from '@/components/content/card-list';
+import { TabTitle } from '@/components/pages/page';
+import { Txt } from '@/components/base/txt';
+import type { ManagerRoutes } from '@/core/route-types';
+import { countOf } from '@/core/wording';
+import { useStack } from '@/hooks/use-stack';
 import { useCapabilities, useResources } from '../api/catalogue.api';
-import { linkedCapabilities, namesText } from '../components/capability-text';
+import { linkedCapabilities, namesText } from '../lib/capability-text';
 
 export function ResourcesScreen(): ReactElement {
   const stack = useStack<ManagerRoutes>();

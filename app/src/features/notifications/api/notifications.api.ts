@@ -5,9 +5,9 @@ import {
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { callApi } from '../../../core/http-client';
-import { BY_CURSOR, fetchAgain } from '../../../core/query-cache';
-import { randomId } from '../../../core/random-id';
+import { callApi } from '@/core/http-client';
+import { BY_CURSOR, fetchAgain } from '@/core/query-cache';
+import { randomId } from '@/core/random-id';
 
 export const useNotices = (): UseInfiniteQueryResult<{ items: BookingNotice[]; unread: number }> =>
   useInfiniteQuery({

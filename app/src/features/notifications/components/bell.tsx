@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RoundButton } from '../../../components/button';
-import { CornerCount } from '../../../components/pill';
+import { RoundButton } from '@/components/controls/button';
+import { CornerCount } from '@/components/content/pill';
 import { useNotices } from '../api/notifications.api';
 
 export function Bell({ onPress }: { onPress: () => void }): ReactElement {

@@ -5,13 +5,13 @@ import {
 } from '@resource-booking/domain/notifications.contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/card';
-import { IconTile, type IconName } from '../../../components/icon';
-import { Column, Row } from '../../../components/layout';
-import { Txt } from '../../../components/txt';
-import { ROUND, SPACE, type Tone } from '../../../constants/theme';
-import { agoText } from '../../../core/wording';
-import { paletteStyles } from '../../../hooks/use-palette';
+import { Card } from '@/components/content/card';
+import { IconTile, type IconName } from '@/components/base/icon';
+import { Column, Row } from '@/components/base/layout';
+import { Txt } from '@/components/base/txt';
+import { ROUND, SPACE, type Tone } from '@/constants/theme';
+import { agoText } from '@/core/wording';
+import { paletteStyles } from '@/hooks/use-palette';
 
 const MARKS: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   created: { name: 'checkmark-circle-outline', tone: 'green' },

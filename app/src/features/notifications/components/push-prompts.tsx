@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { Button } from '../../../components/button';
-import { Callout } from '../../../components/callout';
+import { Button } from '@/components/controls/button';
+import { Callout } from '@/components/feedback/callout';
 import { askForPush, stopAsking, usePushPermission } from '../push/permission.store';
 import { systemNotices } from '../push/system-notices';
 

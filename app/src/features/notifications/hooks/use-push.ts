@@ -1,10 +1,10 @@
 import type { ServerEvents } from '@resource-booking/domain/live.contract';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { live } from '../../../core/live-connection';
-import type { MemberRoutes } from '../../../core/route-types';
-import { useStack } from '../../../hooks/use-stack';
-import { useIsOffline } from '../../../store/reach.store';
+import { live } from '@/core/live-connection';
+import type { MemberRoutes } from '@/core/route-types';
+import { useStack } from '@/hooks/use-stack';
+import { useIsOffline } from '@/store/reach.store';
 import { registerDevice } from '../api/notifications.api';
 import { checkPushPermission, usePushPermission } from '../push/permission.store';
 import { systemNotices } from '../push/system-notices';

@@ -1,14 +1,14 @@
 import type { BookingNotice } from '@resource-booking/domain/notifications.contract';
 import type { ReactElement } from 'react';
-import { RoundButton } from '../../../components/button';
-import { CardList } from '../../../components/card-list';
-import { SubPage } from '../../../components/page';
-import { ZoneNote } from '../../../components/zone-note';
-import type { MemberRoutes } from '../../../core/route-types';
-import { useNow } from '../../../hooks/use-now';
-import { useStack } from '../../../hooks/use-stack';
-import { useWrite } from '../../../hooks/use-write';
-import { toast } from '../../../store/toast.store';
+import { RoundButton } from '@/components/controls/button';
+import { CardList } from '@/components/content/card-list';
+import { SubPage } from '@/components/pages/page';
+import { ZoneNote } from '@/components/content/zone-note';
+import type { MemberRoutes } from '@/core/route-types';
+import { useNow } from '@/hooks/use-now';
+import { useStack } from '@/hooks/use-stack';
+import { useWrite } from '@/hooks/use-write';
+import { toast } from '@/store/toast.store';
 import { markRead, useNotices } from '../api/notifications.api';
 import { NoticeCard } from '../components/notice-card';
 

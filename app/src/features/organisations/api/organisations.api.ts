@@ -11,9 +11,9 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { callApi, readAllPages } from '../../../core/http-client';
-import { BY_CURSOR, fetchAgain, queryCache, TRANSIENT } from '../../../core/query-cache';
-import { refreshMe } from '../../../core/refresh-me';
+import { callApi, readAllPages } from '@/core/http-client';
+import { BY_CURSOR, fetchAgain, queryCache, TRANSIENT } from '@/core/query-cache';
+import { refreshMe } from '@/core/refresh-me';
 
 const OWN = ['organisation', 'own'];
 

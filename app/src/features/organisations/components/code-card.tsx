@@ -2,10 +2,10 @@ import type { Organisation } from '@resource-booking/domain/organisations.contra
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Share, StyleSheet } from 'react-native';
-import { Button } from '../../../components/button';
-import { Column, Row } from '../../../components/layout';
-import { SERVER_ADDRESS } from '../../../core/server-address';
-import { toast } from '../../../store/toast.store';
+import { Button } from '@/components/controls/button';
+import { Column, Row } from '@/components/base/layout';
+import { SERVER_ADDRESS } from '@/core/server-address';
+import { toast } from '@/store/toast.store';
 import { OrganisationCard } from './organisation-card';
 
 const styles = StyleSheet.create({ half: { flex: 1 } });

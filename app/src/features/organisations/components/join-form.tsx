@@ -2,20 +2,20 @@ import { accountEndpoints, type Role } from '@resource-booking/domain/accounts.c
 import { codeField } from '@resource-booking/domain/organisations.contract';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { Button } from '../../../components/button';
-import { Callout } from '../../../components/callout';
-import { FieldPanel } from '../../../components/card';
-import { EitherOr } from '../../../components/chip';
-import { SubmitBlock } from '../../../components/editor';
-import { LabelledField } from '../../../components/field';
-import { FormText } from '../../../components/text-field';
-import { Txt } from '../../../components/txt';
-import type { JoiningRoutes } from '../../../core/route-types';
-import { ROLE_NAMES } from '../../../core/wording';
-import { useStack } from '../../../hooks/use-stack';
-import { useWriteForm } from '../../../hooks/use-write-form';
-import { useMe } from '../../../store/account.store';
-import { renameMe } from '../../accounts/api/accounts.api';
+import { Button } from '@/components/controls/button';
+import { Callout } from '@/components/feedback/callout';
+import { FieldPanel } from '@/components/content/card';
+import { EitherOr } from '@/components/controls/chip';
+import { SubmitBlock } from '@/components/forms/editor';
+import { LabelledField } from '@/components/forms/field';
+import { FormText } from '@/components/forms/text-field';
+import { Txt } from '@/components/base/txt';
+import type { JoiningRoutes } from '@/core/route-types';
+import { ROLE_NAMES } from '@/core/wording';
+import { useStack } from '@/hooks/use-stack';
+import { useWriteForm } from '@/hooks/use-write-form';
+import { useMe } from '@/store/account.store';
+import { renameMe } from '@/features/accounts/api/accounts.api';
 import { joinOrganisation } from '../api/organisations.api';
 
 const ROLES = {

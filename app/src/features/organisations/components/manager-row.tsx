@@ -1,13 +1,13 @@
 import type { Manager } from '@resource-booking/domain/organisations.contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/button';
-import { Column, Row } from '../../../components/layout';
-import { Pill } from '../../../components/pill';
-import { TileRow } from '../../../components/row-group';
-import { useWrite } from '../../../hooks/use-write';
-import { useMe } from '../../../store/account.store';
-import { toast } from '../../../store/toast.store';
+import { Button } from '@/components/controls/button';
+import { Column, Row } from '@/components/base/layout';
+import { Pill } from '@/components/content/pill';
+import { TileRow } from '@/components/content/row-group';
+import { useWrite } from '@/hooks/use-write';
+import { useMe } from '@/store/account.store';
+import { toast } from '@/store/toast.store';
 import { answerNewcomer } from '../api/organisations.api';
 
 const styles = StyleSheet.create({ half: { flex: 1 } });

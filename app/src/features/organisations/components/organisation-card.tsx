@@ -1,11 +1,11 @@
 import type { Role } from '@resource-booking/domain/accounts.contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Column, Row } from '../../../components/layout';
-import { Txt } from '../../../components/txt';
-import { ROUND, SPACE } from '../../../constants/theme';
-import { ROLE_NAMES } from '../../../core/wording';
-import { paletteStyles } from '../../../hooks/use-palette';
+import { Column, Row } from '@/components/base/layout';
+import { Txt } from '@/components/base/txt';
+import { ROUND, SPACE } from '@/constants/theme';
+import { ROLE_NAMES } from '@/core/wording';
+import { paletteStyles } from '@/hooks/use-palette';
 
 const useStyles = paletteStyles((palette) => ({
   card: { padding: SPACE.l + SPACE.xxs, borderRadius: ROUND.panel, backgroundColor: palette.inverse },

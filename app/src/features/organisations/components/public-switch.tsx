@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SwitchRow, type SwitchRowProps } from '../../../components/switch-row';
+import { SwitchRow, type SwitchRowProps } from '@/components/controls/switch-row';
 
 export function PublicSwitch(props: Omit<SwitchRowProps, 'label' | 'hint'>): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Callout } from '../../../components/callout';
-import { Card } from '../../../components/card';
-import { EmptyState } from '../../../components/empty-state';
-import { useWrite } from '../../../hooks/use-write';
+import { Callout } from '@/components/feedback/callout';
+import { Card } from '@/components/content/card';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { useWrite } from '@/hooks/use-write';
 import { withdrawJoin } from '../api/organisations.api';
 
 export function WaitingPanel({ organisationName }: { organisationName: string }): ReactElement {

@@ -1,11 +1,11 @@
 import type { PublicOrganisation } from '@resource-booking/domain/organisations.contract';
 import { useState, type ReactElement } from 'react';
-import { LinkCard } from '../../../components/card';
-import { CardList } from '../../../components/card-list';
-import { SubPage } from '../../../components/page';
-import { SearchBox } from '../../../components/text-field';
-import { WriteSheet } from '../../../components/write-sheet';
-import { useSettled } from '../../../hooks/use-settled';
+import { LinkCard } from '@/components/content/card';
+import { CardList } from '@/components/content/card-list';
+import { SubPage } from '@/components/pages/page';
+import { SearchBox } from '@/components/forms/text-field';
+import { WriteSheet } from '@/components/sheets/write-sheet';
+import { useSettled } from '@/hooks/use-settled';
 import { joinOrganisation, usePublicOrganisations } from '../api/organisations.api';
 
 export function PublicOrganisationsScreen(): ReactElement {

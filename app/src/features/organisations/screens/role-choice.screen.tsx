@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Callout } from '../../../components/callout';
-import { EntryPage } from '../../../components/entry-page';
-import { RowGroup, TileRow } from '../../../components/row-group';
-import { useMe } from '../../../store/account.store';
-import { SignOutRow } from '../../accounts/components/sign-out-row';
+import { Callout } from '@/components/feedback/callout';
+import { EntryPage } from '@/components/pages/entry-page';
+import { RowGroup, TileRow } from '@/components/content/row-group';
+import { useMe } from '@/store/account.store';
+import { SignOutRow } from '@/features/accounts/components/sign-out-row';
 import { JoinForm } from '../components/join-form';
 import { WaitingPanel } from '../components/waiting-panel';
 

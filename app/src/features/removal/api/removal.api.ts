@@ -1,9 +1,9 @@
 import { catalogueEndpoints } from '@resource-booking/domain/catalogue.contract';
 import { removalEndpoints as api } from '@resource-booking/domain/removal.contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi } from '../../../core/http-client';
-import { catalogueChanged, TRANSIENT } from '../../../core/query-cache';
-import { forgetAccount } from '../../../store/account.store';
+import { callApi } from '@/core/http-client';
+import { catalogueChanged, TRANSIENT } from '@/core/query-cache';
+import { forgetAccount } from '@/store/account.store';
 
 /** It follows the bookings topic and is never kept, so a confirmation quotes the current count. */
 export const useFutureBookingCount = (id: string): UseQueryResult<number> =>

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { DeleteRow } from '../../../components/delete-row';
-import { QuestionSheet } from '../../../components/sheet';
-import { SwitchRow } from '../../../components/switch-row';
-import { refusalOf } from '../../../core/call-failure';
-import { useWrite } from '../../../hooks/use-write';
-import { useMe } from '../../../store/account.store';
-import { toast } from '../../../store/toast.store';
+import { DeleteRow } from '@/components/content/delete-row';
+import { QuestionSheet } from '@/components/sheets/sheet';
+import { SwitchRow } from '@/components/controls/switch-row';
+import { refusalOf } from '@/core/call-failure';
+import { useWrite } from '@/hooks/use-write';
+import { useMe } from '@/store/account.store';
+import { toast } from '@/store/toast.store';
 import { deleteAccount } from '../api/removal.api';
 
 const FOR_EVERYONE = 'Your email, name, password and notifications are erased. This cannot be undone.';

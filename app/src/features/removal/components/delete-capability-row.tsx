@@ -1,8 +1,8 @@
 import type { Capability } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement } from 'react';
-import { DeleteRow } from '../../../components/delete-row';
-import { WriteSheet } from '../../../components/write-sheet';
-import { useFinish } from '../../../hooks/use-stack';
+import { DeleteRow } from '@/components/content/delete-row';
+import { WriteSheet } from '@/components/sheets/write-sheet';
+import { useFinish } from '@/hooks/use-stack';
 import { deleteCapability } from '../api/removal.api';
 
 export function DeleteCapabilityRow({ capability: { id, name } }: { capability: Capability }): ReactElement {

@@ -1,10 +1,10 @@
 import type { Resource } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement } from 'react';
-import { DeleteRow } from '../../../components/delete-row';
-import { NotLoaded } from '../../../components/loaded';
-import { WriteSheet } from '../../../components/write-sheet';
-import { countOf } from '../../../core/wording';
-import { useFinish } from '../../../hooks/use-stack';
+import { DeleteRow } from '@/components/content/delete-row';
+import { NotLoaded } from '@/components/feedback/loaded';
+import { WriteSheet } from '@/components/sheets/write-sheet';
+import { countOf } from '@/core/wording';
+import { useFinish } from '@/hooks/use-stack';
 import { deleteResource, useFutureBookingCount } from '../api/removal.api';
 
 const lossText = (bookings: number): string =>

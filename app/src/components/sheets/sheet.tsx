@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ROUND, SIZE, SPACE } from '@/constants/theme';
+import { paletteStyles } from '@/hooks/use-palette';
+import { Button, RoundButton, type ButtonProps } from '@/components/controls/button';
+import { Callout } from '@/components/feedback/callout';
+import { Row } from '@/components/base/layout';
+import { Txt } from '@/components/base/txt';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Takes most of the screen, for content that scrolls by itself. */
+  tall?: boolean;
+}
+
+const useStyles = paletteStyles((palette) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: SIZE.column,
+    maxHeight: '88%',
+    boxShadow: `0 0 0 1px ${palette.line}`,
+    borderTopLeftRadius: ROUND.panel,
+    borderTopRightRadius: ROUND.panel,
+    backgroundColor: palette.card,
+  },
+  tall: { height: '88%' },
+  head: { justifyContent: 'space-between', padding: SPACE.l },
+  body: { gap: SPACE.l, padding: SPACE.l, paddingTop: 0 },
+  answer: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+}));
+
+function SheetBody({ title, onClose, children, tall }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+        <Row style={styles.head}>
+          <Txt as="section" level={2}>
+            {title}
+          </Txt>
+          <RoundButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        {tall ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet. It is open while it is mounted. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <SafeAreaProvider>
+        <SheetBody {...props} />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+interface QuestionProps extends Pick<SheetProps, 'title' | 'onClose'> {
+  text?: string;
+  children?: ReactNode;
+  problem?: string;
+  no: string;
+  yes: ButtonProps;
+}
+
+/** A sheet with a quiet and a strong answer. */
+export function QuestionSheet({
+  title,
+  text,
+  children,
+  problem,
+  no,
+  yes,
+  onClose,
+}: QuestionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {text && <Txt colour="soft">{text}</Txt>}
+      {children}
+      <Callout text={problem} />
+      <Row wrap>
+        <Button label={no} look="quiet" onPress={onClose} style={styles.answer} />
+        <Button {...yes} style={styles.answer} />
+      </Row>
+    </Sheet>
+  );
+}
