@@ -19,6 +19,8 @@ export default defineConfig({
           name: 'server',
           include: ['server/test/**/*.test.ts'],
           globalSetup: 'server/test/support/postgres.setup.ts',
+          setupFiles: 'server/test/support/each-file.setup.ts',
+          isolate: false,
           env: { TZ: 'America/Los_Angeles' },
           testTimeout: 120_000,
           hookTimeout: 120_000,

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { readSettings } from '#server/core/settings';
-import { startPrivateDatabase } from '#server/launcher/postgres/private-database';
 import { startServer } from '#server/server';
+import { startTestPostgres } from '../../server/test/support/postgres';
 
 /** Every test starts at this moment, in the server and in the browser: Friday 18:00 in Berlin. */
 export const START = Date.parse('2027-01-29T17:00:00Z');
@@ -36,7 +36,7 @@ async function startMailbox() {
 /** The real server with a web build, on a PostgreSQL and an SMTP server of its own. */
 export async function startSite(webDir: string) {
   const folder = await mkdtemp(join(tmpdir(), 'booking-e2e-'));
-  const database = await startPrivateDatabase(folder);
+  const database = await startTestPostgres();
   const mailbox = await startMailbox();
   let offset = 0;
   const now = () => Date.now() + offset;

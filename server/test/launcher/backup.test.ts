@@ -40,6 +40,8 @@ test('a backup of the running server restores into an empty managed database wit
   const { DATA_DIR, club, id, file } = await backedUpClub();
   const original = await everyTable(await privateDatabaseUrl(DATA_DIR));
   expect(original.bookings).toHaveLength(1);
+  // Tests that run the server in their own process hash more cheaply.
+  expect(JSON.stringify(original.profiles)).toContain('$argon2id$v=19$m=19456,t=2,p=1$');
   expect(statSync(file).mode & 0o777).toBe(0o600);
   expect(await run(['backup', file], { DATA_DIR })).toEqual(refused('exists already'));
 

@@ -5,22 +5,24 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { mailFolder, readSettings } from '#server/core/settings';
+import { withConnection } from '#server/launcher/postgres/database-connection';
 import { startServer, type ServerOptions } from '#server/server';
 import { apiClient } from './api-client';
 import { START, type Clock } from './clock';
+import { urlOfDatabase } from './postgres';
 
-export async function createDatabase() {
+/** An empty database, or a copy of the `migrated` one. */
+export async function createDatabase(template = 'template0') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(inject('postgresUrl'));
-  await admin.connect();
-  await admin.query(`CREATE DATABASE ${name}`);
-  await admin.end();
-  return inject('postgresUrl').replace(/\/\w+(\?|$)/, `/${name}$1`);
+  await withConnection(inject('postgresUrl'), (client) =>
+    client.query(`CREATE DATABASE ${name} TEMPLATE ${template}`),
+  );
+  return urlOfDatabase(inject('postgresUrl'), name);
 }
 
 /** The real server on a database of its own, with a clock that stands still until a test moves it. */
 export async function testServer(environment = {}, options: Partial<ServerOptions> = {}) {
-  const databaseUrl = options.databaseUrl ?? (await createDatabase());
+  const databaseUrl = options.databaseUrl ?? (await createDatabase('migrated'));
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'booking-data-'));
   const settings = readSettings({
     PORT: '0',

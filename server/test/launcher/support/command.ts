@@ -2,12 +2,12 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
+import { beforeAll, expect, inject, onTestFinished, vi } from 'vitest';
 import { buildServer } from '../../../../scripts/build-server';
 import { packageRoot } from '#server/core/package-root';
-import { createClusterIfMissing } from '#server/launcher/postgres/database-cluster';
 import { withConnection } from '#server/launcher/postgres/database-connection';
 import { joinPrivateDatabase, startPrivateDatabase } from '#server/launcher/postgres/private-database';
+import { copyDatabaseFolder } from '../../support/postgres';
 
 type Env = Record<string, string>;
 
@@ -24,15 +24,10 @@ export function temporaryFolder() {
   return folder;
 }
 
-let template: string | undefined;
-afterAll(() => template && rmSync(template, { recursive: true }));
-
-/** A DATA_DIR with an empty database, copied because creating one takes seconds. */
+/** A DATA_DIR with an empty database. */
 export async function dataFolder() {
-  template ??= mkdtempSync('/tmp/launcher-');
-  await createClusterIfMissing(template);
   const folder = temporaryFolder();
-  execFileSync('cp', ['-a', template, join(folder, 'database')]);
+  copyDatabaseFolder(inject('databaseTemplate'), join(folder, 'database'));
   return folder;
 }
 
