@@ -1,2 +1,7 @@
-/** Where the web build serves its screens, and the two that mailed links open with `?token=`. */
-export const WEB_PATHS = { base: '/app', verify: '/app/verify', reset: '/app/reset' } as const;
+/** Where the web build serves its screens, the two that mailed links open with `?token=`, and the invitation's. */
+export const WEB_PATHS = {
+  base: '/app',
+  verify: '/app/verify',
+  reset: '/app/reset',
+  invitation: '/app/invitation',
+} as const;

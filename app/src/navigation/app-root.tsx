@@ -6,16 +6,12 @@ import { FontDisplay, useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, Platform, useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { OfflineBanner } from '@/components/feedback/offline-banner';
-import { ToastHost } from '@/components/feedback/toast-host';
-import { TouchRoot } from '@/components/base/touch-root';
-import { SIZE } from '@/constants/theme';
 import { queryCache } from '@/core/query-cache';
 import { startUp } from '@/core/start-up';
-import { paletteStyles, SchemeContext } from '@/hooks/use-palette';
-import { RootNavigator } from './root.navigator';
+import { SchemeContext } from '@/hooks/use-palette';
+import { AppFrame } from './app-frame';
 
 void preventAutoHideAsync();
 
@@ -25,34 +21,6 @@ const FONTS = Object.fromEntries(
     { uri, display: FontDisplay.SWAP },
   ]),
 );
-
-const useStyles = paletteStyles((palette) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: palette.ground },
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: SIZE.column,
-    overflow: 'hidden',
-    boxShadow: `0 0 0 1px ${palette.line}`,
-  },
-}));
-
-/** One centred column that ends where the keyboard begins. */
-function Frame(): ReactElement {
-  const styles = useStyles();
-  return (
-    <TouchRoot style={styles.window}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
-        <OfflineBanner />
-        {/* Measures the insets again, since the banner or the keyboard may already cover one. */}
-        <SafeAreaProvider>
-          <RootNavigator />
-          <ToastHost />
-        </SafeAreaProvider>
-      </KeyboardAvoidingView>
-    </TouchRoot>
-  );
-}
 
 export function AppRoot(): ReactElement | null {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -71,7 +39,7 @@ export function AppRoot(): ReactElement | null {
       <QueryClientProvider client={queryCache}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <Frame />
+          <AppFrame />
         </SafeAreaProvider>
       </QueryClientProvider>
     </SchemeContext>

@@ -1,12 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { ConsumerRoutes } from '@/core/route-types';
-import { BookScreen } from '@/features/bookings/screens/book.screen';
 import { MyBookingsScreen } from '@/features/bookings/screens/my-bookings.screen';
 import { PushInvitation } from '@/features/notifications/components/push-prompts';
 import { useMe } from '@/store/account.store';
 import { HomeFrame } from './home-frame';
-import { memberScreens } from './member-screens';
+import { memberScreens } from './screens/member-screens';
 
 const Consumer = createNativeStackNavigator<ConsumerRoutes>();
 
@@ -22,7 +21,6 @@ export function ConsumerNavigator(): ReactElement {
   return (
     <Consumer.Navigator screenOptions={{ headerShown: false }}>
       <Consumer.Screen name="MyBookings" component={ConsumerHome} />
-      <Consumer.Screen name="Book" getComponent={() => BookScreen} />
       {memberScreens}
     </Consumer.Navigator>
   );

@@ -5,6 +5,7 @@ import type { RootRoutes } from '@/core/route-types';
 import type { Stage } from '@/store/account.store';
 
 const MEMBER_PATHS = {
+  Book: 'book',
   BookingDetail: 'bookings/:id',
   Reschedule: 'bookings/:id/reschedule',
   Notifications: 'notifications',
@@ -22,7 +23,7 @@ const STAGE_PATHS: Pick<PathConfigMap<RootRoutes>, Stage> = {
   },
   Consumer: {
     initialRouteName: 'MyBookings',
-    screens: { MyBookings: 'my-bookings', Book: 'book', ...MEMBER_PATHS },
+    screens: { MyBookings: 'my-bookings', ...MEMBER_PATHS },
   },
   Manager: {
     initialRouteName: 'ManagerHome',
@@ -40,6 +41,12 @@ const STAGE_PATHS: Pick<PathConfigMap<RootRoutes>, Stage> = {
       CapabilityEdit: 'manage/capability/:id?',
       Availability: 'manage/resource/:resourceId/availability',
       RuleEdit: 'manage/resource/:resourceId/rule/:id?',
+      CopyHours: 'manage/resource/:resourceId/copy',
+      Closures: 'manage/closures',
+      ClosureEdit: 'manage/closure/:id?',
+      UpcomingBookings: 'manage/upcoming',
+      Members: 'manage/members',
+      Member: 'manage/members/:id',
       ...MEMBER_PATHS,
     },
   },
@@ -54,6 +61,7 @@ export const linksFor = (stage: Stage): LinkingOptions<RootRoutes> => ({
     path: WEB_PATHS.base,
     screens: {
       [stage]: STAGE_PATHS[stage],
+      Invitation: underBase(WEB_PATHS.invitation),
       VerifyEmail: underBase(WEB_PATHS.verify),
       ResetPassword: underBase(WEB_PATHS.reset),
     },

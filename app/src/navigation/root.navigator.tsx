@@ -13,6 +13,7 @@ import { GuestNavigator } from './guest.navigator';
 import { JoiningNavigator } from './joining.navigator';
 import { linksFor } from './links';
 import { ManagerNavigator } from './manager.navigator';
+import { invitationScreens } from './screens/invitation-screens';
 
 const Root = createNativeStackNavigator<RootRoutes>();
 
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
         screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       >
         <Root.Screen name={stage} getComponent={NAVIGATORS[stage]} />
+        {invitationScreens}
         <Root.Screen name="VerifyEmail" getComponent={() => VerifyEmailScreen} />
         <Root.Screen name="ResetPassword" getComponent={() => NewPasswordScreen} />
       </Root.Navigator>
