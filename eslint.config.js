@@ -15,6 +15,7 @@ const features = [
   'organisations',
   'catalogue',
   'availability',
+  'schedule',
   'notifications',
   'bookings',
   'closures',

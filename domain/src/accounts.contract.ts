@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { emailField } from './email';
 import type { Endpoint } from './endpoint';
-import { emailField, nameField, newPasswordField, passwordField } from './fields';
+import { nameField, newPasswordField, passwordField } from './fields';
 
 export const roleSchema = z.enum(['manager', 'consumer'], { error: 'Choose manager or consumer.' });
 export type Role = z.output<typeof roleSchema>;

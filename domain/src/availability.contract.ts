@@ -4,15 +4,6 @@ import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
 import { dateField, endTimeField, idField, timeField, wholeNumberField } from './fields';
 import { LIMITS } from './limits';
 
-export const slotSchema = z.object({
-  startsAt: z.string(),
-  endsAt: z.string(),
-  localDate: z.string(),
-  localStart: z.string(),
-  localEnd: z.string(),
-});
-export type Slot = z.output<typeof slotSchema>;
-
 const kindField = z.enum(['recurring', 'one_off'], { error: 'Choose recurring or one-off.' });
 
 const ruleSchema = z.object({
@@ -72,11 +63,6 @@ export const ruleInputSchema = ruleFields
   });
 export type RuleInput = z.output<typeof ruleInputSchema>;
 
-const previewSchema = pageOf(slotSchema.extend({ capabilityId: z.string() })).extend({
-  reason: z.string().optional().meta({ description: 'Why the list is empty' }),
-});
-export type RulePreview = z.output<typeof previewSchema>;
-
 export const availabilityEndpoints = {
   listRules: {
     method: 'GET',
@@ -122,14 +108,5 @@ export const availabilityEndpoints = {
     status: 204,
     summary: 'Delete a rule; existing bookings stay',
     params: idParams,
-  },
-  previewRule: {
-    method: 'POST',
-    path: '/rules/preview',
-    access: 'manager',
-    status: 200,
-    summary: 'List the slots that an unsaved rule gives in the next 7 days',
-    body: ruleInputSchema,
-    reply: previewSchema,
   },
 } as const satisfies Record<string, Endpoint>;

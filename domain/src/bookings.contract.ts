@@ -1,14 +1,15 @@
 import { z } from 'zod';
-import { slotSchema } from './availability.contract';
+import { roleSchema } from './accounts.contract';
 import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
-import { dateField, idField, instantField, textField, wholeNumberField } from './fields';
+import { dateField, flagField, idField, instantField, textField, versionField } from './fields';
 import { LIMITS } from './limits';
+import { refusalSchema } from './refusal';
+import { namedSchema, offerQuery, resourceChoiceField, slotSchema } from './schedule.contract';
+import { writeHeaders } from './writes.contract';
 
 export const DELETED_USER = 'Deleted user';
 
-const namedSchema = z.object({ id: z.string(), name: z.string() });
-
-const bookingSchema = slotSchema.extend({
+export const bookingSchema = slotSchema.extend({
   id: z.string(),
   status: z.enum(['active', 'cancelled']),
   note: z.string().nullable(),
@@ -16,53 +17,88 @@ const bookingSchema = slotSchema.extend({
   resource: namedSchema,
   capability: namedSchema,
   consumer: z.object({ id: z.string(), displayName: z.string() }).nullable(),
+  cancellation: z
+    .object({
+      by: roleSchema,
+      name: z.string().nullable().meta({ description: 'Null once that account is deleted' }),
+      reason: z.string().nullable(),
+    })
+    .nullable(),
 });
 export type Booking = z.output<typeof bookingSchema>;
 
-const dayCountSchema = z.object({ date: z.string(), free: z.number() });
-export type DayCount = z.output<typeof dayCountSchema>;
+const standingSchema = z.object({
+  futureBookings: z.number().meta({ description: 'How many count against the cap' }),
+  lastChoice: z.object({ resourceId: z.string(), capabilityId: z.string() }).nullable(),
+});
+export type Standing = z.output<typeof standingSchema>;
+
+const slotCheckSchema = z.object({
+  resources: z
+    .array(namedSchema)
+    .meta({ description: 'Those that have it free, in the order they are given' }),
+  refusal: refusalSchema.nullable().meta({ description: 'Why none has' }),
+});
+export type SlotCheck = z.output<typeof slotCheckSchema>;
 
 export const noteField = textField('The note', LIMITS.noteCharacters);
+export const reasonField = textField('The reason', LIMITS.reasonCharacters);
 
-const offerQuery = z.object({ resource: idField, capability: idField, moving: idField.optional() });
+const slotTimes = { startsAt: instantField, endsAt: instantField.optional() };
+
+const listQuery = pageQuery
+  .extend({
+    date: dateField.optional(),
+    from: dateField.optional(),
+    to: dateField.optional(),
+    when: z.enum(['upcoming', 'past'], { error: 'Ask for upcoming or past.' }).optional(),
+    byTime: flagField.meta({
+      description: 'A cancelled booking stays under upcoming until its time is over',
+    }),
+    resource: idField.optional(),
+    capability: idField.optional(),
+    consumer: idField.optional(),
+    outsideHours: flagField.meta({ description: 'Only future active bookings that no rule covers any more' }),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'The last date cannot be before the first.',
+  });
+export type BookingListQuery = z.output<typeof listQuery>;
 
 export const bookingEndpoints = {
-  listSlots: {
+  checkSlot: {
     method: 'GET',
-    path: '/slots',
+    path: '/slots/check',
     access: 'member',
     status: 200,
-    summary: "List one day's free slots",
-    query: offerQuery.extend({ date: dateField }),
-    reply: pageOf(slotSchema),
+    summary: 'Say which resources have one time free, or why none has; it books nothing',
+    query: offerQuery.extend(slotTimes),
+    reply: slotCheckSchema,
   },
-  countSlotsByDay: {
+  readStanding: {
     method: 'GET',
-    path: '/slots/days',
+    path: '/bookings/standing',
     access: 'member',
     status: 200,
-    summary: 'Count the free slots of 30 days',
-    query: offerQuery.extend({ from: dateField.optional() }),
-    reply: pageOf(dayCountSchema).extend({
-      lastDate: z.string().meta({ description: 'The last bookable date' }),
-    }),
+    summary:
+      "Count a consumer's future bookings, and give what they booked last; a manager names the consumer",
+    query: z.object({ consumer: idField.optional() }),
+    reply: standingSchema,
   },
   createBooking: {
     method: 'POST',
     path: '/bookings',
-    access: 'consumer',
+    access: 'member',
     status: 201,
-    summary: 'Book a slot; a repeated Idempotency-Key answers 200 with the same booking',
-    headers: z.object({
-      'idempotency-key': textField('The idempotency key', 200)
-        .min(1, 'The idempotency key is empty.')
-        .optional(),
-    }),
+    summary: 'Book a slot; a manager names the consumer. A repeated Idempotency-Key answers 200',
+    headers: writeHeaders,
     body: z.object({
-      resourceId: idField,
+      resourceId: resourceChoiceField,
       capabilityId: idField,
-      startsAt: instantField,
+      ...slotTimes,
       note: noteField.nullish(),
+      consumerId: idField.optional(),
     }),
     reply: bookingSchema,
   },
@@ -71,12 +107,9 @@ export const bookingEndpoints = {
     path: '/bookings',
     access: 'member',
     status: 200,
-    summary: "List a manager's day (date, resource) or a consumer's own bookings (when)",
-    query: pageQuery.extend({
-      date: dateField.optional(),
-      resource: idField.optional(),
-      when: z.enum(['upcoming', 'past'], { error: 'Ask for upcoming or past.' }).default('upcoming'),
-    }),
+    summary:
+      "List bookings by date, from and to, or when: a manager's today, or a consumer's own upcoming ones",
+    query: listQuery,
     reply: pageOf(bookingSchema),
   },
   readBooking: {
@@ -96,10 +129,10 @@ export const bookingEndpoints = {
     summary: 'Reschedule a booking; a refusal keeps the old slot',
     params: idParams,
     body: z.object({
-      startsAt: instantField,
-      resourceId: idField.optional(),
+      ...slotTimes,
+      resourceId: resourceChoiceField.optional(),
       capabilityId: idField.optional(),
-      version: wholeNumberField(0, 2 ** 31 - 1, 'Give the version that you last read.').optional(),
+      version: versionField.optional(),
     }),
     reply: bookingSchema,
   },
@@ -108,8 +141,9 @@ export const bookingEndpoints = {
     path: '/bookings/:id',
     access: 'member',
     status: 200,
-    summary: 'Cancel a booking',
+    summary: 'Cancel a booking; a manager may give a reason',
     params: idParams,
+    body: z.object({ reason: reasonField.nullish() }).optional(),
     reply: bookingSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -3,7 +3,6 @@ import { z } from 'zod';
 const UNSTORABLE = /[\0\p{Cs}]/u;
 const CONTROL = /\p{Cc}/u;
 const VISIBLE = /[^\s\p{Cf}]/u;
-const EMAIL = /^[^\s@"<>(),;:\\[\]\p{C}]{1,64}@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;
 
 const characterCount = (text: string): number => [...text].length;
 
@@ -23,11 +22,6 @@ export const nameField = (min: number, max: number): z.ZodString =>
     .refine((name) => !CONTROL.test(name), 'The name holds a control character. Type it again.')
     .meta({ description: `${min} to ${max} characters` });
 
-export const emailField = z
-  .string({ error: 'Enter your email address.' })
-  .overwrite((email) => email.normalize('NFKC').trim().toLowerCase())
-  .refine((email) => email.length <= 254 && EMAIL.test(email), 'Enter an email such as name@example.com.');
-
 export const passwordField = z
   .string({ error: 'Enter your password.' })
   .min(1, 'Enter your password.')
@@ -42,6 +36,11 @@ export const idField = z.guid({ error: 'This is not an id.' }).toLowerCase();
 
 export const wholeNumberField = (min: number, max: number, message: string): z.ZodInt =>
   z.int({ error: message }).min(min, message).max(max, message);
+
+export const versionField = wholeNumberField(0, 2 ** 31 - 1, 'Give the version that you last read.');
+
+/** A switch in a query string. */
+export const flagField = z.enum(['true', 'false'], { error: 'Say true or false.' }).optional();
 
 const inSupportedYears = (text: string): boolean => text >= '1970' && text < '3000';
 const YEAR_RANGE = 'Use a year from 1970 to 2999.';
@@ -61,12 +60,3 @@ export const timeField = z.string({ error: TIME_FORMAT }).regex(/^([01]\d|2[0-3]
 export const endTimeField = z
   .string({ error: TIME_FORMAT })
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, TIME_FORMAT);
-
-/** Folds case, accents and spacing, so that "cafe  CLUB" finds "Café Club". */
-export const foldForSearch = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toUpperCase()
-    .replace(/\s+/g, ' ')
-    .trim();

@@ -1,7 +1,13 @@
-/** Names what to fetch again. It carries no record, so it can tell nobody about another user. */
+/**
+ * Names what to fetch again. It carries no record, so it can tell nobody about another user.
+ * A field that is left out stands for all of its kind.
+ */
 export type Stale =
-  | { topic: 'slots'; resourceId: string }
-  | { topic: 'bookings' | 'notifications' | 'catalogue' | 'organisation' | 'me' };
+  | { topic: 'slots'; resourceId: string; date?: string }
+  | { topic: 'bookings'; date?: string }
+  | { topic: 'catalogue'; about?: 'resource' | 'rules'; resourceId?: string }
+  | { topic: 'catalogue'; about: 'capability' | 'closures' }
+  | { topic: 'notifications' | 'organisation' | 'members' | 'me' };
 
 export interface PushMessage {
   title: string;
@@ -16,7 +22,7 @@ export interface ServerEvents {
 }
 
 export interface ClientEvents {
-  /** Asks for one resource's `slots` events in place of the last one's; null asks for none. */
+  /** Asks for the `slots` events of one resource, or of `any`, in place of the last; null asks for none. */
   watch: (resourceId: string | null, watching: () => void) => void;
 }
 

@@ -5,6 +5,7 @@ export const refusalSchema = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
   yours: z.boolean().optional().meta({ description: "On a 409: the overlap is the caller's own booking" }),
+  count: z.number().optional().meta({ description: 'How many bookings are in the way' }),
 });
 export type RefusalBody = z.output<typeof refusalSchema>;
 
@@ -16,7 +17,7 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly extra: Pick<RefusalBody, 'fields' | 'yours'> = {},
+    readonly extra: Omit<RefusalBody, 'code' | 'message'> = {},
   ) {
     super(message);
   }
@@ -33,6 +34,30 @@ export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Sign in 
 
 export const slotTaken = (yours: boolean): Refusal =>
   new Refusal(409, 'slot_taken', SLOT_TAKEN_MESSAGE, yours ? { yours } : {});
+
+export function requireSameRequest(first: string | null, repeat: string): void {
+  if (first !== repeat) {
+    throw new Refusal(
+      422,
+      'key_reused',
+      'This idempotency key was used for another request. Send a new key.',
+    );
+  }
+}
+
+export const withdrawn = (): Refusal =>
+  new Refusal(422, 'withdrawn', 'This request was given up, so nothing was changed. Send it with a new key.');
+
+/** Decides an edit that says which version it was based on. */
+export function requireUnchanged(
+  record: { version: number },
+  basedOn: number | undefined,
+  what: string,
+): void {
+  if (basedOn !== undefined && basedOn !== record.version) {
+    throw new Refusal(422, 'changed_meanwhile', `Another manager has changed this ${what} meanwhile.`);
+  }
+}
 
 /** Reports the first problem of each field, and the first of all as the message. */
 export function invalidInput(issues: readonly z.core.$ZodIssue[]): Refusal {

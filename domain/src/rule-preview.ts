@@ -1,19 +1,18 @@
-import type { RuleInput, RulePreview } from './availability.contract';
+import { minutesInDay } from 'date-fns/constants';
+import type { RuleInput } from './availability.contract';
 import { datesFrom, shiftDate, spokenDate } from './calendar';
-import type { Capability } from './catalogue.contract';
+import { closedSpans, describeClosed, offersOn } from './day-offer';
 import { PREVIEW_DAYS } from './limits';
-import { freeSlots, freeSpans } from './slots';
-import { localDateAt } from './zoned-day';
+import { buildPlan, type PlanRecords } from './plan';
+import type { RulePreview } from './schedule.contract';
+import { describeSpan, fitsHours } from './slots';
+import { localDateAt, ZonedDay } from './zoned-day';
 
-const PLAIN_MONDAY = '2024-01-01';
+/** A week of five-minute slots, so that one capability's preview is always a single page. */
+const PAGE_SIZE = (PREVIEW_DAYS * minutesInDay) / 5;
 
-function fitsWindow({ dayStart, dayEnd }: RuleInput, capability: Capability): boolean {
-  const offer = { ...capability, timeZone: 'UTC', rules: [{ weekdays: [1], dayStart, dayEnd }] };
-  return freeSpans(offer, PLAIN_MONDAY, Date.parse(PLAIN_MONDAY) - 1).length > 0;
-}
-
-function whyEmpty(rule: RuleInput, capabilities: readonly Capability[], today: string): string {
-  if (!capabilities.some((capability) => fitsWindow(rule, capability))) {
+function whyEmpty(rule: RuleInput, { capabilities }: PlanRecords, today: string): string {
+  if (!capabilities.some((capability) => fitsHours(rule, capability))) {
     return `${rule.dayStart}–${rule.dayEnd} is shorter than the duration, or leaves no room after the start minute. Make the hours longer.`;
   }
   if (rule.validTo && rule.validTo < today) return `This rule ended on ${spokenDate(rule.validTo)}.`;
@@ -25,24 +24,44 @@ function whyEmpty(rule: RuleInput, capabilities: readonly Capability[], today: s
   return "Today's times have passed, and the rule's next day is a week away.";
 }
 
+/**
+ * The slots of an unsaved rule that start after `after`. `records` hold its resource and capabilities.
+ * A page ends between two starts, and `lastStart` is set if another follows.
+ */
 export function previewSlots(
   rule: RuleInput,
-  capabilities: readonly Capability[],
-  timeZone: string,
+  records: PlanRecords,
   now: number,
-): RulePreview {
-  const today = localDateAt(timeZone, now);
-  const items = datesFrom(today, PREVIEW_DAYS)
-    .flatMap((date) =>
-      capabilities.flatMap((capability) =>
-        freeSlots({ ...capability, timeZone, rules: [rule] }, date, now).map((slot) => ({
-          ...slot,
-          capabilityId: capability.id,
-        })),
-      ),
-    )
-    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
-  return items.length > 0
-    ? { items, next: null }
-    : { items, next: null, reason: whyEmpty(rule, capabilities, today) };
+  after = now,
+): Omit<RulePreview, 'next'> & { lastStart?: number } {
+  const schedule = { ...buildPlan({ ...records, rules: [rule] }), booked: new Map() };
+  const today = localDateAt(schedule.timeZone, now);
+  const days = datesFrom(today, PREVIEW_DAYS).map((date) => ZonedDay.of(schedule.timeZone, date));
+  const closed = days.flatMap((day) =>
+    schedule.resources.flatMap((resource) =>
+      closedSpans(resource, day).map((span) => describeClosed(day, span)),
+    ),
+  );
+
+  const items: RulePreview['items'] = [];
+  let isClosedOff = false;
+  let lastStart = Math.max(now, after);
+  for (const day of days) {
+    const slots = schedule.capabilities.flatMap((capability) =>
+      offersOn(schedule, capability, day, lastStart).flatMap(({ future, open }) => {
+        isClosedOff ||= future.length > 0;
+        return open.map((span) => ({ span, capabilityId: capability.id }));
+      }),
+    );
+    for (const { span, capabilityId } of slots.sort((a, b) => a.span.start - b.span.start)) {
+      if (items.length >= PAGE_SIZE && span.start > lastStart) return { items, closed, lastStart };
+      items.push({ ...describeSpan(day, span), capabilityId });
+      lastStart = span.start;
+    }
+  }
+  if (items.length > 0) return { items, closed };
+  const reason = isClosedOff
+    ? `Closures take all of this rule's slots in the next ${PREVIEW_DAYS} days.`
+    : whyEmpty(rule, records, today);
+  return { items, closed, reason };
 }

@@ -1,8 +1,9 @@
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-import type { Rule, Slot } from './availability.contract';
-import { isoWeekday, minutesOf, shiftDate, timeOf } from './calendar';
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import type { Rule } from './availability.contract';
+import { minutesOf, shiftDate, timeOf } from './calendar';
 import type { Capability } from './catalogue.contract';
 import { BOOKING_WINDOW_DAYS } from './limits';
+import type { Slot } from './schedule.contract';
 import { localDateAt, ZonedDay } from './zoned-day';
 
 /** From `start` up to but not including `end`, in epoch milliseconds. */
@@ -14,55 +15,82 @@ export interface Span {
 export type RuleWindow = Pick<Rule, 'weekdays' | 'dayStart' | 'dayEnd'> &
   Partial<Pick<Rule, 'validFrom' | 'validTo'>>;
 
-/** All that decides when one capability can be booked on one resource. */
-export interface Offer extends Pick<Capability, 'durationMin' | 'startMinute'> {
-  timeZone: string;
-  rules: readonly RuleWindow[];
-}
+/** Days and hours on the wall clock, as a rule or a closure gives them. What is left out does not limit it. */
+export type WallWindow = { [Field in keyof RuleWindow]?: RuleWindow[Field] | null };
+
+export type Timing = Pick<Capability, 'durationMin' | 'startMinute'>;
 
 export const overlaps = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
+
+export const spanOf = ({ startsAt, endsAt }: Pick<Slot, 'startsAt' | 'endsAt'>): Span => ({
+  start: Date.parse(startsAt),
+  end: Date.parse(endsAt),
+});
 
 export const lastBookableDate = (timeZone: string, now: number): string =>
   shiftDate(localDateAt(timeZone, now), BOOKING_WINDOW_DAYS);
 
-const appliesOn = (rule: RuleWindow, date: string): boolean =>
-  rule.weekdays.includes(isoWeekday(date)) &&
-  (rule.validFrom ?? date) <= date &&
-  date <= (rule.validTo ?? date);
+const appliesOn = ({ weekdays, validFrom, validTo }: WallWindow, { date, weekday }: ZonedDay): boolean =>
+  (weekdays?.includes(weekday) ?? true) && (validFrom ?? date) <= date && date <= (validTo ?? date);
+
+/** The part of this day that a rule or a closure covers, if any. */
+export function coveredSpan(window: WallWindow, day: ZonedDay): Span | undefined {
+  if (!appliesOn(window, day)) return undefined;
+  const start = day.boundaryOf(window.dayStart ? minutesOf(window.dayStart) : 0);
+  const end = day.boundaryOf(window.dayEnd ? minutesOf(window.dayEnd) : minutesInDay);
+  return start < end ? { start, end } : undefined;
+}
 
 function firstStart(dayStart: number, startMinute: number | null): number {
   if (startMinute === null) return dayStart;
   return dayStart + ((startMinute - (dayStart % minutesInHour) + minutesInHour) % minutesInHour);
 }
 
-/** The slot generator: a date's future slots that overlap nothing in `booked`, in order. */
-export function freeSpans(offer: Offer, date: string, now: number, booked: readonly Span[] = []): Span[] {
-  const day = ZonedDay.of(offer.timeZone, date);
-  if (day.number - ZonedDay.at(offer.timeZone, now).number > BOOKING_WINDOW_DAYS) return [];
-  const duration = offer.durationMin * millisecondsInMinute;
-  const step = offer.startMinute === null ? offer.durationMin : minutesInHour;
+/** The slot generator: every slot that these rules give on a day, in order, whether or not it can be booked. */
+export function generateSlots(rules: readonly RuleWindow[], timing: Timing, day: ZonedDay): Span[] {
+  const duration = timing.durationMin * millisecondsInMinute;
+  const step = timing.startMinute === null ? timing.durationMin : minutesInHour;
 
-  const starts = new Set<number>();
-  for (const rule of offer.rules) {
-    if (!appliesOn(rule, date)) continue;
+  // For each minute at which some rule starts a slot, the latest end of such a rule.
+  const closesAt = new Uint16Array(minutesInDay);
+  for (const rule of rules) {
+    if (!appliesOn(rule, day)) continue;
     const dayEnd = minutesOf(rule.dayEnd);
-    const closes = day.boundaryOf(dayEnd);
     for (
-      let minute = firstStart(minutesOf(rule.dayStart), offer.startMinute);
+      let minute = firstStart(minutesOf(rule.dayStart), timing.startMinute);
       minute < dayEnd;
       minute += step
     ) {
-      const start = day.instantOf(minute);
-      if (start !== null && start > now && start + duration <= closes) starts.add(start);
+      closesAt[minute] = Math.max(closesAt[minute] ?? 0, dayEnd);
     }
   }
 
-  const wholeDay = { start: day.start, end: day.end };
-  const bookedThatDay = booked.filter((span) => overlaps(span, wholeDay));
-  return [...starts]
-    .sort((a, b) => a - b)
-    .map((start) => ({ start, end: start + duration }))
-    .filter((slot) => !bookedThatDay.some((span) => overlaps(slot, span)));
+  const slots: Span[] = [];
+  for (let minute = 0; minute < minutesInDay; minute++) {
+    const dayEnd = closesAt[minute];
+    if (!dayEnd) continue;
+    const start = day.instantOf(minute);
+    if (start !== null && start + duration <= day.boundaryOf(dayEnd))
+      slots.push({ start, end: start + duration });
+  }
+  return slots;
+}
+
+const PLAIN_MONDAY = '2024-01-01';
+
+/** Whether these hours hold one slot of this timing, on a day without a clock change. */
+export const fitsHours = ({ dayStart, dayEnd }: Pick<Rule, 'dayStart' | 'dayEnd'>, timing: Timing): boolean =>
+  generateSlots([{ weekdays: [1], dayStart, dayEnd }], timing, ZonedDay.of('UTC', PLAIN_MONDAY)).length > 0;
+
+/** Joins spans that overlap or touch. */
+export function joinSpans(spans: readonly Span[]): Span[] {
+  const joined: Span[] = [];
+  for (const { start, end } of [...spans].sort((a, b) => a.start - b.start)) {
+    const last = joined.at(-1);
+    if (last && start <= last.end) last.end = Math.max(last.end, end);
+    else joined.push({ start, end });
+  }
+  return joined;
 }
 
 /** A span both as instants and on the organisation's wall clock. */
@@ -73,8 +101,3 @@ export const describeSpan = (day: ZonedDay, { start, end }: Span): Slot => ({
   localStart: timeOf(day.minuteAt(start)),
   localEnd: timeOf(day.minuteAt(end)),
 });
-
-export function freeSlots(offer: Offer, date: string, now: number, booked: readonly Span[] = []): Slot[] {
-  const day = ZonedDay.of(offer.timeZone, date);
-  return freeSpans(offer, date, now, booked).map((span) => describeSpan(day, span));
-}

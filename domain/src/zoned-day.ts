@@ -5,7 +5,7 @@ import {
   millisecondsInMinute,
   minutesInDay,
 } from 'date-fns/constants';
-import { dateAtUtc, minutesOf } from './calendar';
+import { dateAtUtc, isoWeekday, minutesOf } from './calendar';
 
 const CACHED_DAYS = 20_000;
 
@@ -20,6 +20,7 @@ export class ZonedDay {
   private static readonly cache = new Map<string, ZonedDay>();
 
   readonly date: string;
+  readonly weekday: number;
   private readonly utcMidnight: number;
   private readonly offsetBefore: number;
   private readonly offsetAfter: number;
@@ -32,6 +33,7 @@ export class ZonedDay {
   ) {
     this.utcMidnight = number * millisecondsInDay;
     this.date = dateAtUtc(this.utcMidnight);
+    this.weekday = isoWeekday(this.date);
     // This span holds the date in every zone, from UTC+14 to UTC-12, and at most one clock change.
     let early = this.utcMidnight - 15 * millisecondsInHour;
     let late = this.utcMidnight + millisecondsInDay + 13 * millisecondsInHour;

@@ -1,11 +1,38 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { shiftDate, timeOf } from '../src/calendar';
-import { freeSlots, type Offer, type Span } from '../src/slots';
+import { listFreeSlots } from '../src/free-times';
+import { buildPlan } from '../src/plan';
+import type { RuleWindow, Span, Timing, WallWindow } from '../src/slots';
 import { localDateAt } from '../src/zoned-day';
 import cases from './slot-cases.json';
 
 const MINUTE = 60_000;
+
+type Offer = Timing & { timeZone: string; rules: RuleWindow[]; closures?: WallWindow[] };
+
+function freeSlots(
+  { timeZone, rules, closures = [], ...timing }: Offer,
+  date: string,
+  now: number,
+  booked: Span[] = [],
+) {
+  const capability = { ...timing, id: 'match', name: 'Match', version: 1 };
+  const plan = buildPlan({
+    timeZone,
+    capabilities: [capability],
+    resources: [{ id: 'court', name: 'Court' }],
+    rules: rules.map((rule) => ({ ...rule, resourceId: 'court', capabilityIds: ['match'] })),
+    closures: closures.map((closure, index) => ({
+      ...closure,
+      id: `${index}`,
+      reason: 'Shut',
+      resourceIds: null,
+    })),
+  });
+  const schedule = { ...plan, booked: new Map([['court', booked]]) };
+  return listFreeSlots(schedule, { capability, date, counted: false }, now).items;
+}
 
 test('the host has the zone that this run asks for', () => {
   expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(process.env.TZ);
@@ -50,12 +77,17 @@ function modelSlots(offer: Offer, date: string, now: number, booked: Span[]) {
   const weekday =
     ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].indexOf(new Date(date).toUTCString().slice(0, 3)) + 1;
   const asMinutes = (time: string) => Date.parse(`1970-01-01T${time}Z`) / MINUTE;
-  const rules = offer.rules
-    .filter((rule) => rule.weekdays.includes(weekday))
-    .filter((rule) => !(rule.validFrom && date < rule.validFrom) && !(rule.validTo && date > rule.validTo))
-    .map((rule) => ({
-      ...rule,
-      closes: clock.find(({ wall }) => wall >= `${date} ${rule.dayEnd}`)!.instant,
+  const reaches = (time: string) => clock.find(({ wall }) => wall >= `${date} ${time}`)!.instant;
+  const applies = ({ weekdays, validFrom, validTo }: WallWindow) =>
+    !(weekdays && !weekdays.includes(weekday)) &&
+    !(validFrom && date < validFrom) &&
+    !(validTo && date > validTo);
+  const rules = offer.rules.filter(applies).map((rule) => ({ ...rule, closes: reaches(rule.dayEnd) }));
+  const closed = (offer.closures ?? [])
+    .filter(applies)
+    .map(({ dayStart, dayEnd }) => ({
+      start: reaches(dayStart ?? '00:00'),
+      end: reaches(dayEnd ?? '24:00'),
     }));
   const seen = new Set<string>();
 
@@ -71,7 +103,9 @@ function modelSlots(offer: Offer, date: string, now: number, booked: Span[]) {
           : Number(time.slice(3)) === offer.startMinute;
       return onGrid && time >= dayStart && time < dayEnd && end <= closes;
     });
-    const blocked = booked.some((span) => Math.max(span.start, instant) < Math.min(span.end, end));
+    const blocked = [...booked, ...closed].some(
+      (span) => Math.max(span.start, instant) < Math.min(span.end, end),
+    );
     if (!offered || blocked || instant <= now) return [];
     const endWall = clock.find((minute) => minute.instant === end)!.wall;
     return {
@@ -119,6 +153,11 @@ describe.each(Object.entries(DAYS))('in %s', (timeZone, changes) => {
       ...(closed % 3 === 0 && { validFrom: from, validTo: to }),
     }));
 
+  const closure = fc.oneof(
+    { weight: 6, arbitrary: rule },
+    { weight: 1, arbitrary: fc.record({ validFrom: fc.constantFrom(...dates), validTo: bound }) },
+  );
+
   test('the generator agrees with a minute-by-minute model', () => {
     let slotsCompared = 0;
     fc.assert(
@@ -127,6 +166,7 @@ describe.each(Object.entries(DAYS))('in %s', (timeZone, changes) => {
         fc.record({
           timeZone: fc.constant(timeZone),
           rules: fc.array(rule, { minLength: 1, maxLength: 3 }),
+          closures: fc.oneof(fc.constant([]), fc.array(closure, { minLength: 1, maxLength: 2 })),
           durationMin: fc.oneof(fc.constantFrom(5, 30, 60, 90, 1380, 1440), fc.integer({ min: 5, max: 240 })),
           startMinute: fc.option(fc.constantFrom(0, 15, 30, 59), { freq: 2 }),
         }),
@@ -142,7 +182,7 @@ describe.each(Object.entries(DAYS))('in %s', (timeZone, changes) => {
           expect(freeSlots(offer, date, at(nowMinute), booked)).toEqual(expected);
         },
       ),
-      { seed: 20270201, numRuns: 200 },
+      { seed: 20270201, numRuns: 300 },
     );
     expect(slotsCompared).toBeGreaterThan(1000);
   });

@@ -1,11 +1,11 @@
 import type { AddressInfo } from 'node:net';
-import { endpoints } from '@resource-booking/domain/endpoints';
 import { millisecondsInHour } from 'date-fns/constants';
 import { countedAttempts, uncountedAttempts } from '#server/core/attempts';
 import { Background } from '#server/core/background';
 import { callerFinder } from '#server/core/caller';
 import { openDatabase } from '#server/core/database';
 import { removeExpired } from '#server/core/housekeeping';
+import { coreRoutes } from './core/http/core-routes';
 import { createHttpServer } from '#server/core/http/http-server';
 import { guardRoutes } from '#server/core/http/router';
 import { serveWebBuild } from '#server/core/http/web-build';
@@ -19,17 +19,23 @@ import { accountRoutes } from '#server/features/accounts/accounts.routes';
 import { availabilityRoutes } from '#server/features/availability/availability.routes';
 import { bookingRoutes } from '#server/features/bookings/bookings.routes';
 import { catalogueRoutes } from '#server/features/catalogue/catalogue.routes';
+import { closureRoutes } from './features/closures/closures.routes';
+import { memberRoutes } from './features/members/members.routes';
 import { notificationRoutes } from '#server/features/notifications/notifications.routes';
 import { organisationRoutes } from '#server/features/organisations/organisations.routes';
 import { removalRoutes } from '#server/features/removal/removal.routes';
+import { scheduleRoutes } from './features/schedule/schedule.routes';
 
 const FEATURES = [
   accountRoutes,
   organisationRoutes,
   catalogueRoutes,
   availabilityRoutes,
+  scheduleRoutes,
   notificationRoutes,
   bookingRoutes,
+  closureRoutes,
+  memberRoutes,
   removalRoutes,
 ];
 
@@ -50,7 +56,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
   const { databaseUrl, webDir, now = Date.now } = options;
   await migrate(databaseUrl);
 
-  const app = await createHttpServer(settings);
+  const app = await createHttpServer(settings, now);
   const database = openDatabase(databaseUrl);
   const findCaller = callerFinder(database.query, now);
   const live = new Live(app.server, database.query, findCaller);
@@ -68,7 +74,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
   };
 
   const route = guardRoutes(app, findCaller);
-  route(endpoints.health, () => database.query('SELECT').then(() => ({ status: 'ok' })));
+  coreRoutes(route, services);
   app.get('/openapi.json', { config: { access: 'public' } }, async () => app.swagger());
   for (const registerRoutes of FEATURES) registerRoutes(route, services);
   if (webDir) await serveWebBuild(app, webDir);

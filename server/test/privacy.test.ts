@@ -77,7 +77,9 @@ test('a booking is announced to its consumer, the managers and the watchers of i
   await elsewhere.watch(otherCourt.id);
 
   const { id } = await ok(club.book(booker, monday('10:00')));
-  await expect.poll(() => watching.stale).toEqual([{ topic: 'slots', resourceId: club.court.id }]);
+  await expect
+    .poll(() => watching.stale)
+    .toEqual([{ topic: 'slots', date: '2027-02-01', resourceId: club.court.id }]);
   await expect.poll(manager.topics).toEqual(expect.arrayContaining(['bookings', 'notifications']));
   await expect.poll(own.topics).toEqual(['bookings']);
   // The answer to a watch follows whatever was sent before it.

@@ -27,7 +27,10 @@ test('deleting a resource cancels its future bookings, tells their consumers and
   const { manager, consumer, court, started, future, day } = await midMatch();
   expect((await ok(manager.get(`/resources/${court.id}`))).futureBookings).toBe(1);
   await ok(manager.delete(`/resources/${court.id}`));
-  expect(await day()).toEqual([started, { ...future, status: 'cancelled', version: 2 }]);
+  expect(await day()).toEqual([
+    started,
+    { ...future, cancellation: expect.objectContaining({ by: 'manager' }), status: 'cancelled', version: 2 },
+  ]);
   expect(await allPages(consumer, '/notifications')).toMatchObject([
     { kind: 'cancelled', bookingId: future.id },
   ]);

@@ -28,7 +28,7 @@ export const accountRoutes = [
       role: null,
       club: null,
       notices: [],
-      requests: new Map(),
+      writes: new Map(),
     });
     return signIn(records, account);
   }),

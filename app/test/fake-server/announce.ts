@@ -40,9 +40,10 @@ export function announce(
     }
   }
 
-  const slots = [booking, before].map(({ resource }) => ({
+  const slots = [booking, before].map(({ resource, localDate }) => ({
     topic: 'slots' as const,
     resourceId: resource.id,
+    date: localDate,
   }));
   for (const { live } of sessions) live?.stale([...slots, { topic: 'bookings' }, { topic: 'notifications' }]);
 }

@@ -11,6 +11,7 @@ export const availabilityRoutes = [
   route(endpoints.createRule, ({ caller, body }) => added(caller.club.rules, { ...body, id: randomUUID() })),
   route(endpoints.previewRule, ({ caller: { club }, body, now }) => {
     const capabilities = body.capabilityIds.map((id) => byId(club.capabilities, id, 'capability'));
-    return previewSlots(body, capabilities, club.timeZone, now);
+    const resources = [byId(club.resources, body.resourceId, 'resource')];
+    return { ...previewSlots(body, { ...club, capabilities, resources, closures: [] }, now), next: null };
   }),
 ];

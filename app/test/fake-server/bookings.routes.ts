@@ -1,23 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import {
-  cancelBarrier,
-  moveBarrier,
-  requestedSlotKey,
-  requireCurrentVersion,
-  requireOfferedSpan,
-  requireRoomUnderCap,
-  requireSameRequest,
-  requireUnlocked,
-} from '@resource-booking/domain/booking-rules';
+  consumerFor,
+  decideBooking,
+  decideCancel,
+  decideMove,
+  moveTarget,
+  requestedSlot,
+} from '@resource-booking/domain/booking-decisions';
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { endpoints } from '@resource-booking/domain/endpoints';
-import { slotTaken } from '@resource-booking/domain/refusal';
-import { describeSpan, overlaps, type Span } from '@resource-booking/domain/slots';
-import { localDateAt, ZonedDay } from '@resource-booking/domain/zoned-day';
+import { requireSameRequest } from '@resource-booking/domain/refusal';
+import { localDateAt } from '@resource-booking/domain/zoned-day';
 import { announce } from './announce';
-import { offerFor, type CurrentOffer } from './offer';
 import { added, byId, wholeList, type Member } from './records';
 import { route } from './router';
+import { scheduleFor } from './schedule';
 
 /** In order of start. */
 const visibleTo = ({ id, role, club }: Member): Booking[] =>
@@ -25,14 +22,9 @@ const visibleTo = ({ id, role, club }: Member): Booking[] =>
     .filter(({ consumer }) => role === 'manager' || consumer?.id === id)
     .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
 
-const activeAfter = (edge: 'startsAt' | 'endsAt', now: number) => (booking: Booking) =>
-  booking.status === 'active' && Date.parse(booking[edge]) > now;
-
-function place({ booked, timeZone, resource, capability }: CurrentOffer, span: Span) {
-  const inTheWay = booked.filter((other) => overlaps(other, span));
-  if (inTheWay.length > 0) throw slotTaken(inTheWay.every(({ yours }) => yours));
-  return { ...describeSpan(ZonedDay.at(timeZone, span.start), span), resource, capability };
-}
+const futureBookings = (consumer: Member, now: number): number =>
+  visibleTo(consumer).filter(({ status, startsAt }) => status === 'active' && Date.parse(startsAt) > now)
+    .length;
 
 export const bookingRoutes = [
   route(endpoints.listBookings, ({ caller, query, now }) => {
@@ -43,38 +35,42 @@ export const bookingRoutes = [
         bookings.filter((held) => held.localDate === date && (!resource || held.resource.id === resource)),
       );
     }
-    const upcoming = bookings.filter(activeAfter('endsAt', now));
-    const past = bookings.filter((booking) => !upcoming.includes(booking)).reverse();
-    return wholeList({ upcoming, past }[query.when]);
+    const isUpcoming = ({ status, endsAt }: Booking) =>
+      (status === 'active' || query.byTime === 'true') && Date.parse(endsAt) > now;
+    return wholeList(
+      query.when === 'past'
+        ? bookings.filter((held) => !isUpcoming(held)).reverse()
+        : bookings.filter(isUpcoming),
+    );
   }),
 
   route(endpoints.readBooking, ({ caller, params }) => byId(visibleTo(caller), params.id, 'booking')),
 
-  route(endpoints.createBooking, (call) => {
-    const { caller, body, now } = call;
-    const start = Date.parse(body.startsAt);
-    const slot = requestedSlotKey(body.resourceId, body.capabilityId, start);
-    const key = call.headers['idempotency-key'] ?? randomUUID();
-    const earlier = caller.requests.get(key);
-    if (earlier) {
-      requireSameRequest(earlier.slot, slot);
-      call.setStatus(200);
-      return earlier.booking;
-    }
+  route(endpoints.readStanding, ({ caller, now }) => ({
+    futureBookings: futureBookings(caller, now),
+    lastChoice: null,
+  })),
 
-    const offer = offerFor(caller, { resource: body.resourceId, capability: body.capabilityId });
-    const span = requireOfferedSpan(offer, start, now);
-    requireRoomUnderCap(visibleTo(caller).filter(activeAfter('startsAt', now)).length);
-    const booking = added(caller.club.bookings, {
-      ...place(offer, span),
-      id: randomUUID(),
-      status: 'active',
-      note: body.note || null,
-      version: 1,
-      consumer: { id: caller.id, displayName: caller.displayName },
-    });
-    caller.requests.set(key, { slot, booking });
-    announce(call, 'created', booking);
+  route(endpoints.createBooking, (call) => {
+    const { caller, body, now, records, key } = call;
+    const actor = { userId: caller.id, role: caller.role };
+    const request = requestedSlot(actor, body);
+    const earlier = caller.writes.get(key);
+    if (earlier) {
+      requireSameRequest(earlier.request ?? null, request);
+      call.setStatus(200);
+      return byId(visibleTo(caller), earlier.id ?? '', 'booking');
+    }
+    const account = byId(records.accounts, consumerFor(actor, body.consumerId), 'consumer') as Member;
+    const consumer = { ...account, futureBookings: futureBookings(account, now) };
+    const booking = decideBooking(
+      scheduleFor(account, body.resourceId),
+      { id: randomUUID(), actor, consumer },
+      body,
+      now,
+    );
+    caller.writes.set(key, { landed: true, id: booking.id, request });
+    announce(call, 'created', added(caller.club.bookings, booking));
     return booking;
   }),
 
@@ -82,28 +78,23 @@ export const bookingRoutes = [
     const { caller, params, body, now } = call;
     const booking = byId(visibleTo(caller), params.id, 'booking');
     const before = { ...booking };
-    const start = Date.parse(body.startsAt);
-    const { resourceId = before.resource.id, capabilityId = before.capability.id } = body;
-    const isThere =
-      requestedSlotKey(resourceId, capabilityId, start) ===
-      requestedSlotKey(before.resource.id, before.capability.id, Date.parse(before.startsAt));
-    if (isThere && before.status === 'active') return booking;
-
-    requireUnlocked(moveBarrier(before, now));
-    requireCurrentVersion(before, body.version);
-    const offer = offerFor(caller, { resource: resourceId, capability: capabilityId, moving: before.id });
-    Object.assign(booking, place(offer, requireOfferedSpan(offer, start, now)));
-    booking.version += 1;
+    const target = moveTarget(before, body, now);
+    if (!target) return booking;
+    Object.assign(
+      booking,
+      decideMove(scheduleFor(caller, target.resourceId, before.id), before, target, now),
+    );
     announce(call, 'rescheduled', booking, before);
     return booking;
   }),
 
   route(endpoints.cancelBooking, (call) => {
-    const booking = byId(visibleTo(call.caller), call.params.id, 'booking');
-    if (booking.status === 'cancelled') return booking;
-    requireUnlocked(cancelBarrier(booking, call.caller.role, call.now));
-    booking.status = 'cancelled';
-    booking.version += 1;
+    const { caller, params, body, now } = call;
+    const booking = byId(visibleTo(caller), params.id, 'booking');
+    const decided = decideCancel(booking, caller.role, body?.reason, now);
+    if (!decided) return booking;
+    const cancellation = { by: caller.role, name: caller.displayName, ...decided };
+    Object.assign(booking, { status: 'cancelled', version: booking.version + 1, cancellation });
     announce(call, 'cancelled', booking);
     return booking;
   }),

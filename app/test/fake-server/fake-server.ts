@@ -11,6 +11,11 @@ import { slotRoutes } from './slots.routes';
 
 const ROUTES = [
   route(endpoints.health, () => ({ status: 'ok' as const })),
+  route(endpoints.settleWrite, ({ caller: { writes }, body: { key } }) => {
+    const settled = writes.get(key) ?? { landed: false, id: null };
+    writes.set(key, settled);
+    return settled;
+  }),
   ...accountRoutes,
   ...organisationRoutes,
   ...catalogueRoutes,

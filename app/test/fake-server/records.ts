@@ -7,6 +7,7 @@ import type { ServerEvents } from '@resource-booking/domain/live.contract';
 import type { BookingNotice } from '@resource-booking/domain/notifications.contract';
 import type { Organisation } from '@resource-booking/domain/organisations.contract';
 import { notFound } from '@resource-booking/domain/refusal';
+import type { Settled } from '@resource-booking/domain/writes.contract';
 
 export interface Club extends Organisation {
   capabilities: Capability[];
@@ -24,8 +25,8 @@ export interface Account {
   club: Club | null;
   /** Newest first. */
   notices: (BookingNotice & { pushed: boolean })[];
-  /** What each idempotency key asked for, and got. */
-  requests: Map<string, { slot: string; booking: Booking }>;
+  /** What became of each idempotency key. */
+  writes: Map<string, Settled & { request?: string }>;
 }
 
 export type Member = Account & { role: Role; club: Club };

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Access, Endpoint, ParsedRequestOf, ReplyOf } from '@resource-booking/domain/endpoint';
-import { invalidInput, Refusal, signedOut } from '@resource-booking/domain/refusal';
+import { invalidInput, Refusal, signedOut, withdrawn } from '@resource-booking/domain/refusal';
 import type { z } from 'zod';
 import type { Account, Member, Records, Session } from './records';
 
@@ -24,7 +25,12 @@ export interface Context {
 type Call<E extends Endpoint> = Context &
   ParsedRequestOf<E> & { setStatus: (status: number) => void } & (E['access'] extends 'public'
     ? unknown
-    : { token: string; session: Session; caller: E['access'] extends 'account' ? Account : Member });
+    : {
+        token: string;
+        key: string;
+        session: Session;
+        caller: E['access'] extends 'account' ? Account : Member;
+      });
 
 export interface Route {
   endpoint: Endpoint;
@@ -62,17 +68,21 @@ export function dispatch(routes: readonly Route[], context: Context, request: Fa
   let status: number = endpoint.status;
   try {
     requireAccess(session?.account, endpoint.access);
-    const reply = handle({
+    const key = String(request.headers['idempotency-key'] ?? randomUUID());
+    const writes = session?.account.writes;
+    if (writes?.get(key)?.landed === false) throw withdrawn();
+    const reply: any = handle({
       ...context,
       token,
+      key,
       session,
       caller: session?.account,
       params: parse(endpoint.params, { id }),
       query: parse(endpoint.query, Object.fromEntries(searchParams)),
-      headers: parse(endpoint.headers, request.headers),
       body: parse(endpoint.body, request.body && JSON.parse(request.body)),
       setStatus: (other: number) => (status = other),
     });
+    if (!writes?.has(key)) writes?.set(key, { landed: true, id: status === 201 ? reply.id : null });
     // The schema drops the fields that only the records hold.
     return { status, body: JSON.stringify(endpoint.reply?.parse(reply)) };
   } catch (error) {

@@ -1,23 +1,42 @@
 import { datesFrom } from '@resource-booking/domain/calendar';
 import { endpoints } from '@resource-booking/domain/endpoints';
+import { countFreeSlots, describeResourceDay, listFreeSlots } from '@resource-booking/domain/free-times';
 import { STRIP_DAYS } from '@resource-booking/domain/limits';
-import { freeSlots, freeSpans, lastBookableDate } from '@resource-booking/domain/slots';
+import { checkSlot } from '@resource-booking/domain/placement';
+import { capabilityIn } from '@resource-booking/domain/plan';
+import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
+import { lastBookableDate } from '@resource-booking/domain/slots';
 import { localDateAt } from '@resource-booking/domain/zoned-day';
-import { offerFor } from './offer';
 import { wholeList } from './records';
 import { route } from './router';
+import { scheduleFor } from './schedule';
 
 export const slotRoutes = [
   route(endpoints.listSlots, ({ caller, query, now }) => {
-    const offer = offerFor(caller, query);
-    return wholeList(freeSlots(offer, query.date, now, offer.booked));
+    const schedule = scheduleFor(caller, query.resource, query.moving);
+    const capability = capabilityIn(schedule, query.capability);
+    return listFreeSlots(schedule, { ...query, capability, counted: query.resource === ANY_RESOURCE }, now);
   }),
   route(endpoints.countSlotsByDay, ({ caller, query, now }) => {
-    const offer = offerFor(caller, query);
-    const dates = datesFrom(query.from ?? localDateAt(offer.timeZone, now), STRIP_DAYS);
+    const schedule = scheduleFor(caller, query.resource, query.moving);
+    const capability = capabilityIn(schedule, query.capability);
+    const dates = datesFrom(query.from ?? localDateAt(schedule.timeZone, now), STRIP_DAYS);
     return {
-      ...wholeList(dates.map((date) => ({ date, free: freeSpans(offer, date, now, offer.booked).length }))),
-      lastDate: lastBookableDate(offer.timeZone, now),
+      ...wholeList(dates.map((date) => countFreeSlots(schedule, capability, date, now))),
+      lastDate: lastBookableDate(schedule.timeZone, now),
     };
+  }),
+  route(endpoints.checkSlot, ({ caller, query, now }) =>
+    checkSlot(
+      scheduleFor(caller, query.resource, query.moving),
+      { ...query, capabilityId: query.capability },
+      now,
+    ),
+  ),
+  route(endpoints.readDaySchedule, ({ caller, query, now }) => {
+    const schedule = scheduleFor(caller);
+    return wholeList(
+      schedule.resources.map((resource) => describeResourceDay(schedule, resource, query.date, now)),
+    );
   }),
 ];

@@ -15,6 +15,9 @@ export interface Caller {
   role: Role | null;
   orgId: string | null;
   timeZone: string | null;
+  displayName: string;
+  /** The Idempotency-Key of a write. */
+  writeKey?: string;
 }
 
 export interface Member extends Caller {
@@ -31,7 +34,7 @@ export function callerFinder(query: Query, now: () => number): FindCaller {
     const rows = await query<Caller & { lastUsedAt: number }>(
       `SELECT found.* FROM unnest($1::bytea[]) WITH ORDINALITY AS asked (token_hash, position)
          LEFT JOIN LATERAL (
-           SELECT s.id AS "sessionId", p.id AS "userId", p.role, p.org_id AS "orgId",
+           SELECT s.id AS "sessionId", p.id AS "userId", p.role, p.org_id AS "orgId", p.display_name AS "displayName",
                   (SELECT time_zone FROM organisations WHERE id = p.org_id) AS "timeZone",
                   date_part('epoch', s.last_used_at) * 1000 AS "lastUsedAt"
              FROM sessions s JOIN profiles p ON p.id = s.user_id
@@ -48,7 +51,10 @@ export function callerFinder(query: Query, now: () => number): FindCaller {
     if (!caller || now() - caller.lastUsedAt > SESSION_IDLE_MS) return undefined;
     // Use is recorded once a day, so that a read does not cost a write.
     if (now() - caller.lastUsedAt > millisecondsInDay) {
-      await query('UPDATE sessions SET last_used_at = $2 WHERE id = $1', [caller.sessionId, new Date(now())]);
+      await query(
+        'UPDATE sessions SET last_used_at = $2 WHERE id = (SELECT id FROM sessions WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED)',
+        [caller.sessionId, new Date(now())],
+      );
     }
     return caller;
   };

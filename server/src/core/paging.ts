@@ -21,11 +21,13 @@ export function readCursor<Key>(cursor: string | undefined, schema: z.ZodType<Ke
   }
 }
 
+export const cursorOf = (key: unknown): string => Buffer.from(JSON.stringify(key)).toString('base64url');
+
 /** `rows` holds one row more than the page, if there is a further page. */
 export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown): Page<Row> {
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
-  return { items, next: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null };
+  return { items, next: last ? cursorOf(keyOf(last)) : null };
 }
 
 const nameKey = z.tuple([textField('The cursor', 80), idField]);

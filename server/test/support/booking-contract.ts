@@ -23,6 +23,7 @@ export function bookingContract(api: Api, clock: Clock) {
       expect(answer.status).toBe(201);
       expect(answer.body).toEqual({
         id: expect.any(String),
+        cancellation: null,
         startsAt: monday('10:00'),
         endsAt: monday('11:00'),
         localDate: MONDAY,
@@ -246,8 +247,8 @@ export function bookingContract(api: Api, clock: Clock) {
       const { items, lastDate } = await ok(one.get(days));
       expect([items.length, lastDate]).toEqual([30, '2027-04-27']);
       expect([items[0], items[5]]).toEqual([
-        { date: '2027-01-27', free: 15 },
-        { date: MONDAY, free: 23 },
+        { date: '2027-01-27', free: 15, state: 'free' },
+        { date: MONDAY, free: 23, state: 'free' },
       ]);
       const last = (await ok(one.get(`${days}&from=2027-04-27`))).items;
       expect(last.slice(0, 2).map(({ free }: any) => free)).toEqual([24, 0]);

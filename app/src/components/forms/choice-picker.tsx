@@ -1,4 +1,4 @@
-import { foldForSearch } from '@resource-booking/domain/fields';
+import { foldForSearch } from '@resource-booking/domain/search-fold';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';

@@ -3,14 +3,12 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@resource-booking/domain/limits';
 import { Refusal } from '@resource-booking/domain/refusal';
-import fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
-import { TooManyAttempts } from '#server/core/attempts';
+import { SERVER_TIME_HEADER } from '@resource-booking/domain/writes.contract';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Settings } from '#server/core/settings';
 import { answerWithRefusal, errorForLog, unreadable } from './errors';
-import { addressOf } from './router';
+import { REQUEST_LIMIT } from './request-limits';
 import { API_HEADERS } from './security-headers';
-
-const REQUESTS_PER_MINUTE = { signedIn: 1200, address: 6000 };
 
 function acceptJsonOnly(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -25,7 +23,7 @@ function acceptJsonOnly(app: FastifyInstance): void {
 }
 
 /** Fastify with everything that is the same for every route. */
-export async function createHttpServer(settings: Settings): Promise<FastifyInstance> {
+export async function createHttpServer(settings: Settings, now: () => number): Promise<FastifyInstance> {
   const app = fastify({
     logger: { level: settings.logLevel, serializers: { err: errorForLog } },
     // Its own request lines hold the address and the query string.
@@ -51,13 +49,13 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
   }
 
   app.addHook('onRequest', (_, reply, done) => {
-    void reply.headers(API_HEADERS);
+    void reply.headers(API_HEADERS).header(SERVER_TIME_HEADER, now());
     done();
   });
   // Any origin is safe: the API takes no cookies, only a token that the page must already hold.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-    exposedHeaders: 'retry-after',
+    exposedHeaders: ['retry-after', SERVER_TIME_HEADER],
     maxAge: 7200,
   });
   await app.register(swagger, {
@@ -66,15 +64,6 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });
-  if (settings.rateLimit) {
-    await app.register(rateLimit, {
-      timeWindow: '1 minute',
-      keyGenerator: (request) => request.caller?.userId ?? addressOf(request),
-      max: ({ caller }: FastifyRequest) =>
-        caller ? REQUESTS_PER_MINUTE.signedIn : REQUESTS_PER_MINUTE.address,
-      errorResponseBuilder: (_, { max, ttl }) =>
-        new TooManyAttempts({ what: 'requests', max, minutes: 1 }, Math.ceil(ttl / 1000)),
-    });
-  }
+  if (settings.rateLimit) await app.register(rateLimit, REQUEST_LIMIT);
   return app;
 }

@@ -1,9 +1,12 @@
-import { normalizeIP } from '@fastify/rate-limit';
+import { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
 import type { Endpoint, ParsedRequestOf, ReplyOf } from '@resource-booking/domain/endpoint';
 import { invalidInput, notFound, refusalSchema } from '@resource-booking/domain/refusal';
+import { writeHeaders } from '@resource-booking/domain/writes.contract';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { requireAccess, type Caller, type FindCaller, type Member } from '#server/core/caller';
+import { inReadLane, readTogether } from '#server/core/lanes';
+import type { Created } from '#server/core/write-keys';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,14 +23,36 @@ type CallerOf<E extends Endpoint> = E['access'] extends 'public'
     ? Caller
     : Member;
 
-export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
+export type Call<E extends Endpoint> = Omit<ParsedRequestOf<E>, 'headers'> & {
   caller: CallerOf<E>;
   address: () => string;
   setStatus: (status: number) => void;
 };
 
+interface RouteOptions<E extends Endpoint> {
+  /** Whether all of an organisation's members get this same reply, so that those who ask together can share it. */
+  sameForAll?: (call: Call<E>) => boolean;
+  /** A route that changes nothing, though it is not a GET. */
+  onlyReads?: boolean;
+  rateLimit?: RateLimitOptions;
+}
+
 /** Registers one endpoint of the contract. Its handler runs only for a caller whom `access` admits. */
-export type Route = <E extends Endpoint>(endpoint: E, handle: (call: Call<E>) => Promise<ReplyOf<E>>) => void;
+export type Route = <E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Promise<ReplyOf<E>>,
+  options?: RouteOptions<E>,
+) => void;
+
+/** A create whose key was seen before answers 200. */
+export async function answerCreated<Item>(
+  { setStatus }: Pick<Call<Endpoint>, 'setStatus'>,
+  created: Promise<Created<Item>>,
+): Promise<Item> {
+  const { item, repeated } = await created;
+  if (repeated) setStatus(200);
+  return item;
+}
 
 export const addressOf = (request: FastifyRequest): string => normalizeIP(request.ip ?? '');
 
@@ -57,7 +82,7 @@ function describe({ summary, access, status, params, query, headers, body, reply
   };
 }
 
-function parse(schema: z.ZodType | undefined, input: unknown): unknown {
+function parse<Output>(schema: z.ZodType<Output> | undefined, input: unknown): Output | undefined {
   const result = schema?.safeParse(input);
   if (result?.error) throw invalidInput(result.error.issues);
   return result?.data;
@@ -92,24 +117,32 @@ export function guardRoutes(app: FastifyInstance, findCaller: FindCaller): Route
     done(null, payload);
   });
 
-  return (endpoint, handle) =>
+  return (endpoint, handle, { sameForAll, onlyReads = endpoint.method === 'GET', rateLimit } = {}) =>
     void app.route({
       method: endpoint.method,
       url: endpoint.path,
-      config: { access: endpoint.access },
+      config: { access: endpoint.access, rateLimit },
       schema: describe(endpoint),
       handler: async (request, reply) => {
+        const { caller } = request;
+        if (caller && !onlyReads) caller.writeKey = parse(writeHeaders, request.headers)?.['idempotency-key'];
         const call = {
           params: parseParams(endpoint.params, request.params),
           query: parse(endpoint.query, request.query),
-          headers: parse(endpoint.headers, request.headers),
           body: parse(endpoint.body, request.body),
-          caller: request.caller,
+          caller,
           address: () => addressOf(request),
           setStatus: (status: number) => void reply.code(status),
-        };
+        } as Parameters<typeof handle>[0];
         void reply.code(endpoint.status);
-        return reply.send(await handle(call as Parameters<typeof handle>[0]));
+
+        // Writes wait in the lane of the organisation that they lock.
+        if (!caller || !onlyReads) return reply.send(await handle(call));
+        const owner = caller.orgId ?? caller.userId;
+        const read = (): ReturnType<typeof handle> => handle(call);
+        return reply.send(
+          await (sameForAll?.(call) ? readTogether(owner, request.url, read) : inReadLane(owner, read)),
+        );
       },
     });
 }

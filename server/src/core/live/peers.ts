@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
-import { openPool } from '#server/core/database';
+import { openPool } from '#server/core/pool';
 import type { LiveServer } from './live.types';
 
 /** Links this process to the others on the database. Resolves, once it hears them, to a way to unlink. */

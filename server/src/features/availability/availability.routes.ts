@@ -1,12 +1,11 @@
 import { endpoints } from '@resource-booking/domain/endpoints';
-import { previewSlots } from '@resource-booking/domain/rule-preview';
 import type { Route } from '#server/core/http/router';
 import type { Services } from '#server/core/services';
 import { changeCatalogue } from '#server/features/catalogue/catalogue.service';
-import { deleteRule, insertRule, listRules, readLinked, readRule, updateRule } from './rules.queries';
+import { deleteRule, insertRule, listRules, readRule, updateRule } from './rules.queries';
 
 export function availabilityRoutes(route: Route, services: Services): void {
-  const { database, now } = services;
+  const { database } = services;
 
   route(endpoints.listRules, ({ caller, query }) => listRules(database.query, caller.orgId, query));
   route(endpoints.readRule, ({ caller, params }) => readRule(database.query, caller.orgId, params.id));
@@ -18,8 +17,5 @@ export function availabilityRoutes(route: Route, services: Services): void {
   );
   route(endpoints.deleteRule, ({ caller, params }) =>
     changeCatalogue(services, caller, (query) => deleteRule(query, caller.orgId, params.id)),
-  );
-  route(endpoints.previewRule, async ({ caller, body }) =>
-    previewSlots(body, await readLinked(database.query, caller.orgId, body), caller.timeZone, now()),
   );
 }

@@ -5,8 +5,9 @@ import { LIMITS } from '@resource-booking/domain/limits';
 import { invalidInput } from '@resource-booking/domain/refusal';
 import type { Query } from '#server/core/database';
 import { cursorPosition, readCursor, toPage } from '#server/core/paging';
+import { found } from '#server/core/rows';
 import { readCapabilities } from '#server/features/catalogue/capabilities.queries';
-import { found, requireRoom } from '#server/features/catalogue/catalogue.service';
+import { requireRoom } from '#server/features/catalogue/catalogue.service';
 import { readResource } from '#server/features/catalogue/resources.queries';
 
 // Dates are read as text: pg would turn them into local midnights, which shifts the day.

@@ -1,22 +1,25 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { noticeBody } from '@resource-booking/domain/notice-body';
 import type { NoticeKind } from '@resource-booking/domain/notifications.contract';
+import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { rooms } from '#server/core/live/rooms';
 import type { Services } from '#server/core/services';
-import {
-  deliverNotices,
-  writeNotices,
-  type WrittenNotice,
-} from '#server/features/notifications/notify.service';
-import { markCancelled, type CancelScope } from './bookings.queries';
+import { writeNotices, type WrittenNotice } from '#server/features/notifications/notice-writes.queries';
+import { deliverNotices } from '#server/features/notifications/notify.service';
+import { markCancelled, type CancelScope } from './booking-writes.queries';
 
 /** What a transaction did to bookings, kept to be announced once it has committed. */
 export interface BookingChanges {
   /** Each changed booking; a moved one both as it is and as it was. */
   touched: Booking[];
   notices: WrittenNotice[];
+}
+
+export interface Outcome {
+  booking: Booking;
+  changes: BookingChanges;
 }
 
 export const NO_CHANGES: BookingChanges = { touched: [], notices: [] };
@@ -41,11 +44,10 @@ export async function recordChanges(
 export async function cancelBookings(
   query: Query,
   actor: Member,
-  scope: CancelScope,
-  id: string,
+  scope: CancelScope & { reason?: string | null },
   now: number,
 ): Promise<BookingChanges> {
-  const bookings = await markCancelled(query, actor, scope, id, now);
+  const bookings = await markCancelled(query, actor, scope, now);
   return recordChanges(query, actor, { kind: 'cancelled', bookings }, now);
 }
 
@@ -55,10 +57,11 @@ export function announceChanges(
   { touched, notices }: BookingChanges,
 ): void {
   const { live } = services;
-  for (const { resource, consumer } of touched) {
-    live.announce(rooms.watchers(orgId, resource.id), { topic: 'slots', resourceId: resource.id });
-    if (consumer) live.announce(rooms.user(consumer.id), { topic: 'bookings' });
+  for (const { resource, consumer, localDate: date } of touched) {
+    for (const watched of [resource.id, ANY_RESOURCE])
+      live.announce(rooms.watchers(orgId, watched), { topic: 'slots', resourceId: resource.id, date });
+    if (consumer) live.announce(rooms.user(consumer.id), { topic: 'bookings', date });
+    live.announce(rooms.managers(orgId), { topic: 'bookings', date });
   }
-  if (touched.length > 0) live.announce(rooms.managers(orgId), { topic: 'bookings' });
   deliverNotices(services, notices);
 }

@@ -1,74 +1,76 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import { idField } from '@resource-booking/domain/fields';
-import { localDateAt, ZonedDay } from '@resource-booking/domain/zoned-day';
-import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { cursorInstant, NIL_ID, readCursor, toPage } from '#server/core/paging';
-import { found } from '#server/features/catalogue/catalogue.service';
 import { BOOKING, queryBookings } from './bookings.queries';
 
-type ListQuery = PageQuery & { date?: string; resource?: string; when: 'upcoming' | 'past' };
+// Each is a condition on `b`, with `?` for its value.
+const CONDITIONS = {
+  consumer: 'consumer_id = ?',
+  resource: 'resource_id = ?',
+  capability: 'capability_id = ?',
+  startsFrom: 'starts_at >= ?',
+  startsBefore: 'starts_at < ?',
+  // No booking is longer than a day, so the index can skip the history.
+  endsAfter: `ends_at > ? AND starts_at > ?::timestamptz - interval '24 hours'`,
+  endedBy: 'ends_at <= ? AND starts_at < ?',
+  endedOrCancelledBy: `(ends_at <= ? OR status = 'cancelled')`,
+  futureAndActiveAt: 'future_and_active(b, ?)',
+  status: 'status = ?',
+};
 
-/** Which bookings a list holds. `where` may use $4 onwards. */
-interface Selection {
-  where: string;
-  values: unknown[];
-  newestFirst?: boolean;
-}
+/** Which of an organisation's bookings a list holds. */
+export type Selection = Partial<Record<keyof typeof CONDITIONS, string | Date>>;
 
 const bookingKey = z.tuple([cursorInstant, idField]);
 
-function managerDay({ orgId, timeZone }: Member, { date, resource }: ListQuery, now: number): Selection {
-  const day = ZonedDay.of(timeZone, date ?? localDateAt(timeZone, now));
-  return {
-    where: `${resource ? 'resource_id' : 'org_id'} = $4 AND starts_at >= $5 AND starts_at < $6`,
-    values: [resource ?? orgId, new Date(day.start), new Date(day.end)],
-  };
-}
+export const toBookingPage = (bookings: Booking[], limit: number): Page<Booking> =>
+  toPage(bookings, limit, ({ startsAt, id }) => [startsAt, id]);
 
-function consumerList({ userId }: Member, { when }: ListQuery, now: number): Selection {
-  const upcoming = `status = 'active' AND ends_at > $5`;
-  if (when === 'past') {
-    return {
-      where: `consumer_id = $4 AND NOT (${upcoming})`,
-      values: [userId, new Date(now)],
-      newestFirst: true,
-    };
-  }
-  // No booking is longer than a day, so the index can skip the consumer's history.
-  return {
-    where: `consumer_id = $4 AND ${upcoming} AND starts_at > $6`,
-    values: [userId, new Date(now), new Date(now - millisecondsInDay)],
-  };
-}
-
-export async function listBookings(
+/** In order of start. Those that are over come newest first. */
+export async function selectBookings(
   query: Query,
-  member: Member,
-  asked: ListQuery,
-  now: number,
+  { orgId, timeZone }: Member,
+  selection: Selection,
+  { cursor, limit }: PageQuery,
 ): Promise<Page<Booking>> {
-  // A deleted resource still has its history, so `archived` plays no part here.
-  if (asked.resource) {
-    await query('SELECT FROM resources WHERE id = $1 AND org_id = $2', [asked.resource, member.orgId]).then(
-      found('resource'),
-    );
-  }
-  const { where, values, newestFirst } = (member.role === 'manager' ? managerDay : consumerList)(
-    member,
-    asked,
-    now,
-  );
-  const [beyond, order, edge] = newestFirst ? ['<', 'DESC', 'infinity'] : ['>', 'ASC', '-infinity'];
+  const names = (Object.keys(CONDITIONS) as (keyof Selection)[]).filter((name) => selection[name]);
+  const conditions = names.map((name, index) => `AND ${CONDITIONS[name].replaceAll('?', `$${index + 5}`)}`);
+  // The second form cannot use the organisation's index, which leaves the narrower one.
+  const inOrganisation =
+    selection.consumer || selection.resource || selection.capability ? 'IS NOT DISTINCT FROM' : '=';
+  const [beyond, order, edge] =
+    selection.endedBy || selection.endedOrCancelledBy ? ['<', 'DESC', 'infinity'] : ['>', 'ASC', '-infinity'];
   const bookings = await queryBookings(
     query,
-    member.timeZone,
+    timeZone,
     `SELECT ${BOOKING} FROM bookings b
-      WHERE ${where} AND (starts_at, id) ${beyond} ($1, $2) ORDER BY starts_at ${order}, id ${order} LIMIT $3`,
-    [...readCursor(asked.cursor, bookingKey, [edge, NIL_ID]), asked.limit + 1, ...values],
+      WHERE org_id ${inOrganisation} $4 ${conditions.join(' ')} AND (starts_at, id) ${beyond} ($1, $2)
+      ORDER BY starts_at ${order}, id ${order} LIMIT $3`,
+    [
+      ...readCursor(cursor, bookingKey, [edge, NIL_ID]),
+      limit + 1,
+      orgId,
+      ...names.map((name) => selection[name]),
+    ],
   );
-  return toPage(bookings, asked.limit, ({ startsAt, id }) => [startsAt, id]);
+  return toBookingPage(bookings, limit);
 }
+
+// What was deleted, or whoever has left, still has a history.
+const BELONGS = {
+  resource: 'SELECT FROM resources WHERE id = $1 AND org_id = $2',
+  capability: 'SELECT FROM capabilities WHERE id = $1 AND org_id = $2',
+  consumer: `SELECT FROM profiles WHERE id = $1 AND org_id = $2
+             UNION ALL SELECT FROM bookings WHERE consumer_id = $1 AND org_id IS NOT DISTINCT FROM $2 LIMIT 1`,
+};
+
+export const belongsTo = async (
+  query: Query,
+  orgId: string,
+  kind: keyof typeof BELONGS,
+  id: string,
+): Promise<boolean> => (await query(BELONGS[kind], [id, orgId])).length > 0;

@@ -1,24 +1,36 @@
 import { endpoints } from '@resource-booking/domain/endpoints';
-import type { Route } from '#server/core/http/router';
+import { LIMITS } from '@resource-booking/domain/limits';
+import { perMinute, SIGNED_IN_PER_MINUTE } from '#server/core/http/request-limits';
+import { answerCreated, type Route } from '#server/core/http/router';
 import type { Services } from '#server/core/services';
-import { listBookings } from './booking-lists.queries';
-import { readBooking } from './bookings.queries';
-import { book, cancel, move } from './bookings.service';
-import { slotReader } from './slots.service';
+import { book } from './book.service';
+import { listBookings, readStanding, showBooking } from './booking-reads.service';
+import { cancel, move } from './change-booking.service';
+
+/** Each change by a consumer notifies every manager. */
+const limited = (what: string): { rateLimit: ReturnType<typeof perMinute> } => ({
+  rateLimit: perMinute(what, ({ caller }) =>
+    caller?.role === 'manager' ? SIGNED_IN_PER_MINUTE : LIMITS.bookingChangesPerMinute,
+  ),
+});
 
 export function bookingRoutes(route: Route, services: Services): void {
-  const { database, now } = services;
-  const slots = slotReader(services);
-
-  route(endpoints.listSlots, ({ caller, query }) => slots.list(caller, query));
-  route(endpoints.countSlotsByDay, ({ caller, query }) => slots.countByDay(caller, query));
-  route(endpoints.createBooking, async ({ caller, body, headers, setStatus }) => {
-    const { booking, repeated } = await book(services, caller, body, headers['idempotency-key']);
-    if (repeated) setStatus(200);
-    return booking;
-  });
-  route(endpoints.listBookings, ({ caller, query }) => listBookings(database.query, caller, query, now()));
-  route(endpoints.readBooking, ({ caller, params }) => readBooking(database.query, caller, params.id));
-  route(endpoints.moveBooking, ({ caller, params, body }) => move(services, caller, params.id, body));
-  route(endpoints.cancelBooking, ({ caller, params }) => cancel(services, caller, params.id));
+  route(endpoints.listBookings, ({ caller, query }) => listBookings(services, caller, query));
+  route(endpoints.readBooking, ({ caller, params }) => showBooking(services, caller, params.id));
+  route(endpoints.readStanding, ({ caller, query }) => readStanding(services, caller, query.consumer));
+  route(
+    endpoints.createBooking,
+    (call) => answerCreated(call, book(services, call.caller, call.body)),
+    limited('bookings'),
+  );
+  route(
+    endpoints.moveBooking,
+    ({ caller, params, body }) => move(services, caller, params.id, body),
+    limited('reschedules'),
+  );
+  route(
+    endpoints.cancelBooking,
+    ({ caller, params, body }) => cancel(services, caller, params.id, body?.reason),
+    limited('cancellations'),
+  );
 }

@@ -4,7 +4,8 @@ import { LIMITS } from '@resource-booking/domain/limits';
 import { notFound } from '@resource-booking/domain/refusal';
 import type { Query } from '#server/core/database';
 import { readNameCursor, toNamePage } from '#server/core/paging';
-import { found, requireRoom } from './catalogue.service';
+import { found } from '#server/core/rows';
+import { requireRoom } from './catalogue.service';
 
 type Changes = Partial<Omit<Capability, 'id'>>;
 

@@ -1,4 +1,4 @@
-import { notFound, Refusal } from '@resource-booking/domain/refusal';
+import { Refusal } from '@resource-booking/domain/refusal';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { rooms } from '#server/core/live/rooms';
@@ -15,13 +15,6 @@ export async function changeCatalogue<Result>(
   live.announce(rooms.members(manager.orgId), { topic: 'catalogue' });
   return result;
 }
-
-export const found =
-  (what: string) =>
-  <Row>([row]: Row[]): Row => {
-    if (!row) throw notFound(what);
-    return row;
-  };
 
 /** Reads the result of a `count(*)::int`, and refuses if one more would pass the limit. */
 export const requireRoom =

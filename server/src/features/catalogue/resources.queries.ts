@@ -3,7 +3,8 @@ import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import { LIMITS } from '@resource-booking/domain/limits';
 import type { Query } from '#server/core/database';
 import { readNameCursor, toNamePage } from '#server/core/paging';
-import { found, requireRoom } from './catalogue.service';
+import { found } from '#server/core/rows';
+import { requireRoom } from './catalogue.service';
 
 const RESOURCE = `id, name,
   ARRAY(SELECT DISTINCT unnest(capability_ids) FROM availability_rules WHERE resource_id = resources.id ORDER BY 1)
@@ -36,7 +37,7 @@ export const readResourceForManager = (
 ): Promise<Resource> =>
   query<Resource>(
     `SELECT ${RESOURCE},
-            (SELECT count(*)::int FROM bookings WHERE resource_id = $2 AND status = 'active' AND starts_at > $3)
+            (SELECT count(*)::int FROM bookings b WHERE resource_id = $2 AND future_and_active(b, $3))
               AS "futureBookings"
        FROM resources WHERE ${CURRENT} AND id = $2`,
     [orgId, id, new Date(now)],

@@ -3,10 +3,10 @@ import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import type { BookingNotice } from '@resource-booking/domain/notifications.contract';
 import { notFound } from '@resource-booking/domain/refusal';
 import { z } from 'zod';
-import type { Caller } from '#server/core/caller';
+import type { Caller, Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { rooms } from '#server/core/live/rooms';
-import { memberLocks, withLocks } from '#server/core/locks';
+import { accountLocks, memberLocks, withLocks } from '#server/core/locks';
 import { cursorInstant, cursorPosition, readCursor, toPage } from '#server/core/paging';
 import type { Services } from '#server/core/services';
 
@@ -37,19 +37,21 @@ export async function listNotices(
   };
 }
 
-export async function markRead(
-  { database, live }: Services,
-  { userId, orgId }: Caller,
-  ids?: string[],
-): Promise<void> {
+export async function markRead({ database, live }: Services, caller: Caller, ids?: string[]): Promise<void> {
+  const { userId } = caller;
   // The organisation's lock keeps this clear of a deletion, which rewrites the same rows.
-  await withLocks(database, orgId ? memberLocks({ userId, orgId }, 'shared') : { userId }, async (query) => {
-    if (!ids) return query('UPDATE notifications SET read = true WHERE user_id = $1 AND NOT read', [userId]);
-    const marked = await query(
-      'UPDATE notifications SET read = true WHERE id = ANY($2) AND user_id = $1 RETURNING id',
-      [userId, ids],
-    );
-    if (marked.length < new Set(ids).size) throw notFound('notification');
-  });
+  await withLocks(
+    database,
+    caller.orgId ? memberLocks(caller as Member, 'shared') : accountLocks(caller),
+    async (query) => {
+      if (!ids)
+        return query('UPDATE notifications SET read = true WHERE user_id = $1 AND NOT read', [userId]);
+      const marked = await query(
+        'UPDATE notifications SET read = true WHERE id = ANY($2) AND user_id = $1 RETURNING id',
+        [userId, ids],
+      );
+      if (marked.length < new Set(ids).size) throw notFound('notification');
+    },
+  );
   live.announce(rooms.user(userId), { topic: 'notifications' });
 }

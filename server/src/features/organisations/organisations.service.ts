@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import { foldForSearch } from '@resource-booking/domain/fields';
+import { foldForSearch } from '@resource-booking/domain/search-fold';
 import type { Organisation, PublicOrganisation } from '@resource-booking/domain/organisations.contract';
 import { noOrganisation, type Caller, type Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';

@@ -25,6 +25,11 @@ interface Removal {
 async function removeOrganisation(query: Query, { id, name }: { id: string; name: string }): Promise<void> {
   // Users' rows come before their bookings and notifications in the lock order.
   await query('SELECT FROM profiles WHERE org_id = $1 OR waiting_org_id = $1 ORDER BY id FOR UPDATE', [id]);
+  await query(
+    `UPDATE write_keys SET request = NULL, record_id = NULL WHERE user_id IN (SELECT id FROM profiles WHERE org_id = $1)`,
+    [id],
+    LONG_STATEMENT_MS,
+  );
   await query('DELETE FROM bookings WHERE org_id = $1', [id], LONG_STATEMENT_MS);
   await query(
     `UPDATE profiles SET org_id = NULL, role = NULL, waiting_org_id = NULL, notice = $2
@@ -50,8 +55,8 @@ async function erase(query: Query, caller: Caller, withOrganisation: boolean, no
 
   if (organisation && role === 'consumer') {
     const consumer = { ...caller, role, orgId: organisation.id, timeZone: organisation.timeZone };
-    removal.changes = await cancelBookings(query, consumer, 'futureOfConsumer', userId, now);
-    await query('UPDATE bookings SET note = NULL, idempotency_key = NULL WHERE consumer_id = $1', [userId]);
+    removal.changes = await cancelBookings(query, consumer, { futureOfConsumer: userId }, now);
+    await query('UPDATE bookings SET note = NULL, cancel_reason = NULL WHERE consumer_id = $1', [userId]);
   } else if (organisation && (await isLastManager(query, userId, organisation.id))) {
     if (!withOrganisation) {
       const message = `You are the last manager of ${organisation.name}. Deleting your account also deletes the organisation, with its resources and all its bookings.`;

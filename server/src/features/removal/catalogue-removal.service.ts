@@ -13,7 +13,7 @@ export async function removeResource(services: Services, manager: Member, id: st
     await readResource(query, manager.orgId, id);
     await query('UPDATE resources SET archived = true WHERE id = $1', [id]);
     await query('DELETE FROM availability_rules WHERE resource_id = $1', [id]);
-    return cancelBookings(query, manager, 'futureOfResource', id, services.now());
+    return cancelBookings(query, manager, { futureOfResource: id }, services.now());
   });
   announceChanges(services, manager.orgId, changes);
 }
@@ -34,7 +34,7 @@ export const removeCapability = (services: Services, manager: Member, id: string
   changeCatalogue(services, manager, async (query) => {
     const { name } = await readCapability(query, manager.orgId, id);
     const [future] = await query<{ count: number }>(
-      `SELECT count(*)::int FROM bookings WHERE capability_id = $1 AND status = 'active' AND starts_at > $2`,
+      `SELECT count(*)::int FROM bookings b WHERE capability_id = $1 AND future_and_active(b, $2)`,
       [id, new Date(services.now())],
     );
     if (future?.count) throw inUse(name, future.count);

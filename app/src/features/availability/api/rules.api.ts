@@ -2,8 +2,8 @@ import {
   availabilityEndpoints as api,
   type Rule,
   type RuleInput,
-  type RulePreview,
 } from '@resource-booking/domain/availability.contract';
+import { scheduleEndpoints, type RulePreview } from '@resource-booking/domain/schedule.contract';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, readAllPages } from '@/core/http-client';
 import { catalogueChanged, TRANSIENT } from '@/core/query-cache';
@@ -18,7 +18,7 @@ export const useRulePreview = (body: RuleInput): UseQueryResult<RulePreview> =>
   useQuery({
     ...TRANSIENT,
     queryKey: ['catalogue', 'preview', body],
-    queryFn: () => callApi(api.previewRule, { body }),
+    queryFn: () => callApi(scheduleEndpoints.previewRule, { query: {}, body }),
     placeholderData: keepPreviousData,
   });
 

@@ -1,8 +1,5 @@
-import {
-  ruleInputSchema,
-  type RuleInput,
-  type RulePreview,
-} from '@resource-booking/domain/availability.contract';
+import { ruleInputSchema, type RuleInput } from '@resource-booking/domain/availability.contract';
+import { type RulePreview } from '@resource-booking/domain/schedule.contract';
 import type { Capability } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement } from 'react';
 import { Callout } from '@/components/feedback/callout';

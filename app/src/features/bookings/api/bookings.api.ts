@@ -1,4 +1,4 @@
-import type { Slot } from '@resource-booking/domain/availability.contract';
+import type { Slot } from '@resource-booking/domain/schedule.contract';
 import { bookingEndpoints as api, type Booking } from '@resource-booking/domain/bookings.contract';
 import type { Page } from '@resource-booking/domain/endpoint';
 import {
@@ -93,4 +93,4 @@ export function sendClaim({ resourceId, capabilityId, slot, key, note, moving }:
 }
 
 export const cancelBooking = (id: string): Promise<Booking> =>
-  applyChange(callApi(api.cancelBooking, { params: { id } }));
+  applyChange(callApi(api.cancelBooking, { params: { id }, body: undefined }));

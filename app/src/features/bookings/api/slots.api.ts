@@ -1,5 +1,8 @@
-import type { Slot } from '@resource-booking/domain/availability.contract';
-import { bookingEndpoints as api, type DayCount } from '@resource-booking/domain/bookings.contract';
+import {
+  scheduleEndpoints as api,
+  type DayCount,
+  type Slot,
+} from '@resource-booking/domain/schedule.contract';
 import { shiftDate } from '@resource-booking/domain/calendar';
 import {
   skipToken,

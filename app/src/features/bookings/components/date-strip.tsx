@@ -1,4 +1,4 @@
-import type { DayCount } from '@resource-booking/domain/bookings.contract';
+import type { DayCount } from '@resource-booking/domain/schedule.contract';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';

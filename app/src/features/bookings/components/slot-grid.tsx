@@ -1,4 +1,4 @@
-import type { Slot } from '@resource-booking/domain/availability.contract';
+import type { Slot } from '@resource-booking/domain/schedule.contract';
 import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';

@@ -1,4 +1,4 @@
-import type { Slot } from '@resource-booking/domain/availability.contract';
+import type { Slot } from '@resource-booking/domain/schedule.contract';
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { ServerEvents } from '@resource-booking/domain/live.contract';
 import { useEffect, useRef, useState } from 'react';

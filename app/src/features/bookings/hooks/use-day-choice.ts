@@ -1,4 +1,5 @@
-import type { Booking, DayCount } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { DayCount } from '@resource-booking/domain/schedule.contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useFreeDays, type OfferIds } from '../api/slots.api';

@@ -1,4 +1,4 @@
-import type { Slot } from '@resource-booking/domain/availability.contract';
+import type { Slot } from '@resource-booking/domain/schedule.contract';
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { SLOT_TAKEN_MESSAGE, type RefusalBody } from '@resource-booking/domain/refusal';
 import { overlaps, type Span } from '@resource-booking/domain/slots';

@@ -1,4 +1,4 @@
-import type { Slot } from '@resource-booking/domain/availability.contract';
+import type { Slot } from '@resource-booking/domain/schedule.contract';
 
 export interface SlotGroup {
   title: string;

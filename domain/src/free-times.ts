@@ -1,0 +1,104 @@
+import type { Booking } from './bookings.contract';
+import type { Capability } from './catalogue.contract';
+import { closedSpans, describeClosed, offersOn, type ClosedSpan, type ResourceOffer } from './day-offer';
+import type { Plan, PlannedResource, Schedule } from './plan';
+import type { DayCount, DaySlots, DayState, ResourceDay } from './schedule.contract';
+import { coveredSpan, describeSpan, joinSpans, overlaps, spanOf, type Span } from './slots';
+import { ZonedDay } from './zoned-day';
+
+/** Each time that some resource has free, with how many have. */
+function freeTimes(offers: readonly ResourceOffer[]): Map<number, Span & { free: number }> {
+  const times = new Map<number, Span & { free: number }>();
+  for (const { free } of offers) {
+    for (const { start, end } of free) {
+      const time = times.get(start);
+      if (time) time.free++;
+      else times.set(start, { start, end, free: 1 });
+    }
+  }
+  return times;
+}
+
+function stateOf(offers: readonly ResourceOffer[]): DayState {
+  if (offers.some(({ free }) => free.length > 0)) return 'free';
+  if (offers.some(({ open }) => open.length > 0)) return 'full';
+  if (offers.some(({ future }) => future.length > 0)) return 'closed';
+  return offers.some(({ generated }) => generated.length > 0) ? 'over' : 'none';
+}
+
+/** One closed court among many takes no time off the list, so it is not news. */
+function closuresFelt(offers: readonly ResourceOffer[]): ClosedSpan[] {
+  if (offers.every(({ closed }) => closed.length === 0)) return [];
+  const stillOpen = new Set<number>();
+  for (const { open } of offers) for (const { start } of open) stillOpen.add(start);
+  const felt = new Map<string, ClosedSpan>();
+  for (const { future, closed } of offers) {
+    const lost = future.filter(({ start }) => !stillOpen.has(start));
+    for (const span of closed) {
+      if (!felt.has(span.closure.id) && lost.some((slot) => overlaps(slot, span)))
+        felt.set(span.closure.id, span);
+    }
+  }
+  return [...felt.values()].sort((a, b) => a.start - b.start);
+}
+
+export function listFreeSlots(
+  schedule: Schedule,
+  { capability, date, counted }: { capability: Capability; date: string; counted: boolean },
+  now: number,
+): DaySlots {
+  const day = ZonedDay.of(schedule.timeZone, date);
+  const offers = offersOn(schedule, capability, day, now);
+  return {
+    items: [...freeTimes(offers).values()]
+      .sort((a, b) => a.start - b.start)
+      .map((time) => (counted ? { ...describeSpan(day, time), free: time.free } : describeSpan(day, time))),
+    next: null,
+    state: stateOf(offers),
+    closed: closuresFelt(offers).map((span) => describeClosed(day, span)),
+  };
+}
+
+export function countFreeSlots(
+  schedule: Schedule,
+  capability: Capability,
+  date: string,
+  now: number,
+): DayCount {
+  const offers = offersOn(schedule, capability, ZonedDay.of(schedule.timeZone, date), now);
+  return { date, free: freeTimes(offers).size, state: stateOf(offers) };
+}
+
+/** The hours that a resource's rules give on a day, to one capability or to any. */
+function openHours({ rules }: PlannedResource, day: ZonedDay, capabilityId?: string): Span[] {
+  const windows = capabilityId ? (rules.get(capabilityId) ?? []) : new Set([...rules.values()].flat());
+  return joinSpans([...windows].flatMap((window) => coveredSpan(window, day) ?? []));
+}
+
+/** Whether some rule still covers a booking. It need not start where a slot does. */
+export function liesWithinHours({ resources, timeZone }: Plan, booking: Booking): boolean {
+  const resource = resources.find(({ id }) => id === booking.resource.id);
+  const { start, end } = spanOf(booking);
+  const hours = resource ? openHours(resource, ZonedDay.at(timeZone, start), booking.capability.id) : [];
+  return hours.some((span) => span.start <= start && end <= span.end);
+}
+
+/** One row of the manager's day. */
+export function describeResourceDay(
+  schedule: Schedule,
+  resource: PlannedResource,
+  date: string,
+  now: number,
+): ResourceDay {
+  const day = ZonedDay.of(schedule.timeZone, date);
+  const alone = { ...schedule, resources: [resource] };
+  const free = schedule.capabilities.flatMap((capability) =>
+    offersOn(alone, capability, day, now).flatMap((offer) => joinSpans(offer.free)),
+  );
+  return {
+    resource: { id: resource.id, name: resource.name },
+    open: openHours(resource, day).map((span) => describeSpan(day, span)),
+    free: joinSpans(free).map((span) => describeSpan(day, span)),
+    closed: closedSpans(resource, day).map((span) => describeClosed(day, span)),
+  };
+}

@@ -1,0 +1,79 @@
+// A write's Idempotency-Key is stored in its transaction, under the lock on its user's row.
+import { requireSameRequest, withdrawn } from '@resource-booking/domain/refusal';
+import type { Settled } from '@resource-booking/domain/writes.contract';
+import type { Query } from './database';
+import { digestOf } from './tokens';
+
+interface Keyed {
+  userId: string;
+  writeKey?: string;
+}
+
+type KnownKey = Settled & { request: string | null };
+
+async function readKey(query: Query, { userId, writeKey }: Keyed): Promise<KnownKey | undefined> {
+  if (!writeKey) return undefined;
+  const [known] = await query<KnownKey>(
+    'SELECT landed, record_id AS id, request FROM write_keys WHERE user_id = $1 AND key = $2',
+    [userId, writeKey],
+  );
+  return known;
+}
+
+export async function requireNotWithdrawn(query: Query, keyed: Keyed): Promise<void> {
+  if ((await readKey(query, keyed))?.landed === false) throw withdrawn();
+}
+
+/** The first outcome of a key stands. A write that deleted its own account records nothing. */
+export async function recordKey(
+  query: Query,
+  { userId, writeKey }: Keyed,
+  { landed = true, request, id }: Partial<KnownKey> = {},
+): Promise<void> {
+  if (!writeKey) return;
+  await query(
+    `INSERT INTO write_keys (user_id, key, landed, request, record_id)
+     SELECT id, $2, $3, $4, $5 FROM profiles WHERE id = $1 ON CONFLICT DO NOTHING`,
+    [userId, writeKey, landed, request, id],
+  );
+}
+
+/** Says whether the write with this key has landed. If it has not, it no longer can. */
+export async function settleKey(query: Query, keyed: Keyed): Promise<Settled> {
+  const [, known] = await Promise.all([recordKey(query, keyed, { landed: false }), readKey(query, keyed)]);
+  return { landed: known?.landed ?? false, id: known?.id ?? null };
+}
+
+/** The record that this key created before, if any. The key must have asked for the same. */
+export async function createdEarlier(
+  query: Query,
+  keyed: Keyed,
+  request: string,
+): Promise<string | undefined> {
+  const known = await readKey(query, keyed);
+  if (known) requireSameRequest(known.request, request);
+  return known?.id ?? undefined;
+}
+
+export interface Created<Item> {
+  item: Item;
+  repeated: boolean;
+}
+
+/** Within `withLocks`: creates a record, unless the caller's key has created it already. */
+export async function createOnce<Item extends { id: string }>(
+  query: Query,
+  keyed: Keyed,
+  {
+    asked,
+    create,
+    read,
+  }: { asked: unknown; create: () => Promise<Item>; read: (id: string) => Promise<Item> },
+): Promise<Created<Item>> {
+  const request = digestOf(JSON.stringify(asked)).toString('base64url');
+  const earlier = await createdEarlier(query, keyed, request);
+  if (earlier) return { item: await read(earlier), repeated: true };
+  const item = await create();
+  await recordKey(query, keyed, { request, id: item.id });
+  return { item, repeated: false };
+}

@@ -1,0 +1,59 @@
+import type { RuleInput } from '@resource-booking/domain/availability.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+import { describeResourceDay } from '@resource-booking/domain/free-times';
+import { buildPlan } from '@resource-booking/domain/plan';
+import { previewSlots } from '@resource-booking/domain/rule-preview';
+import type { ResourceDay, RulePreview } from '@resource-booking/domain/schedule.contract';
+import { ZonedDay } from '@resource-booking/domain/zoned-day';
+import { z } from 'zod';
+import { noOrganisation, type Member } from '#server/core/caller';
+import { cursorOf, readCursor } from '#server/core/paging';
+import type { Services } from '#server/core/services';
+import { inTurn } from '#server/core/turns';
+import { readBookedOfResources } from './booked.queries';
+import { listResourceNames, readPlanRecords } from './plan.queries';
+import { dayBefore, requirePlanRecords } from './schedule.service';
+
+export async function readDaySchedule(
+  { database: { query }, now }: Services,
+  { orgId, timeZone }: Member,
+  { date, ...page }: PageQuery & { date: string },
+): Promise<Page<ResourceDay>> {
+  const { items: names, next } = await listResourceNames(query, orgId, page);
+  const resourceIds = names.map(({ id }) => id);
+  const during = ZonedDay.of(timeZone, date);
+  const records = await readPlanRecords(query, { orgId, resourceIds, capabilityIds: null, since: date });
+  if (!records) throw noOrganisation();
+  const held = await readBookedOfResources(
+    query,
+    resourceIds.map((resourceId) => ({ orgId, resourceId, during })),
+  );
+
+  const plan = await inTurn(orgId, () => buildPlan(records));
+  const schedule = { ...plan, booked: new Map(held.flatMap(({ booked }) => [...booked])) };
+  const items: ResourceDay[] = [];
+  for (const resource of plan.resources)
+    items.push(await inTurn(orgId, () => describeResourceDay(schedule, resource, date, now())));
+  return { items, next };
+}
+
+export async function previewRule(
+  { database, now }: Services,
+  { orgId }: Member,
+  rule: RuleInput,
+  cursor: string | undefined,
+): Promise<RulePreview> {
+  const after = readCursor(
+    cursor,
+    z
+      .int()
+      .min(0)
+      .max(2 ** 45),
+    0,
+  );
+  const { resourceId, capabilityIds } = rule;
+  const scope = { orgId, resourceIds: [resourceId], capabilityIds, since: dayBefore(now()) };
+  const records = await requirePlanRecords(database.query, scope);
+  const { lastStart, ...page } = await inTurn(orgId, () => previewSlots(rule, records, now(), after));
+  return { ...page, next: lastStart ? cursorOf(lastStart) : null };
+}
