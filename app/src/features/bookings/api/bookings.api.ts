@@ -1,6 +1,6 @@
 import type { Slot } from '@resource-booking/domain/schedule.contract';
 import { bookingEndpoints as api, type Booking } from '@resource-booking/domain/bookings.contract';
-import type { Page } from '@resource-booking/domain/endpoint';
+import type { Page, RequestOf } from '@resource-booking/domain/endpoint';
 import {
   useInfiniteQuery,
   useQuery,
@@ -14,22 +14,38 @@ import { BY_CURSOR, CLOCK_REFRESH, fetchAgain, queryCache } from '@/core/query-c
 import type { OfferIds } from './slots.api';
 
 type Pages = InfiniteData<Page<Booking>>;
-const LISTS = ['bookings', 'list'];
+
+/** Every query under this key holds bookings, whole or in pages, and a detail opens from its copy. */
+export const BOOKING_LISTS = ['bookings', 'list'] as const;
+
 const detailKey = (id: string): string[] => ['bookings', 'one', id];
 const flatten = ({ pages }: Pages): Booking[] => pages.flatMap((page) => page.items);
 
-export const useMyBookings = (when: 'upcoming' | 'past'): UseInfiniteQueryResult<Booking[]> =>
-  useInfiniteQuery({
+export type BookingFilter = Omit<RequestOf<typeof api.listBookings>['query'], 'cursor' | 'limit'>;
+
+function usePagedList(
+  name: string | BookingFilter,
+  filter: BookingFilter,
+): UseInfiniteQueryResult<Booking[]> {
+  return useInfiniteQuery({
     ...BY_CURSOR,
     ...CLOCK_REFRESH,
-    queryKey: [...LISTS, when],
-    queryFn: ({ pageParam: cursor }) => callApi(api.listBookings, { query: { when, cursor } }),
+    queryKey: [...BOOKING_LISTS, name],
+    queryFn: ({ pageParam: cursor }) => callApi(api.listBookings, { query: { ...filter, cursor } }),
     select: flatten,
   });
+}
+
+export const useBookingList = (filter: BookingFilter): UseInfiniteQueryResult<Booking[]> =>
+  usePagedList(filter, filter);
+
+/** A cancelled booking stays under upcoming until its time is over, so that it is seen. */
+export const useMyBookings = (when: 'upcoming' | 'past'): UseInfiniteQueryResult<Booking[]> =>
+  usePagedList(when, { when, byTime: 'true' });
 
 export const useDayBookings = (date: string): UseQueryResult<Booking[]> =>
   useQuery({
-    queryKey: [...LISTS, date],
+    queryKey: [...BOOKING_LISTS, date],
     queryFn: () => readAllPages((page) => callApi(api.listBookings, { query: { ...page, date } })),
     meta: { date },
   });
@@ -37,7 +53,7 @@ export const useDayBookings = (date: string): UseQueryResult<Booking[]> =>
 /** The newest copy of a booking that any list holds, so that its detail opens at once and offline. */
 function listedCopy(id: string): { booking: Booking; at: number } | undefined {
   return queryCache
-    .getQueriesData<Booking[] | Pages>({ queryKey: LISTS })
+    .getQueriesData<Booking[] | Pages>({ queryKey: BOOKING_LISTS })
     .flatMap(([key, list = []]) =>
       (Array.isArray(list) ? list : flatten(list))
         .filter((booking) => booking.id === id)

@@ -2,13 +2,14 @@ import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { moveBarrier } from '@resource-booking/domain/booking-rules';
 import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/controls/button';
 import { Callout } from '@/components/feedback/callout';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { Loaded, NotLoaded } from '@/components/feedback/loaded';
 import { ScrollBody } from '@/components/pages/page';
 import { ZoneNote } from '@/components/content/zone-note';
 import { durationText, slotText } from '@/core/wording';
-import { useNow } from '@/hooks/use-now';
+import { useNow, useToday } from '@/hooks/use-now';
 import { useFreeSlots } from '../api/slots.api';
 import { useAndroidBack } from '../hooks/use-android-back';
 import { useClaim } from '../hooks/use-claim';
@@ -30,6 +31,7 @@ export interface BookStepsProps {
 
 export function BookSteps({ resources, capabilities, moving, onDone }: BookStepsProps): ReactElement {
   const now = useNow();
+  const today = useToday();
   const { resource, capability, offer } = useOfferChoice(resources, capabilities, moving);
   const { days, date, chooseDate } = useDayChoice(offer, moving);
   const slots = useFreeSlots(offer, date, moving?.id);
@@ -99,10 +101,16 @@ export function BookSteps({ resources, capabilities, moving, onDone }: BookSteps
               days={days.data}
               value={date}
               onChange={changing(date, chooseDate)}
-              more={
-                days.hasNextPage
-                  ? { load: () => void days.fetchNextPage(), isLoading: days.isFetchingNextPage }
-                  : undefined
+              today={today}
+              end={
+                days.hasNextPage && (
+                  <Button
+                    look="link"
+                    label="Later dates"
+                    busy={days.isFetchingNextPage}
+                    onPress={() => void days.fetchNextPage()}
+                  />
+                )
               }
             />
           ) : (

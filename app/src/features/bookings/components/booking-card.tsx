@@ -1,43 +1,59 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/content/card';
-import { FactLine } from '@/components/content/fact-line';
 import { Column, Row } from '@/components/base/layout';
 import { Txt } from '@/components/base/txt';
+import { Card } from '@/components/content/card';
+import { FactLine } from '@/components/content/fact-line';
 import type { MemberRoutes } from '@/core/route-types';
-import { hoursText } from '@/core/wording';
+import { dayText, hoursText } from '@/core/wording';
 import { useStack } from '@/hooks/use-stack';
+import { bookerName, clockChangeText } from '../lib/booking-text';
 import { StatusPill } from './status-pill';
 
 interface BookingCardProps {
   booking: Booking;
   now: number;
-  title: string;
-  /** Who booked it, for a manager. */
+  today?: string;
+  title?: string;
   person?: string;
+  /** For a manager's list of several people's bookings. */
+  namesBooker?: boolean;
 }
 
-const styles = StyleSheet.create({ head: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  head: { justifyContent: 'space-between' },
+  struck: { textDecorationLine: 'line-through' },
+});
 
-export function BookingCard({ booking, now, title, person }: BookingCardProps): ReactElement {
+/** A booking in a list that spans days. It opens the detail. */
+export function BookingCard({
+  booking,
+  now,
+  today = booking.localDate,
+  person,
+  namesBooker = !!person,
+}: BookingCardProps): ReactElement {
   const stack = useStack<MemberRoutes>();
+  const isCancelled = booking.status === 'cancelled';
+  const clockChange = clockChangeText(booking);
+  const reason = booking.cancellation?.reason;
   return (
     <Card onPress={() => stack.navigate('BookingDetail', { id: booking.id })}>
       <Column gap="xxs">
         <Row style={styles.head}>
-          <Txt as="time" colour={booking.status === 'cancelled' ? 'muted' : 'ink'}>
-            {title}
+          <Txt as="time" colour={isCancelled ? 'muted' : 'ink'}>
+            {dayText(booking.localDate, today)}
           </Txt>
           <StatusPill booking={booking} now={now} />
         </Row>
-        {!person && <Txt colour="soft">{hoursText(booking)}</Txt>}
-        <FactLine
-          icon="cube-outline"
-          text={`${booking.resource.name} · ${booking.capability.name}`}
-          lines={2}
-        />
-        {person && <FactLine icon="person-outline" text={person} lines={1} />}
+        <Txt colour={isCancelled ? 'muted' : 'soft'} style={isCancelled && styles.struck}>
+          {hoursText(booking)}
+        </Txt>
+        <FactLine icon="cube-outline" text={`${booking.resource.name} · ${booking.capability.name}`} />
+        {namesBooker && <FactLine icon="person-outline" text={bookerName(booking)} lines={1} />}
+        {clockChange && <FactLine icon="time-outline" text={clockChange} />}
+        {reason && <FactLine icon="information-circle-outline" text={reason} lines={2} />}
       </Column>
     </Card>
   );

@@ -7,7 +7,6 @@ import { Dock } from '@/components/pages/page';
 import { Txt } from '@/components/base/txt';
 import { ZoneNote } from '@/components/content/zone-note';
 import type { ConsumerRoutes } from '@/core/route-types';
-import { dayText } from '@/core/wording';
 import { useNow, useToday } from '@/hooks/use-now';
 import { useStack } from '@/hooks/use-stack';
 import { useMembership } from '@/store/account.store';
@@ -55,9 +54,7 @@ export function MyBookingsScreen({ invitation }: { invitation: ReactNode }): Rea
             <ZoneNote />
           </>
         }
-        card={(booking) => (
-          <BookingCard booking={booking} now={now} title={dayText(booking.localDate, today)} />
-        )}
+        card={(booking) => <BookingCard booking={booking} now={now} today={today} />}
         empty={{
           icon: 'calendar-outline',
           title: hasAny ? `No ${when} bookings` : 'You have no bookings yet',
