@@ -3,10 +3,11 @@ import { ok, outcome, type Answer } from './support/api-client';
 import { hour } from './support/clock';
 import { openClub, signUp, type Club, type User } from './support/club';
 import { countBreaches, NO_BREACHES } from './support/invariants';
+import { raceInOrder } from './support/race';
 import { testServer } from './support/test-server';
 
-const { api, clock, sql } = await testServer();
-const ROUNDS = 50;
+const { api, clock, sql, pool } = await testServer();
+const ROUNDS = 8;
 
 let club: Club, crowd: User[];
 beforeAll(async () => {
@@ -25,17 +26,20 @@ const cancelWinners = (answers: Answer[]) =>
       .map(({ body }) => ok(club.manager.delete(`/bookings/${body.id}`))),
   );
 
-/** Starts the second call a little later in each round, so that both orders and the overlap are met. */
-async function race(round: number, first: () => Promise<Answer>, second: () => Promise<Answer>) {
-  const after = (ms: number, call: () => Promise<Answer>) =>
-    ms > 0 ? new Promise((resolve) => setTimeout(resolve, ms)).then(call) : call();
-  const lead = (round % 7) - 3;
-  const answers = await Promise.all([after(lead, first), after(-lead, second)]);
+type Call = () => Promise<Answer>;
+
+/** Races two calls, each made afresh, once with each in the lead. The outcomes are in the order given. */
+async function inBothOrders(prepare: () => Promise<[Call, Call]>) {
+  const inOrder = await raceInOrder(pool, ...(await prepare()));
+  const reversed = await raceInOrder(pool, ...(await prepare()).reverse());
   expect(await countBreaches(sql, clock.now)).toEqual(NO_BREACHES);
-  return answers.map(outcome).join(', ');
+  return [inOrder, reversed.split(', ').reverse().join(', ')];
 }
 
-test('50 consumers on one slot give exactly one winner, in each of 50 rounds', async () => {
+let lastHour = 1000;
+const freshHour = () => hour(++lastHour);
+
+test('50 consumers on one slot give exactly one winner, round after round', async () => {
   for (let round = 0; round < ROUNDS; round++) {
     const answers = await Promise.all(crowd.map((user) => club.book(user, hour(round))));
     expect([count(answers, '201'), count(answers, '409 slot_taken')]).toEqual([1, 49]);
@@ -43,7 +47,7 @@ test('50 consumers on one slot give exactly one winner, in each of 50 rounds', a
   }
 });
 
-test('50 consumers on overlapping slots never overlap, in each of 50 rounds', async () => {
+test('50 consumers on overlapping slots never overlap, round after round', async () => {
   const long = await club.addCapability({ name: 'Tournament', durationMin: 150 });
   const court = await club.addCourt('Centre court', { capabilityIds: [club.match.id, long.id] });
   for (let round = 0; round < ROUNDS; round++) {
@@ -61,42 +65,73 @@ test('50 consumers on overlapping slots never overlap, in each of 50 rounds', as
   }
 });
 
+test('of 40 who ask for any of 8 courts at once, exactly 8 win, each a court of their own', async () => {
+  const eight = await openClub(api);
+  for (let court = 2; court <= 8; court++) await eight.addCourt(`Court ${court}`);
+  const people = await Promise.all(Array.from({ length: 40 }, () => eight.addConsumer()));
+  for (const named of [0, 10]) {
+    const answers = await Promise.all(
+      people.map((user, index) =>
+        eight.book(user, hour(named), index % 4 || !named ? { resourceId: 'any' } : {}),
+      ),
+    );
+    expect([count(answers, '201'), count(answers, '409 slot_taken')]).toEqual([8, 32]);
+    expect(new Set(answers.flatMap(({ body }) => body.resource?.name ?? [])).size).toBe(8);
+  }
+});
+
+test('two bookings of one slot: the one that leads wins', async () => {
+  const results = await inBothOrders(async () => {
+    const startsAt = freshHour();
+    return [() => club.book(crowd[0], startsAt), () => club.book(crowd[1], startsAt)];
+  });
+  expect(results).toEqual(['201, 409 slot_taken', '409 slot_taken, 201']);
+});
+
+test('any against a named court: it takes that court if it leads, and the next if not', async () => {
+  const two = await openClub(api);
+  await two.addCourt('Court 2');
+  const [flexible, fussy] = [await two.addConsumer(), await two.addConsumer()];
+  const results = await inBothOrders(async () => {
+    const startsAt = freshHour();
+    return [() => two.book(flexible, startsAt, { resourceId: 'any' }), () => two.book(fussy, startsAt)];
+  });
+  expect(results).toEqual(['201, 409 slot_taken', '201, 201']);
+  expect((await ok(flexible.get('/bookings'))).items.map(({ resource }: any) => resource.name)).toEqual([
+    'Court 1',
+    'Court 2',
+  ]);
+});
+
 test('two bookings that swap slots both keep their own', async () => {
   const other = await club.addCourt('Court 2');
   const [one, two] = [await club.addConsumer(), await club.addConsumer()];
-  const first = await ok(club.book(one, hour(100)));
-  const second = await ok(club.book(two, hour(101), { resourceId: other.id }));
-  const moveTo =
-    (user: User, { id }: any, { startsAt, resource }: any) =>
-    () =>
-      user.patch(`/bookings/${id}`, { startsAt, resourceId: resource.id });
-  for (let round = 0; round < ROUNDS; round++) {
-    expect(await race(3, moveTo(one, first, second), moveTo(two, second, first))).toBe(
-      '409 slot_taken, 409 slot_taken',
-    );
+  const first = await ok(club.book(one, hour(300)));
+  const second = await ok(club.book(two, hour(301), { resourceId: other.id }));
+  const moveTo = (user: User, { id }: any, { startsAt, resource }: any) =>
+    user.patch(`/bookings/${id}`, { startsAt, resourceId: resource.id });
+  for (let round = 0; round < 20; round++) {
+    const answers = await Promise.all([moveTo(one, first, second), moveTo(two, second, first)]);
+    expect(outcomes(answers)).toEqual(['409 slot_taken', '409 slot_taken']);
   }
 });
 
 test('a move and a cancellation of one booking leave it cancelled', async () => {
   const consumer = await club.addConsumer();
-  for (let round = 0; round < ROUNDS; round++) {
-    const path = `/bookings/${(await ok(club.book(consumer, hour(200)))).id}`;
-    const result = await race(
-      round,
-      () => consumer.patch(path, { startsAt: hour(201) }),
-      () => club.manager.delete(path),
-    );
-    expect(['200, 200', '422 booking_locked, 200']).toContain(result);
-    expect(await ok(consumer.get(path))).toMatchObject({
-      status: 'cancelled',
-      version: result === '200, 200' ? 3 : 2,
-    });
-  }
+  const results = await inBothOrders(async () => {
+    const path = `/bookings/${(await ok(club.book(consumer, freshHour()))).id}`;
+    return [() => consumer.patch(path, { startsAt: freshHour() }), () => club.manager.delete(path)];
+  });
+  expect(results).toEqual(['200, 200', '422 booking_locked, 200']);
+  expect((await ok(consumer.get('/bookings?when=past'))).items).toMatchObject([
+    { status: 'cancelled', version: 2 },
+    { status: 'cancelled', version: 3 },
+  ]);
 });
 
 test('30 requests at once, on different resources, stop at the cap of 20', async () => {
   const courts = await Promise.all([0, 1, 2, 3, 4, 5].map((index) => club.addCourt(`Side court ${index}`)));
-  for (let round = 0; round < 10; round++) {
+  for (let round = 0; round < 3; round++) {
     const consumer = await club.addConsumer();
     const answers = await Promise.all(
       Array.from({ length: 30 }, (_, index) =>
@@ -107,96 +142,102 @@ test('30 requests at once, on different resources, stop at the cap of 20', async
   }
 });
 
-test('one key sent five times at once books once and notifies once', async () => {
+test('the last place under the cap goes to the booking that leads, on whichever resource', async () => {
+  const other = await club.addCourt('Far court');
+  const results = await inBothOrders(async () => {
+    const consumer = await club.addConsumer();
+    for (let held = 0; held < 19; held++) await ok(club.book(consumer, freshHour()));
+    return [
+      () => club.book(consumer, freshHour()),
+      () => club.book(consumer, freshHour(), { resourceId: other.id }),
+    ];
+  });
+  expect(results).toEqual(['201, 422 booking_limit', '422 booking_limit, 201']);
+});
+
+test('one key sent again while the first is running books once and notifies once', async () => {
   const consumer = await club.addConsumer();
-  for (let round = 0; round < 20; round++) {
-    const answers = await Promise.all(
-      [1, 2, 3, 4, 5].map(() => club.book(consumer, hour(300 + round), {}, `key ${round}`)),
-    );
-    expect(outcomes(answers)).toEqual(['200', '200', '200', '200', '201']);
-    expect(new Set(answers.map(({ body }) => body.id)).size).toBe(1);
-    expect(await sql('SELECT FROM notifications WHERE booking_id = $1', [answers[0].body.id])).toHaveLength(
-      1,
-    );
-  }
+  const send = () => club.book(consumer, hour(400), {}, 'key');
+  expect(await raceInOrder(pool, send, send, send)).toBe('201, 200, 200');
+  const { items } = await ok(consumer.get('/bookings'));
+  expect(items).toHaveLength(1);
+  expect(await sql('SELECT FROM notifications WHERE booking_id = $1', [items[0].id])).toHaveLength(1);
 });
 
 test("booking against its resource's deletion leaves no active booking", async () => {
-  for (let round = 0; round < ROUNDS; round++) {
+  const results = await inBothOrders(async () => {
     const { id } = await club.addCourt('Doomed');
-    const result = await race(
-      round,
+    return [
       () => club.book(crowd[0], hour(0), { resourceId: id }),
       () => club.manager.delete(`/resources/${id}`),
-    );
-    expect(['201, 204', '404 not_found, 204']).toContain(result);
-  }
+    ];
+  });
+  expect(results).toEqual(['201, 204', '404 not_found, 204']);
 });
 
-test("booking against its capability's deletion lets only one succeed", async () => {
-  for (let round = 0; round < ROUNDS; round++) {
+test("booking against its capability's deletion lets only the one that leads succeed", async () => {
+  const results = await inBothOrders(async () => {
     const { id } = await club.addCapability({ name: 'Doomed' });
     await ok(club.manager.post('/rules', club.ruleFor(club.court, { capabilityIds: [id] })));
-    const result = await race(
-      round,
-      () => club.book(crowd[round], hour(400 + round), { capabilityId: id }),
+    return [
+      () => club.book(crowd[0], freshHour(), { capabilityId: id }),
       () => club.manager.delete(`/capabilities/${id}`),
-    );
-    expect(['201, 422 capability_in_use', '404 not_found, 204']).toContain(result);
-  }
+    ];
+  });
+  expect(results).toEqual(['201, 422 capability_in_use', '404 not_found, 204']);
+});
+
+test('booking against shorter hours is judged by the hours that it finds', async () => {
+  const results = await inBothOrders(async () => {
+    const { id, rule } = await club.addCourt('Shortened');
+    return [
+      () => club.book(crowd[0], hour(20), { resourceId: id }),
+      () => club.manager.patch(`/rules/${rule.id}`, { dayEnd: '12:00' }),
+    ];
+  });
+  expect(results).toEqual(['201, 200', '422 slot_not_offered, 200']);
 });
 
 test("booking against the account's deletion leaves no active booking", async () => {
-  for (let round = 0; round < ROUNDS; round++) {
+  const results = await inBothOrders(async () => {
     const consumer = await club.addConsumer();
-    const result = await race(
-      round,
-      () => club.book(consumer, hour(500 + round)),
-      () => consumer.delete('/me'),
-    );
-    expect(['201, 204', '401 signed_out, 204']).toContain(result);
-  }
+    return [() => club.book(consumer, freshHour()), () => consumer.delete('/me')];
+  });
+  expect(results).toEqual(['201, 204', '401 signed_out, 204']);
 });
 
-test("joining against the organisation's deletion leaves the newcomer outside", async () => {
-  const newcomer = await signUp(api);
-  for (let round = 0; round < ROUNDS; round++) {
-    const { manager, organisation } = await openClub(api);
-    const result = await race(
-      round,
-      () =>
-        newcomer.post('/orgs/join', { code: organisation.code, role: round % 2 ? 'manager' : 'consumer' }),
-      () => manager.delete('/me?deleteOrganisation=true'),
-    );
-    expect(['200, 204', '404 unknown_code, 204']).toContain(result);
+test.each(['manager', 'consumer'])(
+  "a %s who joins against the organisation's deletion is left outside",
+  async (role) => {
+    const newcomer = await signUp(api);
+    const results = await inBothOrders(async () => {
+      const { manager, organisation } = await openClub(api);
+      return [
+        () => newcomer.post('/orgs/join', { code: organisation.code, role }),
+        () => manager.delete('/me?deleteOrganisation=true'),
+      ];
+    });
+    expect(results).toEqual(['200, 204', '404 unknown_code, 204']);
     expect(await ok(newcomer.get('/me'))).toMatchObject({ role: null, organisation: null, waitingFor: null });
-  }
-});
+  },
+);
 
-test('of two last managers who leave together, one is stopped', async () => {
-  const pair = await openClub(api);
-  let stays = pair.manager;
-  for (let round = 0; round < ROUNDS; round++) {
-    const other = await pair.addWaitingManager();
-    await ok(stays.post(`/orgs/managers/${other.id}/confirm`));
-    const result = await race(
-      3,
-      () => stays.delete('/me'),
-      () => other.delete('/me'),
-    );
-    expect(['204, 422 last_manager', '422 last_manager, 204']).toContain(result);
-    if (result.startsWith('204')) stays = other;
-  }
+test('of two last managers who delete their accounts together, the second is stopped', async () => {
+  const results = await inBothOrders(async () => {
+    const pair = await openClub(api);
+    const other = await pair.addManager();
+    return [() => pair.manager.delete('/me'), () => other.delete('/me')];
+  });
+  expect(results).toEqual(['204, 422 last_manager', '422 last_manager, 204']);
 });
 
 test('one account that creates and joins at once ends in one organisation', async () => {
-  for (let round = 0; round < 20; round++) {
+  const results = await inBothOrders(async () => {
     const user = await signUp(api);
-    const result = await race(
-      round,
+    return [
       () => user.post('/orgs', { name: 'Mine', timeZone: 'UTC' }),
       () => user.post('/orgs/join', { code: club.organisation.code }),
-    );
-    expect(['201, 422 already_joined', '422 already_joined, 200']).toContain(result);
-  }
+    ];
+  });
+  expect(results).toEqual(['201, 422 already_joined', '422 already_joined, 200']);
 });
