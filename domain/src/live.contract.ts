@@ -13,6 +13,7 @@ export interface PushMessage {
   title: string;
   body: string;
   bookingId: string;
+  notificationId: string;
 }
 
 export interface ServerEvents {

@@ -11,6 +11,7 @@ const noticeSchema = z.object({
   read: z.boolean(),
   createdAt: z.string(),
   actorName: z.string(),
+  reason: z.string().nullable().meta({ description: 'Why a manager cancelled, if they said' }),
 });
 /** The spec's Notification, named apart from the browser's global. */
 export type BookingNotice = z.output<typeof noticeSchema>;

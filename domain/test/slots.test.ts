@@ -83,12 +83,10 @@ function modelSlots(offer: Offer, date: string, now: number, booked: Span[]) {
     !(validFrom && date < validFrom) &&
     !(validTo && date > validTo);
   const rules = offer.rules.filter(applies).map((rule) => ({ ...rule, closes: reaches(rule.dayEnd) }));
-  const closed = (offer.closures ?? [])
-    .filter(applies)
-    .map(({ dayStart, dayEnd }) => ({
-      start: reaches(dayStart ?? '00:00'),
-      end: reaches(dayEnd ?? '24:00'),
-    }));
+  const closed = (offer.closures ?? []).filter(applies).map(({ dayStart, dayEnd }) => ({
+    start: reaches(dayStart ?? '00:00'),
+    end: reaches(dayEnd ?? '24:00'),
+  }));
   const seen = new Set<string>();
 
   return clock.flatMap(({ instant, wall }) => {

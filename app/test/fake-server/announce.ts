@@ -11,12 +11,12 @@ export function announce(
   { records, caller, now }: Context & { caller: Member },
   kind: NoticeKind,
   booking: Booking,
-  before: Booking = booking,
+  before?: Booking,
 ): void {
   const sessions = [...records.sessions.values()].filter(({ account }) => account.club === caller.club);
   const message = {
     title: NOTICE_TITLES[kind],
-    body: noticeBody(kind, booking, before),
+    body: noticeBody(booking, before),
     bookingId: booking.id,
   };
   const recipients =
@@ -28,6 +28,7 @@ export function announce(
     const notice = {
       ...message,
       id: randomUUID(),
+      reason: booking.cancellation?.reason ?? null,
       kind,
       actorName: caller.displayName,
       createdAt: new Date(now).toISOString(),
@@ -36,11 +37,12 @@ export function announce(
     };
     recipient.notices.unshift(notice);
     for (const { account, device, live } of sessions) {
-      if (account === recipient && device) live?.push(message, () => (notice.pushed = true));
+      if (account === recipient && device)
+        live?.push({ ...message, notificationId: notice.id }, () => (notice.pushed = true));
     }
   }
 
-  const slots = [booking, before].map(({ resource, localDate }) => ({
+  const slots = [booking, before ?? booking].map(({ resource, localDate }) => ({
     topic: 'slots' as const,
     resourceId: resource.id,
     date: localDate,

@@ -26,6 +26,8 @@ export interface Member extends Caller {
   timeZone: string;
 }
 
+export const isMember = (caller: Caller): caller is Member => caller.role !== null;
+
 export type FindCaller = (token: string) => Promise<Caller | undefined>;
 
 export function callerFinder(query: Query, now: () => number): FindCaller {

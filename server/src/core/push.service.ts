@@ -5,7 +5,14 @@ import { rooms } from './live/rooms';
 export interface PushService {
   register(userId: string, token: string): Promise<void>;
   /** Resolves to whether the device received it. */
-  send(userId: string, title: string, body: string, bookingId: string, token: string): Promise<boolean>;
+  send(
+    userId: string,
+    title: string,
+    body: string,
+    bookingId: string,
+    token: string,
+    notificationId: string,
+  ): Promise<boolean>;
 }
 
 const RECORD_LENGTH = 200;
@@ -21,8 +28,16 @@ export class LocalPushService implements PushService {
     return this.live.recheck(rooms.user(userId));
   }
 
-  send(userId: string, title: string, body: string, bookingId: string, token: string): Promise<boolean> {
-    if (this.sent.push({ userId, title, body, bookingId }) > RECORD_LENGTH) this.sent.shift();
-    return this.live.push(rooms.device(userId, token), { title, body, bookingId });
+  send(
+    userId: string,
+    title: string,
+    body: string,
+    bookingId: string,
+    token: string,
+    notificationId: string,
+  ): Promise<boolean> {
+    const message = { title, body, bookingId, notificationId };
+    if (this.sent.push({ userId, ...message }) > RECORD_LENGTH) this.sent.shift();
+    return this.live.push(rooms.device(userId, token), message);
   }
 }

@@ -42,7 +42,11 @@ test('two servers pass live events, pushes and sign-outs to each other', async (
   const { id } = await book(a, attempt(0, 0));
 
   await eventually(async () => {
-    expect(watcherOnB.stale).toContainEqual({ topic: 'slots', resourceId: court.id });
+    expect(watcherOnB.stale).toContainEqual({
+      topic: 'slots',
+      resourceId: court.id,
+      date: expect.any(String),
+    });
     expect(managerOnB.pushes).toMatchObject([{ bookingId: id }]);
     expect(await sql(DATABASE_URL, 'SELECT FROM notifications WHERE pushed_at IS NOT NULL')).toHaveLength(1);
   });

@@ -135,7 +135,7 @@ export function bookingContract(api: Api, clock: Clock) {
       expect(await club.freeStarts(two, MONDAY)).toContain('10:00');
       expect((await noticesOf(club.manager))[0]).toMatchObject({
         kind: 'rescheduled',
-        body: 'Moved from Court 1, Match, Mon 1 Feb 2027 10:00–11:00 to Court 2, Match, Mon 1 Feb 2027 14:00–15:00.',
+        body: 'From Court 1, Match, Mon 1 Feb 2027 10:00–11:00 to Court 2, Match, Mon 1 Feb 2027 14:00–15:00',
       });
       expect(await noticesOf(one)).toEqual([]);
     });
@@ -175,7 +175,7 @@ export function bookingContract(api: Api, clock: Clock) {
         {
           kind: 'rescheduled',
           bookingId: id,
-          body: 'Moved from Court 1, Match, Mon 1 Feb 2027 11:00–12:00 to Mon 1 Feb 2027 15:00–16:00.',
+          body: 'From Court 1, Match, Mon 1 Feb 2027 11:00–12:00 to Mon 1 Feb 2027 15:00–16:00',
         },
       ]);
     });
@@ -201,7 +201,7 @@ export function bookingContract(api: Api, clock: Clock) {
       expect(cancelled.status).toBe('cancelled');
       expect(await ok(one.delete(`/bookings/${id}`))).toEqual(cancelled);
       expect(await noticesOf(one)).toMatchObject([
-        { kind: 'cancelled', read: false, body: 'Cancelled: Court 1, Match, Mon 1 Feb 2027 10:00–11:00.' },
+        { kind: 'cancelled', read: false, body: 'Court 1, Match, Mon 1 Feb 2027 10:00–11:00' },
       ]);
       expect(await noticesOf(club.manager)).toMatchObject([{ kind: 'created' }]);
       expect(outcome(await club.book(two, monday('10:00')))).toBe('201');

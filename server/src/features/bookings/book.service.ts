@@ -46,7 +46,7 @@ async function bookAtOnce(
     const notices = await insertIfUnchanged(
       database.query,
       { booking, orgId, askedForAny: false, now: at },
-      { stamp: plan.stamp, key, request: requestedSlot(actor, asked), body: noticeBody('created', booking) },
+      { stamp: plan.stamp, key, request: requestedSlot(actor, asked), body: noticeBody(booking) },
     );
     return notices.length > 0 ? { booking, changes: { touched: [booking], notices } } : undefined;
   });

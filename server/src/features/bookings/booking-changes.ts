@@ -33,7 +33,7 @@ export async function recordChanges(
   const news = bookings.map((booking) => ({
     bookingId: booking.id,
     consumerId: booking.consumer?.id ?? null,
-    body: noticeBody(kind, booking, before),
+    body: noticeBody(booking, before),
   }));
   return {
     touched: before ? [...bookings, before] : bookings,

@@ -1,57 +1,37 @@
-import { DELETED_USER } from '@resource-booking/domain/bookings.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
 import type { BookingNotice } from '@resource-booking/domain/notifications.contract';
 import { notFound } from '@resource-booking/domain/refusal';
-import { z } from 'zod';
-import type { Caller, Member } from '#server/core/caller';
-import type { Query } from '#server/core/database';
+import { isMember, type Caller } from '#server/core/caller';
 import { rooms } from '#server/core/live/rooms';
 import { accountLocks, memberLocks, withLocks } from '#server/core/locks';
-import { cursorInstant, cursorPosition, readCursor, toPage } from '#server/core/paging';
 import type { Services } from '#server/core/services';
+import { countUnread, markAllRead, markTheseRead, selectNotices, storeCount } from './inbox.queries';
 
-const noticeKey = z.tuple([cursorInstant, cursorPosition]);
+const MOST_UNCOUNTED = 200;
 
 export async function listNotices(
-  query: Query,
-  userId: string,
-  { cursor, limit }: PageQuery,
+  { database, background }: Services,
+  caller: Caller,
+  page: PageQuery,
 ): Promise<Page<BookingNotice> & { unread: number }> {
-  const [rows, [unread]] = await Promise.all([
-    query<BookingNotice & { position: string }>(
-      `SELECT id, position, booking_id AS "bookingId", kind, body, read,
-              to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
-              coalesce((SELECT display_name FROM profiles WHERE id = n.actor_id), $5) AS "actorName"
-         FROM notifications n
-        WHERE user_id = $1 AND (created_at, position) < ($2, $3)
-        ORDER BY created_at DESC, position DESC LIMIT $4`,
-      [userId, ...readCursor(cursor, noticeKey, ['infinity', '0']), limit + 1, DELETED_USER],
-    ),
-    query<{ count: number }>('SELECT count(*)::int FROM notifications WHERE user_id = $1 AND NOT read', [
-      userId,
-    ]),
-  ]);
-  return {
-    ...toPage(rows, limit, ({ createdAt, position }) => [createdAt, position]),
-    unread: unread?.count ?? 0,
-  };
+  const notices = await selectNotices(database.query, caller.userId, page);
+  const { unread, uncounted } = await countUnread(database.query, caller.userId);
+  if (uncounted > MOST_UNCOUNTED && isMember(caller)) {
+    const storing = withLocks(database, memberLocks(caller, 'exclusive'), (query) =>
+      storeCount(query, caller),
+    );
+    background.run('counting notifications', storing);
+  }
+  return { ...notices, unread };
 }
 
 export async function markRead({ database, live }: Services, caller: Caller, ids?: string[]): Promise<void> {
-  const { userId } = caller;
-  // The organisation's lock keeps this clear of a deletion, which rewrites the same rows.
-  await withLocks(
-    database,
-    caller.orgId ? memberLocks(caller as Member, 'shared') : accountLocks(caller),
-    async (query) => {
-      if (!ids)
-        return query('UPDATE notifications SET read = true WHERE user_id = $1 AND NOT read', [userId]);
-      const marked = await query(
-        'UPDATE notifications SET read = true WHERE id = ANY($2) AND user_id = $1 RETURNING id',
-        [userId, ids],
-      );
-      if (marked.length < new Set(ids).size) throw notFound('notification');
-    },
-  );
-  live.announce(rooms.user(userId), { topic: 'notifications' });
+  // The shared lock keeps this clear of a deletion, which rewrites the same rows.
+  const locks = isMember(caller) ? memberLocks(caller, ids ? 'shared' : 'exclusive') : accountLocks(caller);
+  await withLocks(database, locks, async (query) => {
+    if (ids && (await markTheseRead(query, caller.userId, ids)) < new Set(ids).size)
+      throw notFound('notification');
+    if (!ids && isMember(caller)) await markAllRead(query, caller);
+  });
+  live.announce(rooms.user(caller.userId), { topic: 'notifications' });
 }

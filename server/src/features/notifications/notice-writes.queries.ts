@@ -59,3 +59,11 @@ export const readCreatedNotices = (query: Query, bookingId: string): Promise<Wri
   query<WrittenNotice>(`SELECT ${WRITTEN} FROM notifications n WHERE booking_id = $1 AND kind = 'created'`, [
     bookingId,
   ]);
+
+/** It waits for nobody: a row that is held is being read or deleted. */
+export const markPushed = (query: Query, ids: readonly string[], now: number): Promise<unknown> =>
+  query(
+    `UPDATE notifications SET pushed_at = $2 WHERE id = ANY(ARRAY(
+       SELECT id FROM notifications WHERE id = ANY($1) AND pushed_at IS NULL FOR NO KEY UPDATE SKIP LOCKED))`,
+    [ids, new Date(now)],
+  );

@@ -5,9 +5,7 @@ import { registerDevice } from './devices.service';
 import { listNotices, markRead } from './inbox.service';
 
 export function notificationRoutes(route: Route, services: Services): void {
-  route(endpoints.listNotifications, ({ caller, query }) =>
-    listNotices(services.database.query, caller.userId, query),
-  );
+  route(endpoints.listNotifications, ({ caller, query }) => listNotices(services, caller, query));
   route(endpoints.markNotificationsRead, ({ caller, body }) => markRead(services, caller, body.ids));
   route(endpoints.registerDevice, ({ caller, body }) => registerDevice(services, caller, body));
 }

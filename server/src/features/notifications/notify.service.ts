@@ -1,27 +1,36 @@
 import { NOTICE_TITLES } from '@resource-booking/domain/notifications.contract';
 import { rooms } from '#server/core/live/rooms';
 import type { Services } from '#server/core/services';
-import type { WrittenNotice } from './notice-writes.queries';
+import { markPushed, type WrittenNotice } from './notice-writes.queries';
 
-async function pushToDevice(
-  { push, database, now }: Services,
-  notice: WrittenNotice,
-  token: string,
-): Promise<void> {
-  const { id, userId, kind, body, bookingId } = notice;
-  if (await push.send(userId, NOTICE_TITLES[kind], body, bookingId, token)) {
-    await database.query('UPDATE notifications SET pushed_at = $2 WHERE id = $1 AND pushed_at IS NULL', [
-      id,
-      new Date(now()),
-    ]);
-  }
+/** Receipts that arrive together are stored together, so a closure's hundreds cost a few statements. */
+function receiptWriter({ database, now }: Services): (id: string) => Promise<unknown> {
+  const ids: string[] = [];
+  let queued: Promise<unknown> | undefined;
+  let previous: Promise<unknown> = Promise.resolve();
+  return (id) => {
+    ids.push(id);
+    queued ??= previous.then(() => {
+      queued = undefined;
+      return markPushed(database.query, ids.splice(0), now());
+    });
+    previous = queued.catch(() => undefined);
+    return queued;
+  };
 }
 
 /** Call it after the commit. It does not wait for any device. */
 export function deliverNotices(services: Services, notices: WrittenNotice[]): void {
-  for (const notice of notices) {
-    services.live.announce(rooms.user(notice.userId), { topic: 'notifications' });
-    for (const token of notice.deviceTokens)
-      services.background.run('push', pushToDevice(services, notice, token));
+  const { live, push, background } = services;
+  const storeReceipt = receiptWriter(services);
+  for (const { id, userId, kind, body, bookingId, deviceTokens } of notices) {
+    live.announce(rooms.user(userId), { topic: 'notifications' });
+    for (const token of deviceTokens) {
+      const sending = push.send(userId, NOTICE_TITLES[kind], body, bookingId, token, id);
+      background.run(
+        'push',
+        sending.then((received) => received && storeReceipt(id)),
+      );
+    }
   }
 }
