@@ -1,0 +1,54 @@
+import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+import { idField } from '@resource-booking/domain/fields';
+import type { Span } from '@resource-booking/domain/slots';
+import { z } from 'zod';
+import type { Member } from '#server/core/caller';
+import type { Query } from '#server/core/database';
+import { cursorInstant, NIL_ID, readCursor } from '#server/core/paging';
+import { toBookingPage } from '#server/features/bookings/booking-lists.queries';
+import { BOOKING, queryBookings } from '#server/features/bookings/bookings.queries';
+
+export interface ClosedTimes {
+  /** Null for all. */
+  resourceIds: string[] | null;
+  spans: Span[];
+  now: number;
+}
+
+// A booking lies within one day, so it meets at most one span, and the index can skip the history.
+const INSIDE = `unnest($3::timestamptz[], $4::timestamptz[]) closed (first, last), bookings b
+  WHERE b.org_id = $1 AND coalesce(b.resource_id = ANY($2), true) AND future_and_active(b, $5)
+    AND b.starts_at > closed.first - interval '24 hours' AND b.starts_at < closed.last AND b.ends_at > closed.first`;
+
+const valuesOf = (orgId: string, { resourceIds, spans, now }: ClosedTimes): unknown[] => [
+  orgId,
+  resourceIds,
+  spans.map(({ start }) => new Date(start)),
+  spans.map(({ end }) => new Date(end)),
+  new Date(now),
+];
+
+export async function readIdsInside(query: Query, orgId: string, closed: ClosedTimes): Promise<string[]> {
+  const [row] = await query<{ ids: string[] | null }>(
+    `SELECT json_agg(b.id ORDER BY b.id) AS ids FROM ${INSIDE}`,
+    valuesOf(orgId, closed),
+  );
+  return row?.ids ?? [];
+}
+
+export async function listBookingsInside(
+  query: Query,
+  { orgId, timeZone }: Member,
+  closed: ClosedTimes,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Booking>> {
+  const after = readCursor(cursor, z.tuple([cursorInstant, idField]), ['-infinity', NIL_ID]);
+  const bookings = await queryBookings(
+    query,
+    timeZone,
+    `SELECT ${BOOKING} FROM ${INSIDE} AND (b.starts_at, b.id) > ($6, $7) ORDER BY b.starts_at, b.id LIMIT $8`,
+    [...valuesOf(orgId, closed), ...after, limit + 1],
+  );
+  return toBookingPage(bookings, limit);
+}
