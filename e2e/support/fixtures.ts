@@ -65,13 +65,11 @@ export const test = base.extend<
     const contexts: BrowserContext[] = [];
     await use(async (person, path = '/', { prepare, ...options } = {}) => {
       const state = person && { token: person.api.token, me: await ok(person.api.get('/me')) };
-      const localStorage = state ? [{ name: 'account', value: JSON.stringify({ state, version: 0 }) }] : [];
       const context = await browser.newContext({
         baseURL: site.url,
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: ZONE,
-        storageState: { cookies: [], origins: [{ origin: site.url, localStorage }] },
         ...options,
       });
       contexts.push(context);
@@ -79,7 +77,15 @@ export const test = base.extend<
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaught.push(error));
       await prepare?.(page);
+      // `storageState` would load a page of its own to do this.
+      const signIn =
+        state &&
+        (await page.addInitScript(
+          (account) => localStorage.setItem('account', account),
+          JSON.stringify({ state, version: 0 }),
+        ));
       await page.goto(path);
+      await signIn?.dispose();
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
