@@ -6,16 +6,13 @@ const project = (platform) => ({
   displayName: platform,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   roots: ['<rootDir>/test'],
-  // A file named *.android.test.ts runs on that platform alone.
+  // A file named *.android.test.ts runs on that platform alone, which is enough for code that both share.
   testMatch: ['<rootDir>/test/+([a-z-]).test.ts', `<rootDir>/test/*.${platform}.test.ts`],
   testEnvironment: '<rootDir>/test/support/zoned-environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.ts', '<rootDir>/test/support/each-test.ts'],
   // Babel on every file would double the time of a first run.
   transform: {
-    [FLOW]: [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
-    ],
+    [FLOW]: '<rootDir>/test/support/flow-transform.js',
     '\\.[jt]sx?$': ['<rootDir>/test/support/esbuild-transform.js', { platform }],
   },
 });

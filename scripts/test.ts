@@ -1,10 +1,10 @@
 // Runs every check, also after one has failed, and ends with the sum. Arguments choose checks by name.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import type { z } from 'zod';
 import { succeeded } from '#server/launcher/system/child-exit';
 import { buildServer } from './build-server';
 import { buildWeb } from './build-web';
-import { exportApp } from './expo-export';
 import { setUpForTests } from './test-setup';
 import { jestReport, playwrightReport, type Tally } from './test-tally';
 import { inProject, spawnTool } from './tools';
@@ -18,52 +18,56 @@ interface Check {
 
 const tool = (...args: Parameters<typeof spawnTool>): Promise<void> => succeeded(spawnTool(...args));
 
-// The Hermes compiler has no build for Linux on Arm.
-const bytecodeArgs = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+/** For a check that no time limit can fail: it gets the processor only while the tests leave it idle. */
+function inSpareTime(name: string, args: string[]): Promise<void> {
+  const child = spawnTool(name, args);
+  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  return succeeded(child);
+}
 
-const sourceChecks: Check[] = [
-  { name: 'lint', run: () => tool('eslint', ['.', '--max-warnings=0']) },
-  { name: 'format', run: () => tool('prettier', ['--check', '.']) },
-  { name: 'server-types', run: () => tool('tsc', ['-p', '.']) },
-  { name: 'app-types', run: () => tool('tsc', ['-p', 'app']) },
-  {
-    name: 'app',
-    run: (file) => tool('jest', ['--ci', '--json', `--outputFile=${file}`], { cwd: 'app' }),
-    report: jestReport,
-  },
-];
+const build = (): Promise<void> => buildServer().then(buildWeb);
 
-const buildChecks: Check[] = [
-  { name: 'build', run: () => buildServer().then(buildWeb) },
-  {
-    name: 'phone-bundles',
-    run: () => exportApp(inProject('.cache', 'phone'), ['-p', 'ios', '-p', 'android', ...bytecodeArgs]),
-  },
-];
-
-const systemChecks: Check[] = [
-  {
-    name: 'server',
-    run: (file) =>
-      tool('vitest', [
-        'run',
-        '--maxWorkers=100%',
-        '--reporter=default',
-        '--reporter=json',
-        `--outputFile.json=${file}`,
-      ]),
-    report: jestReport,
-  },
-  {
-    name: 'browser',
-    run: async (file) => {
-      await buildServer().then(buildWeb);
-      await tool('playwright', ['test', '-c', 'e2e', '--forbid-only', '--reporter=list,json'], {
-        env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file },
-      });
+/** The lanes run side by side, and the checks of one lane in turn. */
+const LANES: Check[][] = [
+  [
+    { name: 'build', run: build },
+    {
+      name: 'browser',
+      run: async (file) => {
+        await build();
+        await tool('playwright', ['test', '-c', 'e2e', '--forbid-only', '--reporter=list,json'], {
+          env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file },
+        });
+      },
+      report: playwrightReport,
     },
-    report: playwrightReport,
-  },
+  ],
+  [
+    {
+      name: 'server',
+      run: (file) =>
+        tool('vitest', [
+          'run',
+          '--maxWorkers=50%',
+          '--reporter=default',
+          '--reporter=json',
+          `--outputFile.json=${file}`,
+        ]),
+      report: jestReport,
+    },
+    {
+      name: 'app',
+      run: (file) => tool('jest', ['--ci', '--json', `--outputFile=${file}`], { cwd: 'app' }),
+      report: jestReport,
+    },
+  ],
+  [
+    { name: 'format', run: () => inSpareTime('prettier', ['--check', '.']) },
+    { name: 'server-types', run: () => inSpareTime('tsc', ['-p', '.']) },
+    { name: 'app-types', run: () => inSpareTime('tsc', ['-p', 'app']) },
+    { name: 'lint', run: () => inSpareTime('eslint', ['.', '--max-warnings=0']) },
+  ],
+  [{ name: 'phone-bundles', run: () => inSpareTime('tsx', ['scripts/check-phone-bundles.ts']) }],
 ];
 
 /** A check that fails with no failed test to show for it counts as one failure. */
@@ -88,7 +92,7 @@ async function runCheck({ name, run, report }: Check): Promise<Tally> {
   return { passed: tally.passed, failed };
 }
 
-const names = [...sourceChecks, ...buildChecks, ...systemChecks].map(({ name }) => name);
+const names = LANES.flat().map(({ name }) => name);
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : names;
 if (!chosen.every((name) => names.includes(name))) throw new Error(`The checks are: ${names.join(', ')}.`);
 
@@ -106,9 +110,7 @@ async function runInTurn(checks: Check[]): Promise<void> {
   }
 }
 
-// The first two groups keep about one core busy each. The system checks need every core.
-await Promise.all([runInTurn(sourceChecks), runInTurn(buildChecks)]);
-await runInTurn(systemChecks);
+await Promise.all(LANES.map(runInTurn));
 if (failedChecks.length) console.log(`\nFailed checks: ${failedChecks.join(', ')}`);
 console.log(`\n${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed ? 1 : 0;
