@@ -1,7 +1,9 @@
 import type { RefusalBody } from '@resource-booking/domain/refusal';
 
 const MESSAGES = {
-  offline: 'The server cannot be reached. Check your connection.',
+  unreachable: 'The server cannot be reached. Check your connection.',
+  database: 'The server has a problem with its database.',
+  intercepted: 'Something else answers in place of the server. This Wi-Fi may want you to sign in.',
   timeout: 'The server took too long to answer.',
   fault: 'The server had a problem. Try again.',
   abandoned: 'This request is no longer needed.',

@@ -1,11 +1,12 @@
-import type { ClientEvents, ServerEvents, Stale } from '@resource-booking/domain/live.contract';
+import type { ClientEvents, ServerEvents } from '@resource-booking/domain/live.contract';
 import { io, type Socket } from 'socket.io-client';
 import { useAccount } from '@/store/account.store';
-import { catalogueChanged, fetchAgain } from './query-cache';
+import { followEvent } from './live-events';
+import { fetchAgain } from './query-cache';
 import { refreshMe } from './refresh-me';
 import { SERVER_ADDRESS } from './server-address';
 
-const REJOIN_MS = 2000;
+const REJOIN_MS = 5000;
 
 export const live: Socket<ServerEvents, ClientEvents> = io(SERVER_ADDRESS, {
   transports: ['websocket'],
@@ -15,23 +16,16 @@ export const live: Socket<ServerEvents, ClientEvents> = io(SERVER_ADDRESS, {
 
 let watched: string | null = null;
 
-/** Follows one resource's slots in place of the last one's. */
+/** Follows the slots of one resource, or of `any`, in place of the last one's. */
 export function watchSlots(resourceId: string | null): void {
   watched = resourceId;
   if (!live.connected) return;
   // A booking made before the server began watching has sent no event.
-  live.emit('watch', resourceId, () => resourceId && void fetchAgain('slots', resourceId));
+  live.emit('watch', resourceId, () => resourceId && void fetchAgain('slots'));
 }
 
 export function connectLive(): void {
   if (useAccount.getState().token && !live.active) live.connect();
-}
-
-function refresh(stale: Stale): void {
-  if (stale.topic === 'me' || stale.topic === 'organisation') void refreshMe();
-  if (stale.topic === 'slots') void fetchAgain('slots', stale.resourceId);
-  else if (stale.topic === 'catalogue') catalogueChanged();
-  else if (stale.topic !== 'me') void fetchAgain(stale.topic);
 }
 
 /** Reading the profile tells a revoked token and an absent server from a passing drop. */
@@ -41,7 +35,7 @@ function recover(): void {
   setTimeout(connectLive, REJOIN_MS);
 }
 
-live.on('stale', (topics) => topics.forEach(refresh));
+live.on('stale', (topics) => topics.forEach(followEvent));
 live.on('disconnect', recover);
 live.on('connect_error', () => live.active || recover());
 live.on('connect', () => {

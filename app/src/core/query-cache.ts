@@ -5,6 +5,28 @@ import { QueryClient } from '@tanstack/react-query';
 /** A query's key starts with the live topic that makes it stale. */
 export type Topic = Exclude<Stale['topic'], 'me'>;
 
+/** What a query shows, so that only the events that concern it fetch it again. A field left out means all. */
+export type Shows = {
+  /** One day. The stored copy is dropped once that day is over. */
+  date?: string;
+  /** A span of days, both included. */
+  from?: string;
+  to?: string;
+  resourceId?: string;
+  /** The kinds of catalogue change that can alter it. */
+  about?: readonly NonNullable<Extract<Stale, { topic: 'catalogue' }>['about']>[];
+  /** Applies events to the cached data. If it returns nothing or fails, the whole query is fetched. */
+  patch?: (events: Stale[]) => Promise<void> | undefined;
+  /** Not worth storing. */
+  transient?: boolean;
+};
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: Shows;
+  }
+}
+
 export const queryCache = new QueryClient({
   defaultOptions: {
     queries: { gcTime: Infinity, retry: false },
@@ -31,6 +53,13 @@ export async function fetchAgain(...queryKey: [] | [Topic, ...string[]]): Promis
   await queryCache.refetchQueries({ queryKey, fetchStatus: 'fetching' }, joinRunning);
   await queryCache.invalidateQueries({ queryKey }, joinRunning);
 }
+
+/** Whether the data fetched at this time has been declared out of date since. */
+export const isOutdated = (fetchedAt: number): boolean =>
+  queryCache
+    .getQueryCache()
+    .getAll()
+    .some(({ state }) => state.isInvalidated && state.dataUpdatedAt === fetchedAt);
 
 /** Slots follow from the catalogue, and bookings carry its names. */
 export function catalogueChanged(): void {

@@ -2,15 +2,22 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import { config as configureZod } from 'zod/v4/core';
+import { followMotionPreference } from '@/hooks/use-entrance';
 import { useAccount } from '@/store/account.store';
+import { useClock } from '@/store/clock.store';
 import { isOffline, useReach } from '@/store/reach.store';
+import { useWrites } from '@/store/writes.store';
 import { startCrashReports } from './crash-reports';
-import { serverIsUp } from './http-client';
 import { connectLive, live } from './live-connection';
+import { emptyOutbox, useOutbox } from './outbox';
+import { queryCache } from './query-cache';
 import { refreshMe } from './refresh-me';
 import { startStoredCache } from './stored-cache';
+import { probeServer, quietForMs } from './transport';
+import { resumeWrites } from './writes';
 
 const PROBE_MS = 2000;
+const LONGEST_QUIET_MS = 20_000;
 
 /** Starts the live connection afresh, without waiting out its back-off, and reads the profile. */
 function resume(): void {
@@ -20,11 +27,12 @@ function resume(): void {
   void refreshMe();
 }
 
-async function waitForServer(): Promise<void> {
-  while (!useReach.getState().serverAnswers) {
-    await new Promise((resolve) => setTimeout(resolve, PROBE_MS));
-    if (useReach.getState().hasNetwork && (await serverIsUp())) useReach.setState({ serverAnswers: true });
-  }
+/** Asks after a server that is away, and after one that has been quiet, since a hang breaks no connection. */
+async function watchServer(): Promise<void> {
+  const { hasNetwork, outage } = useReach.getState();
+  const isQuiet = useAccount.getState().token && quietForMs() > LONGEST_QUIET_MS;
+  if (hasNetwork && focusManager.isFocused() && (outage || isQuiet)) await probeServer();
+  setTimeout(watchServer, PROBE_MS);
 }
 
 // A club's own server needs a network, but not the internet.
@@ -35,15 +43,18 @@ function followReach(): void {
   // React Query's own listener knows nothing of phones, or of a server that is away.
   onlineManager.setEventListener(() => undefined);
   useReach.subscribe((reach, before) => {
+    if (isOffline(reach) === isOffline(before)) return;
+    // A fetch that hangs would hold up the one that recovery starts.
+    if (isOffline(reach) && reach.outage) void queryCache.cancelQueries({ fetchStatus: 'fetching' });
     onlineManager.setOnline(!isOffline(reach));
-    if (before.serverAnswers && !reach.serverAnswers) void waitForServer();
-    if (isOffline(reach) || !isOffline(before)) return;
-    // A connection made over the old network may be dead without knowing it.
-    if (!before.hasNetwork) live.disconnect();
+    if (isOffline(reach)) return;
+    // The old connection may be dead without knowing it, and has missed events.
+    live.disconnect();
     resume();
   });
   addNetworkStateListener(noteNetwork);
   void getNetworkStateAsync().then(noteNetwork);
+  setTimeout(watchServer, PROBE_MS);
 }
 
 function followForeground(): void {
@@ -69,11 +80,14 @@ async function start(): Promise<void> {
   // The server's content security policy forbids compiling code at run time.
   configureZod({ jitless: true });
   startCrashReports();
-  await useAccount.persist.rehydrate();
+  void followMotionPreference();
+  await Promise.all([useAccount, useClock, useOutbox, useWrites].map((store) => store.persist.rehydrate()));
   await startStoredCache();
   followReach();
   followForeground();
   followAccount();
+  resumeWrites();
+  void emptyOutbox();
 }
 
 let started: Promise<void> | undefined;

@@ -11,6 +11,7 @@ import {
   type PersistedQueryClientSaveOptions,
 } from '@tanstack/react-query-persist-client';
 import { useAccount, type AccountState } from '@/store/account.store';
+import { serverNow } from '@/store/clock.store';
 import { queryCache } from './query-cache';
 
 /** A list is kept through a failed fetch, but the failure is not. */
@@ -31,7 +32,7 @@ const persister = createAsyncStoragePersister({
 
 /** A query about one day names it in `meta.date`, and is dropped once that day is over in every zone. */
 function isWorthKeeping({ state, meta }: Query): boolean {
-  const isOver = typeof meta?.date === 'string' && meta.date < shiftDate(dateAtUtc(Date.now()), -1);
+  const isOver = typeof meta?.date === 'string' && meta.date < shiftDate(dateAtUtc(serverNow()), -1);
   return state.data !== undefined && !isOver && !meta?.transient;
 }
 

@@ -3,17 +3,18 @@ import { knownZone } from '@resource-booking/domain/organisations.contract';
 import { useEffect, useMemo, useState } from 'react';
 import { deviceZone } from '@/core/device-zone';
 import { useMembership } from '@/store/account.store';
+import { useClock } from '@/store/clock.store';
 
 const TICK_MS = 15_000;
 
-/** The time, kept current so that a booking locks and a day turns while its screen is open. */
+/** The server's time, kept current so that a booking locks and a day turns while its screen is open. */
 export function useNow(): number {
   const [now, setNow] = useState(() => Date.now());
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), TICK_MS);
     return () => clearInterval(timer);
   }, []);
-  return now;
+  return now + useClock((clock) => clock.aheadMs);
 }
 
 /** Today on the organisation's wall clock, or on the device's if it is too old to know that zone. */

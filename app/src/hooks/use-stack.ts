@@ -5,11 +5,18 @@ import { toast } from '@/store/toast.store';
 export const useStack = <Routes extends ParamListBase>(): NativeStackNavigationProp<Routes> =>
   useNavigation<NativeStackNavigationProp<Routes>>();
 
-/** Says that this screen's work is done and closes it, unless the user has left it meanwhile. */
 export function useFinish(done: string): () => void {
-  const stack = useStack();
+  const leave = useLeave();
   return () => {
     toast(done);
+    leave();
+  };
+}
+
+/** Closes this screen once its work is done, unless the user has left it meanwhile. */
+export function useLeave(): () => void {
+  const stack = useStack();
+  return () => {
     const previous = stack.getState().routes.at(-2);
     if (previous && stack.isFocused()) stack.popTo(previous.name, undefined, { merge: true });
   };

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TouchRoot } from '@/components/base/touch-root';
 import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { ToastHost } from '@/components/feedback/toast-host';
+import { WriteResults } from '@/components/feedback/write-results';
 import { SIZE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/use-palette';
+import { useWidthClaims } from '@/hooks/use-whole-width';
 import { RootNavigator } from './root.navigator';
 
 const useStyles = paletteStyles((palette) => ({
@@ -17,16 +19,24 @@ const useStyles = paletteStyles((palette) => ({
     overflow: 'hidden',
     boxShadow: `0 0 0 1px ${palette.line}`,
   },
+  wide: { maxWidth: '100%' },
 }));
 
-/** One centred column that ends where the keyboard begins. */
+/** One centred column that starts below the status bar and ends where the keyboard begins. */
 export function AppFrame(): ReactElement {
   const styles = useStyles();
+  const isWide = useWidthClaims(({ count }) => count > 0);
+  const { top } = useSafeAreaInsets();
   return (
     <TouchRoot style={styles.window}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        style={[styles.column, isWide && styles.wide, { paddingTop: top }]}
+      >
         <OfflineBanner />
-        {/* Measures the insets again, since the banner or the keyboard may already cover one. */}
+        <WriteResults />
+        {/* Measures the insets again, since the keyboard may already cover the lower one. */}
         <SafeAreaProvider>
           <RootNavigator />
           <ToastHost />

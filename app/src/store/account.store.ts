@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Me, Role, SignedIn } from '@resource-booking/domain/accounts.contract';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { keptAs } from './kept';
 
 /** Whether the user signed out, or the server stopped accepting their token. */
 type Departure = 'left' | 'expired';
@@ -16,10 +16,8 @@ export interface AccountState {
 
 export const useAccount = create<AccountState>()(
   persist((): AccountState => ({ token: null, me: null, departure: null, isFounding: false }), {
-    name: 'account',
-    storage: createJSONStorage(() => AsyncStorage),
+    ...keptAs<AccountState>('account'),
     partialize: ({ token, me }) => ({ token, me }),
-    skipHydration: true,
   }),
 );
 

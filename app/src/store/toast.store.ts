@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { useAccount } from './account.store';
 
-interface ToastMessage {
+export interface ToastMessage {
   text: string;
   kind: 'done' | 'problem';
 }

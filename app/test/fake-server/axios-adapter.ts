@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@resource-booking/domain/writes.contract';
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
 import type { FakeReply, FakeRequest } from './router';
 
@@ -25,7 +26,11 @@ export const axiosAdapter =
       const code = config.transitional?.clarifyTimeoutError ? AxiosError.ETIMEDOUT : AxiosError.ECONNABORTED;
       throw new AxiosError('Timeout exceeded', code, config);
     }
-    const response = { status: reply.status, statusText: '', headers: {}, data: reply.body, config };
-    if (config.validateStatus?.(reply.status)) return response;
-    throw new AxiosError('Request failed', AxiosError.ERR_BAD_REQUEST, config, undefined, response);
+    return {
+      status: reply.status,
+      statusText: '',
+      headers: { [SERVER_TIME_HEADER]: String(Date.now()) },
+      data: reply.body,
+      config,
+    };
   };

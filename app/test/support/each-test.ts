@@ -2,8 +2,10 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
+import { useOutbox } from '@/core/outbox';
 import { usePushPermission } from '@/features/notifications/push/permission.store';
 import { useAccount } from '@/store/account.store';
+import { useClock } from '@/store/clock.store';
 import { useReach } from '@/store/reach.store';
 import { replaceBackend, START } from './backend';
 import { resetTray } from './fake-notifications';
@@ -35,6 +37,8 @@ afterEach(async () => {
   await pickerModule.dismiss();
   useAccount.setState(useAccount.getInitialState());
   useReach.setState(useReach.getInitialState());
+  useClock.setState(useClock.getInitialState());
+  useOutbox.setState(useOutbox.getInitialState());
   usePushPermission.setState(usePushPermission.getInitialState());
   await settle();
   expect(complaints.splice(0)).toEqual([]);

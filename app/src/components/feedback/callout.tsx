@@ -17,7 +17,7 @@ const ICONS = {
 interface CalloutProps {
   /** Without a text, nothing is drawn. */
   text: string | null | undefined;
-  /** Red is a failure, and is announced. */
+  /** Red is a failure and amber a warning. Both are announced. */
   tone?: keyof typeof ICONS;
   /** Buttons, under the text. */
   children?: ReactNode;
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
 
 export function Callout({ text, tone = 'red', children }: CalloutProps): ReactElement | null {
   const palette = usePalette();
-  const isAlert = tone === 'red';
+  const isAlert = tone === 'red' || tone === 'amber';
   useAnnouncement(isAlert && text ? text : undefined);
   if (!text) return null;
   return (

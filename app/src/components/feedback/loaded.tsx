@@ -1,11 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { isOutdated } from '@/core/query-cache';
 import { agoText } from '@/core/wording';
 import { useNow } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
+import { useClock } from '@/store/clock.store';
 import { useIsOffline } from '@/store/reach.store';
+import { useWrites } from '@/store/writes.store';
 import { Button } from '@/components/controls/button';
 import { Callout } from './callout';
 import { EmptyState } from './empty-state';
@@ -17,7 +20,10 @@ export type Fetched<Data> = Pick<UseQueryResult, 'error' | 'isFetching' | 'dataU
   refetch: () => Promise<unknown>;
 };
 
-const styles = StyleSheet.create({ spinner: { padding: SPACE.xxl } });
+const styles = StyleSheet.create({
+  spinner: { padding: SPACE.xxl },
+  gone: { padding: SPACE.l, paddingTop: 0 },
+});
 
 export function Spinner(): ReactElement {
   return (
@@ -60,10 +66,15 @@ export function NotLoaded({ query }: { query: Fetched<unknown> }): ReactElement 
   return <EmptyState icon="trash-outline" tone="muted" title="Not found" hint="It may have been deleted." />;
 }
 
-function Age({ since }: { since: number }): ReactElement {
+function Age({ since }: { since: number }): ReactElement | null {
+  // `since` is on the device's clock.
+  const age = agoText(since, useNow() - useClock((clock) => clock.aheadMs));
+  if (!since) return null;
+  if (isOutdated(since))
+    return <Callout tone="amber" text={`Out of date. Last updated ${age}, and it may have changed since.`} />;
   return (
     <Txt as="small" colour="muted">
-      Last updated {agoText(since, useNow())}
+      Last updated {age}
     </Txt>
   );
 }
@@ -71,10 +82,10 @@ function Age({ since }: { since: number }): ReactElement {
 /** Says so when the data on show may be out of date. */
 export function Staleness({ query }: { query: Fetched<unknown> }): ReactElement | null {
   if (useIsOffline()) return <Age since={query.dataUpdatedAt} />;
-  if (!query.error || query.isFetching) return null;
+  if (!query.error) return null;
   return (
     <Callout text={`Could not refresh. ${query.error.message}`}>
-      <Button look="link" label="Retry" onPress={() => void query.refetch()} />
+      <Button look="link" label="Retry" busy={query.isFetching} onPress={() => void query.refetch()} />
     </Callout>
   );
 }
@@ -109,7 +120,22 @@ interface EditedProps<Item> {
 }
 
 export function Edited<Item extends { id: string }>({ list, id, children }: EditedProps<Item>): ReactElement {
+  const query = itemOf(list, id ?? '');
+  // The form outlives its record, so that neither a draft nor the result of deleting it is lost.
+  const [lastSeen, setLastSeen] = useState(query.data);
+  if (query.data && query.data !== lastSeen) setLastSeen(query.data);
+  const isWriting = useWrites(({ open }) => open.length > 0);
   if (!id) return children(undefined);
-  const query = itemOf(list, id);
-  return query.data ? children(query.data) : <NotLoaded query={query} />;
+  const item = query.data ?? lastSeen;
+  if (!item) return <NotLoaded query={query} />;
+  return (
+    <>
+      {!query.data && !isWriting && (
+        <View style={styles.gone}>
+          <Callout tone="amber" text="This has been deleted, so changes to it cannot be saved." />
+        </View>
+      )}
+      {children(item)}
+    </>
+  );
 }

@@ -1,36 +1,18 @@
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE, tintOf } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { paletteStyles } from '@/hooks/use-palette';
-import { useIsOffline } from '@/store/reach.store';
-import { Icon } from '@/components/base/icon';
-import { Row } from '@/components/base/layout';
-import { Txt } from '@/components/base/txt';
+import { useReach, type Outage } from '@/store/reach.store';
+import { Strip } from './strip';
 
-const TEXT = 'You are offline. Booking and editing are paused.';
-
-const useStyles = paletteStyles((palette) => ({
-  banner: {
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.l,
-    paddingBottom: SPACE.s,
-    backgroundColor: tintOf(palette, 'amber'),
-  },
-}));
+const OUTAGES: Record<Outage, string> = {
+  unreachable: 'The server is not answering.',
+  database: 'The server has a problem with its database.',
+  intercepted: 'This network does not reach the server, and may want you to sign in.',
+};
 
 export function OfflineBanner(): ReactElement | null {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const offline = useIsOffline();
-  useAnnouncement(offline ? TEXT : undefined);
-  if (!offline) return null;
+  const { hasNetwork, outage } = useReach();
+  const cause = hasNetwork ? outage && OUTAGES[outage] : 'You are offline.';
+  if (!cause) return null;
   return (
-    <Row style={[styles.banner, { paddingTop: top + SPACE.s }]}>
-      <Icon name="cloud-offline-outline" colour="amber" size={18} />
-      <Txt as="tag" colour="amber" role="alert">
-        {TEXT}
-      </Txt>
-    </Row>
+    <Strip icon="cloud-offline-outline" tone="amber" text={`${cause} Booking and editing are paused.`} />
   );
 }

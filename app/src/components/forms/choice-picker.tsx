@@ -9,7 +9,7 @@ import { Icon } from '@/components/base/icon';
 import { Column, Row } from '@/components/base/layout';
 import { Sheet } from '@/components/sheets/sheet';
 import { Tap } from '@/components/base/tap';
-import { SearchBox } from './text-field';
+import { SearchBox } from './text-box';
 import { Txt } from '@/components/base/txt';
 
 const MOST_CHIPS = 8;

@@ -1,16 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Submission } from '@/hooks/use-write-form';
+import type { Conflict } from '@/hooks/use-edit-form';
+import type { Submitting } from '@/hooks/use-submit-form';
 import { Button } from '@/components/controls/button';
-import { Callout } from '@/components/feedback/callout';
+import { WriteStatus } from '@/components/feedback/write-status';
+import { ConflictSheet } from './conflict-sheet';
 import { DiscardGuard } from './discard-guard';
 import { Dock, ScrollBody } from '@/components/pages/page';
+
+type Submission = Pick<Submitting, 'submit' | 'isDirty' | 'problem'> &
+  Partial<Submitting> & { isSaving?: boolean; conflict?: Conflict };
 
 /** A form's failure and its main button. */
 export function SubmitBlock({ form, label }: { form: Submission; label: string }): ReactElement {
   return (
     <>
-      <Callout text={form.problem} />
-      <Button writes label={label} busy={form.isSaving} onPress={form.submit} />
+      <WriteStatus write={form} />
+      <Button writes label={label} busy={form.isBusy ?? form.isSaving} onPress={form.submit} />
     </>
   );
 }
@@ -23,7 +28,8 @@ export function EditorBody({ form, children }: { form: Submission; children: Rea
       <Dock>
         <SubmitBlock form={form} label="Save" />
       </Dock>
-      <DiscardGuard when={form.isDirty} />
+      <DiscardGuard when={form.isDirty && !form.isBusy} />
+      {form.conflict && <ConflictSheet conflict={form.conflict} />}
     </>
   );
 }

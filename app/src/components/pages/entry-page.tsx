@@ -34,9 +34,9 @@ function BrandMark(): ReactElement {
 export function EntryPage({ eyebrow, headline, onBack, children }: EntryPageProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <LinearGradient colors={[palette.card, palette.ground]} style={[styles.page, { paddingTop: top }]}>
+    <LinearGradient colors={[palette.card, palette.ground]} style={styles.page}>
       <View style={[styles.circle, styles.large]} />
       <View style={[styles.circle, styles.small]} />
       <ScrollView

@@ -32,12 +32,12 @@ interface PageProps {
   children: ReactNode;
 }
 
-/** A bar over a screen's content, both clear of the phone's own bars. */
+/** A bar over a screen's content, clear of the phone's home bar. */
 export function BarPage({ bar, children }: { bar: ReactNode; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Column fill style={{ paddingTop: top, paddingBottom: bottom }}>
+    <Column fill style={{ paddingBottom: bottom }}>
       <Row gap="m" style={styles.bar}>
         {bar}
       </Row>

@@ -4,7 +4,8 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { ROUND, SIZE, SPACE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/use-palette';
 import { Button, RoundButton, type ButtonProps } from '@/components/controls/button';
-import { Callout } from '@/components/feedback/callout';
+import { WriteStatus } from '@/components/feedback/write-status';
+import type { WriteState } from '@/hooks/use-writer';
 import { Row } from '@/components/base/layout';
 import { Txt } from '@/components/base/txt';
 
@@ -84,6 +85,10 @@ interface QuestionProps extends Pick<SheetProps, 'title' | 'onClose'> {
   text?: string;
   children?: ReactNode;
   problem?: string;
+  /** The write that the strong answer sends. While it is out or unknown, neither answer is offered. */
+  write?: WriteState;
+  /** What the quiet answer does, if more than closing. */
+  onNo?: () => void;
   no: string;
   yes: ButtonProps;
 }
@@ -94,6 +99,8 @@ export function QuestionSheet({
   text,
   children,
   problem,
+  write,
+  onNo,
   no,
   yes,
   onClose,
@@ -103,10 +110,16 @@ export function QuestionSheet({
     <Sheet title={title} onClose={onClose}>
       {text && <Txt colour="soft">{text}</Txt>}
       {children}
-      <Callout text={problem} />
+      <WriteStatus write={write ?? { problem }} />
       <Row wrap>
-        <Button label={no} look="quiet" onPress={onClose} style={styles.answer} />
-        <Button {...yes} style={styles.answer} />
+        <Button
+          label={no}
+          look="quiet"
+          disabled={write?.isBusy}
+          onPress={onNo ?? onClose}
+          style={styles.answer}
+        />
+        <Button writes={!!write} busy={write?.isBusy} {...yes} style={styles.answer} />
       </Row>
     </Sheet>
   );
