@@ -7,7 +7,7 @@ import { hour, MONDAY } from './support/clock';
 import { openClub, signUp } from './support/club';
 import { testServer } from './support/test-server';
 
-const { api, pool, sql, databaseUrl } = await testServer();
+const { api, pool, sql, databaseUrl } = await testServer({ LOG_LEVEL: 'silent' });
 const limited = await testServer({ RATE_LIMIT: 'on' }, { databaseUrl });
 
 test("while one club is locked its writes are refused in time, and never take another club's connections", async () => {

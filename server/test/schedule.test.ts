@@ -74,7 +74,7 @@ test('a change made through one server holds at once on another that had read th
   expect(outcome(await club.book(consumer, monday('15:00')))).toBe('201');
   await ok(club.manager.patch(`/resources/${club.court.id}`, { name: 'Centre' }));
   expect((await ok(club.book(consumer, monday('14:00')))).resource.name).toBe('Centre');
-  await close(club);
+  await close(club, { bookings: 'keep' });
   expect(await club.freeStarts(consumer, MONDAY)).toEqual([]);
 });
 
