@@ -25,6 +25,8 @@ const capabilityFields = z.object({
     .nullable()
     .optional(),
 });
+export type CapabilityInput = z.output<typeof capabilityFields>;
+
 const resourceFields = z.object({ name: nameField(1, 80) });
 
 export const catalogueEndpoints = {

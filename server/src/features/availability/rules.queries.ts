@@ -1,23 +1,17 @@
-import { ruleInputSchema, type Rule, type RuleInput } from '@resource-booking/domain/availability.contract';
-import type { Capability } from '@resource-booking/domain/catalogue.contract';
+import type { Rule, RuleInput } from '@resource-booking/domain/availability.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import { LIMITS } from '@resource-booking/domain/limits';
-import { invalidInput } from '@resource-booking/domain/refusal';
 import type { Query } from '#server/core/database';
 import { cursorPosition, readCursor, toPage } from '#server/core/paging';
 import { found } from '#server/core/rows';
-import { readCapabilities } from '#server/features/catalogue/capabilities.queries';
-import { requireRoom } from '#server/features/catalogue/catalogue.service';
-import { readResource } from '#server/features/catalogue/resources.queries';
 
 // Dates are read as text: pg would turn them into local midnights, which shifts the day.
 export const RULE_WINDOW = `weekdays, left(day_start::text, 5) AS "dayStart", left(day_end::text, 5) AS "dayEnd",
   valid_from::text AS "validFrom", valid_to::text AS "validTo"`;
 const RULE = `id, resource_id AS "resourceId", kind, capability_ids AS "capabilityIds", ${RULE_WINDOW}`;
-const WRITTEN =
-  '(resource_id, kind, capability_ids, weekdays, day_start, day_end, valid_from, valid_to, org_id)';
+const TERMS = 'kind, capability_ids, weekdays, day_start, day_end, valid_from, valid_to';
+const GIVEN = '$2::uuid, $3::rule_kind, $4::uuid[], $5::integer[], $6::time, $7::time, $8::date, $9::date';
 
-const valuesOf = (rule: RuleInput, orgId: string): unknown[] => [
+const valuesOf = (rule: RuleInput): unknown[] => [
   rule.resourceId,
   rule.kind,
   rule.capabilityIds,
@@ -26,26 +20,13 @@ const valuesOf = (rule: RuleInput, orgId: string): unknown[] => [
   rule.dayEnd,
   rule.validFrom,
   rule.validTo,
-  orgId,
 ];
 
-/** The rule's capabilities, once they and its resource are known to be this organisation's. */
-export async function readLinked(query: Query, orgId: string, rule: RuleInput): Promise<Capability[]> {
-  await readResource(query, orgId, rule.resourceId);
-  return readCapabilities(query, orgId, rule.capabilityIds);
-}
-
-const requireRoomOn = (query: Query, resourceId: string): Promise<void> =>
-  query<{ count: number }>('SELECT count(*)::int FROM availability_rules WHERE resource_id = $1', [
-    resourceId,
-  ]).then(requireRoom(LIMITS.rulesPerResource, 'A resource', 'rules'));
-
-export async function listRules(
+export async function selectRules(
   query: Query,
   orgId: string,
   { resource, cursor, limit }: PageQuery & { resource?: string },
 ): Promise<Page<Rule>> {
-  if (resource) await readResource(query, orgId, resource);
   const rows = await query<Rule & { position: string }>(
     `SELECT ${RULE}, position FROM availability_rules
       WHERE ${resource ? 'resource_id' : 'org_id'} = $1 AND position > $2 ORDER BY position LIMIT $3`,
@@ -54,40 +35,51 @@ export async function listRules(
   return toPage(rows, limit, ({ position }) => position);
 }
 
-export const readRule = (query: Query, orgId: string, id: string): Promise<Rule> =>
+export const selectRule = (query: Query, orgId: string, id: string): Promise<Rule> =>
   query<Rule>(`SELECT ${RULE} FROM availability_rules WHERE org_id = $1 AND id = $2`, [orgId, id]).then(
     found('rule'),
   );
 
-export async function insertRule(query: Query, orgId: string, rule: RuleInput): Promise<Rule> {
-  await readLinked(query, orgId, rule);
-  await requireRoomOn(query, rule.resourceId);
-  return query<Rule>(
-    `INSERT INTO availability_rules ${WRITTEN} VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING ${RULE}`,
-    valuesOf(rule, orgId),
-  ).then(found('rule'));
-}
-
-export async function updateRule(
-  query: Query,
-  orgId: string,
-  id: string,
-  changes: Partial<RuleInput>,
-): Promise<Rule> {
-  const before = await readRule(query, orgId, id);
-  const { data: rule, error } = ruleInputSchema.safeParse({ ...before, ...changes });
-  if (error) throw invalidInput(error.issues);
-  await readLinked(query, orgId, rule);
-  if (rule.resourceId !== before.resourceId) await requireRoomOn(query, rule.resourceId);
-  await query(
-    `UPDATE availability_rules SET ${WRITTEN} = ($1, $2, $3, $4, $5, $6, $7, $8, $9) WHERE id = $10`,
-    [...valuesOf(rule, orgId), id],
+/** How many rules each of the organisation's resources has. Only those that are not deleted are there. */
+export async function countRulesByResource(query: Query, orgId: string): Promise<Map<string, number>> {
+  const rows = await query<{ id: string; count: number }>(
+    `SELECT id, (SELECT count(*)::int FROM availability_rules WHERE resource_id = resources.id) AS count
+       FROM resources WHERE org_id = $1 AND NOT archived`,
+    [orgId],
   );
-  return { id, ...rule };
+  return new Map(rows.map(({ id, count }) => [id, count]));
 }
 
-export async function deleteRule(query: Query, orgId: string, id: string): Promise<void> {
-  await query('DELETE FROM availability_rules WHERE org_id = $1 AND id = $2 RETURNING id', [orgId, id]).then(
-    found('rule'),
+export const insertRule = (query: Query, orgId: string, rule: RuleInput): Promise<Rule> =>
+  query<Rule>(
+    `INSERT INTO availability_rules (org_id, resource_id, ${TERMS}) VALUES ($1, ${GIVEN}) RETURNING ${RULE}`,
+    [orgId, ...valuesOf(rule)],
+  ).then(found('rule'));
+
+export const updateRule = (query: Query, id: string, rule: RuleInput): Promise<Rule> =>
+  query<Rule>(
+    `UPDATE availability_rules SET (resource_id, ${TERMS}) = (${GIVEN}) WHERE id = $1 RETURNING ${RULE}`,
+    [id, ...valuesOf(rule)],
+  ).then(found('rule'));
+
+export const deleteRule = (query: Query, orgId: string, id: string): Promise<Rule> =>
+  query<Rule>(`DELETE FROM availability_rules WHERE org_id = $1 AND id = $2 RETURNING ${RULE}`, [
+    orgId,
+    id,
+  ]).then(found('rule'));
+
+export const deleteRulesOf = (query: Query, resourceId: string): Promise<unknown> =>
+  query('DELETE FROM availability_rules WHERE resource_id = $1', [resourceId]);
+
+/** A rule that links nothing else goes. */
+export async function unlinkCapability(query: Query, orgId: string, capabilityId: string): Promise<void> {
+  await query('DELETE FROM availability_rules WHERE org_id = $1 AND capability_ids = ARRAY[$2::uuid]', [
+    orgId,
+    capabilityId,
+  ]);
+  await query(
+    `UPDATE availability_rules SET capability_ids = array_remove(capability_ids, $2)
+      WHERE org_id = $1 AND $2 = ANY(capability_ids)`,
+    [orgId, capabilityId],
   );
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@resource-booking/domain/limits';
 import { Refusal } from '@resource-booking/domain/refusal';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
@@ -16,15 +17,19 @@ export async function changeCatalogue<Result>(
   return result;
 }
 
-/** Reads the result of a `count(*)::int`, and refuses if one more would pass the limit. */
-export const requireRoom =
-  (limit: number, owner: string, things: string) =>
-  ([row]: { count: number }[]): void => {
-    if (row && row.count >= limit) {
-      throw new Refusal(
-        422,
-        'limit_reached',
-        `${owner} can have at most ${limit} ${things}. Delete one first.`,
-      );
-    }
-  };
+const LIMITED = {
+  resourcesPerOrganisation: ['An organisation', 'resources'],
+  capabilitiesPerOrganisation: ['An organisation', 'capabilities'],
+  rulesPerResource: ['A resource', 'rules'],
+} as const;
+
+/** Refuses an addition after which there would be `total`, if that is past the limit. */
+export function requireWithin(limit: keyof typeof LIMITED, total: number): void {
+  if (total <= LIMITS[limit]) return;
+  const [owner, things] = LIMITED[limit];
+  throw new Refusal(
+    422,
+    'limit_reached',
+    `${owner} can have at most ${LIMITS[limit]} ${things}. Delete one first.`,
+  );
+}
