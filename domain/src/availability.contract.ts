@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { datesFrom, daysBetween, isoWeekday } from './calendar';
 import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
-import { dateField, endTimeField, idField, timeField, wholeNumberField } from './fields';
+import { dateField, endTimeField, idField, timeField, versionField, wholeNumberField } from './fields';
 import { LIMITS } from './limits';
+import { writeHeaders } from './writes.contract';
 
 const kindField = z.enum(['recurring', 'one_off'], { error: 'Choose recurring or one-off.' });
 
@@ -16,6 +17,7 @@ const ruleSchema = z.object({
   dayEnd: z.string(),
   validFrom: z.string().nullable(),
   validTo: z.string().nullable(),
+  version: z.number(),
 });
 export type Rule = z.output<typeof ruleSchema>;
 
@@ -63,6 +65,26 @@ export const ruleInputSchema = ruleFields
   });
 export type RuleInput = z.output<typeof ruleInputSchema>;
 
+const ruleEdit = ruleFields.extend({ version: versionField }).partial();
+export type RuleEdit = z.output<typeof ruleEdit>;
+
+const NO_TARGET = 'Choose at least one resource.';
+/** Their ids fit one request. */
+export const MOST_COPY_TARGETS = 1000;
+
+const copyInput = z.object({
+  fromResourceId: idField,
+  toResourceIds: z
+    .array(idField, { error: NO_TARGET })
+    .overwrite((ids) => [...new Set(ids)])
+    .min(1, NO_TARGET)
+    .max(MOST_COPY_TARGETS, `Copy to at most ${MOST_COPY_TARGETS} resources at a time.`),
+});
+export type CopyInput = z.output<typeof copyInput>;
+
+const copyResult = z.object({ rulesAdded: z.number(), resourcesChanged: z.number() });
+export type CopyResult = z.output<typeof copyResult>;
+
 export const availabilityEndpoints = {
   listRules: {
     method: 'GET',
@@ -88,8 +110,19 @@ export const availabilityEndpoints = {
     access: 'manager',
     status: 201,
     summary: 'Add a rule',
+    headers: writeHeaders,
     body: ruleInputSchema,
     reply: ruleSchema,
+  },
+  copyRules: {
+    method: 'POST',
+    path: '/rules/copy',
+    access: 'manager',
+    status: 200,
+    summary:
+      "Give other resources those of one resource's rules that they lack and that have not ended; all or nothing",
+    body: copyInput,
+    reply: copyResult,
   },
   editRule: {
     method: 'PATCH',
@@ -98,7 +131,7 @@ export const availabilityEndpoints = {
     status: 200,
     summary: 'Change a rule; existing bookings stay',
     params: idParams,
-    body: ruleFields.partial(),
+    body: ruleEdit,
     reply: ruleSchema,
   },
   deleteRule: {

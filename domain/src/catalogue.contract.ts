@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
-import { nameField, wholeNumberField } from './fields';
+import { nameField, versionField, wholeNumberField } from './fields';
+import { writeHeaders } from './writes.contract';
 
 const capabilitySchema = z.object({
   id: z.string(),
   name: z.string(),
   durationMin: z.number(),
   startMinute: z.number().nullable(),
+  version: z.number(),
 });
 export type Capability = z.output<typeof capabilitySchema>;
 
@@ -14,6 +16,7 @@ const resourceSchema = z.object({
   id: z.string(),
   name: z.string(),
   capabilityIds: z.array(z.string()),
+  version: z.number(),
   futureBookings: z.number().optional().meta({ description: 'When a manager reads it by id' }),
 });
 export type Resource = z.output<typeof resourceSchema>;
@@ -27,7 +30,14 @@ const capabilityFields = z.object({
 });
 export type CapabilityInput = z.output<typeof capabilityFields>;
 
+const capabilityEdit = capabilityFields.extend({ version: versionField }).partial();
+export type CapabilityEdit = z.output<typeof capabilityEdit>;
+
 const resourceFields = z.object({ name: nameField(1, 80) });
+export type ResourceInput = z.output<typeof resourceFields>;
+
+const resourceEdit = resourceFields.extend({ version: versionField }).partial();
+export type ResourceEdit = z.output<typeof resourceEdit>;
 
 export const catalogueEndpoints = {
   listCapabilities: {
@@ -54,6 +64,7 @@ export const catalogueEndpoints = {
     access: 'manager',
     status: 201,
     summary: 'Add a capability',
+    headers: writeHeaders,
     body: capabilityFields,
     reply: capabilitySchema,
   },
@@ -64,7 +75,7 @@ export const catalogueEndpoints = {
     status: 200,
     summary: 'Change a capability; no booking moves',
     params: idParams,
-    body: capabilityFields.partial(),
+    body: capabilityEdit,
     reply: capabilitySchema,
   },
   listResources: {
@@ -91,6 +102,7 @@ export const catalogueEndpoints = {
     access: 'manager',
     status: 201,
     summary: 'Add a resource',
+    headers: writeHeaders,
     body: resourceFields,
     reply: resourceSchema,
   },
@@ -101,7 +113,7 @@ export const catalogueEndpoints = {
     status: 200,
     summary: 'Rename a resource',
     params: idParams,
-    body: resourceFields.partial(),
+    body: resourceEdit,
     reply: resourceSchema,
   },
 } as const satisfies Record<string, Endpoint>;

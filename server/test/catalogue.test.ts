@@ -23,6 +23,7 @@ test('a change keeps the fields that it does not name, and start minute 0 is a v
     name: 'Singles',
     durationMin: 60,
     startMinute: 0,
+    version: 2,
   });
   await ok(manager.patch(path, { startMinute: null }));
   expect((await ok(manager.get(path))).startMinute).toBeNull();
@@ -31,7 +32,7 @@ test('a change keeps the fields that it does not name, and start minute 0 is a v
   await ok(manager.patch(`/rules/${court.rule.id}`, oneOff));
   await ok(manager.patch(`/rules/${court.rule.id}`, { dayStart: '09:00' }));
   expect(await allPages(manager, `/rules?resource=${court.id}`)).toEqual([
-    { ...court.rule, ...oneOff, dayStart: '09:00' },
+    { ...court.rule, ...oneOff, dayStart: '09:00', version: 3 },
   ]);
 });
 
@@ -88,6 +89,7 @@ test('a one-off only adds time, and a resource offers only what its rules link',
     id: court.id,
     name: 'Court 2',
     capabilityIds: [club.match.id],
+    version: 1,
   });
   const unlinked = { resourceId: court.id, capabilityId: lesson.id };
   expect(outcome(await club.book(consumer, '2027-02-01T08:00:00Z', unlinked))).toBe('422 slot_not_offered');

@@ -8,7 +8,9 @@ export const availabilityRoutes = [
   route(endpoints.listRules, ({ caller, query }) =>
     wholeList(caller.club.rules.filter(({ resourceId }) => resourceId === (query.resource ?? resourceId))),
   ),
-  route(endpoints.createRule, ({ caller, body }) => added(caller.club.rules, { ...body, id: randomUUID() })),
+  route(endpoints.createRule, ({ caller, body }) =>
+    added(caller.club.rules, { ...body, id: randomUUID(), version: 1 }),
+  ),
   route(endpoints.previewRule, ({ caller: { club }, body, now }) => {
     const capabilities = body.capabilityIds.map((id) => byId(club.capabilities, id, 'capability'));
     const resources = [byId(club.resources, body.resourceId, 'resource')];

@@ -7,7 +7,7 @@ import { found } from '#server/core/rows';
 // Dates are read as text: pg would turn them into local midnights, which shifts the day.
 export const RULE_WINDOW = `weekdays, left(day_start::text, 5) AS "dayStart", left(day_end::text, 5) AS "dayEnd",
   valid_from::text AS "validFrom", valid_to::text AS "validTo"`;
-const RULE = `id, resource_id AS "resourceId", kind, capability_ids AS "capabilityIds", ${RULE_WINDOW}`;
+const RULE = `id, resource_id AS "resourceId", kind, capability_ids AS "capabilityIds", ${RULE_WINDOW}, version`;
 const TERMS = 'kind, capability_ids, weekdays, day_start, day_end, valid_from, valid_to';
 const GIVEN = '$2::uuid, $3::rule_kind, $4::uuid[], $5::integer[], $6::time, $7::time, $8::date, $9::date';
 
@@ -40,6 +40,11 @@ export const selectRule = (query: Query, orgId: string, id: string): Promise<Rul
     found('rule'),
   );
 
+export const selectRulesOf = (query: Query, resourceIds: string[]): Promise<Rule[]> =>
+  query<Rule>(`SELECT ${RULE} FROM availability_rules WHERE resource_id = ANY($1) ORDER BY position`, [
+    resourceIds,
+  ]);
+
 /** How many rules each of the organisation's resources has. Only those that are not deleted are there. */
 export async function countRulesByResource(query: Query, orgId: string): Promise<Map<string, number>> {
   const rows = await query<{ id: string; count: number }>(
@@ -56,9 +61,23 @@ export const insertRule = (query: Query, orgId: string, rule: RuleInput): Promis
     [orgId, ...valuesOf(rule)],
   ).then(found('rule'));
 
+/** Gives each resource a copy of the rule beside it, in this order. */
+export const insertCopies = (
+  query: Query,
+  copies: { ruleId: string; resourceId: string }[],
+): Promise<unknown> =>
+  query(
+    `INSERT INTO availability_rules (org_id, resource_id, ${TERMS})
+     SELECT org_id, target, ${TERMS} FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS copy (id, target, place)
+       JOIN availability_rules USING (id) ORDER BY place`,
+    [copies.map(({ ruleId }) => ruleId), copies.map(({ resourceId }) => resourceId)],
+  );
+
 export const updateRule = (query: Query, id: string, rule: RuleInput): Promise<Rule> =>
   query<Rule>(
-    `UPDATE availability_rules SET (resource_id, ${TERMS}) = (${GIVEN}) WHERE id = $1 RETURNING ${RULE}`,
+    `UPDATE availability_rules SET (resource_id, ${TERMS}) = (${GIVEN}),
+            version = version + ((resource_id, ${TERMS}) IS DISTINCT FROM (${GIVEN}))::int
+      WHERE id = $1 RETURNING ${RULE}`,
     [id, ...valuesOf(rule)],
   ).then(found('rule'));
 
@@ -71,15 +90,16 @@ export const deleteRule = (query: Query, orgId: string, id: string): Promise<Rul
 export const deleteRulesOf = (query: Query, resourceId: string): Promise<unknown> =>
   query('DELETE FROM availability_rules WHERE resource_id = $1', [resourceId]);
 
-/** A rule that links nothing else goes. */
-export async function unlinkCapability(query: Query, orgId: string, capabilityId: string): Promise<void> {
-  await query('DELETE FROM availability_rules WHERE org_id = $1 AND capability_ids = ARRAY[$2::uuid]', [
-    orgId,
-    capabilityId,
-  ]);
-  await query(
-    `UPDATE availability_rules SET capability_ids = array_remove(capability_ids, $2)
-      WHERE org_id = $1 AND $2 = ANY(capability_ids)`,
+/** A rule that links nothing else goes. Says whether any rule linked it. */
+export async function unlinkCapability(query: Query, orgId: string, capabilityId: string): Promise<boolean> {
+  const deleted = await query(
+    'DELETE FROM availability_rules WHERE org_id = $1 AND capability_ids = ARRAY[$2::uuid] RETURNING id',
     [orgId, capabilityId],
   );
+  const shortened = await query(
+    `UPDATE availability_rules SET capability_ids = array_remove(capability_ids, $2), version = version + 1
+      WHERE org_id = $1 AND $2 = ANY(capability_ids) RETURNING id`,
+    [orgId, capabilityId],
+  );
+  return deleted.length + shortened.length > 0;
 }

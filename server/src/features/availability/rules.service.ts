@@ -1,9 +1,16 @@
-import { ruleInputSchema, type Rule, type RuleInput } from '@resource-booking/domain/availability.contract';
+import {
+  ruleInputSchema,
+  type Rule,
+  type RuleEdit,
+  type RuleInput,
+} from '@resource-booking/domain/availability.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import { invalidInput, notFound } from '@resource-booking/domain/refusal';
+import { invalidInput, notFound, requireUnchanged } from '@resource-booking/domain/refusal';
+import { byResource } from '@resource-booking/domain/rule-copy';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import type { Services } from '#server/core/services';
+import { createOnce, type Created } from '#server/core/write-keys';
 import { selectCapabilityIds } from '#server/features/catalogue/capabilities.queries';
 import { changeCatalogue, requireWithin } from '#server/features/catalogue/catalogue.service';
 import { selectResource } from '#server/features/catalogue/resources.queries';
@@ -13,6 +20,7 @@ import {
   insertRule,
   selectRule,
   selectRules,
+  selectRulesOf,
   updateRule,
 } from './rules.queries';
 
@@ -35,31 +43,55 @@ async function requireLinks(query: Query, orgId: string, rule: RuleInput): Promi
   if (!rule.capabilityIds.every((id) => known.includes(id))) throw notFound('capability');
 }
 
-async function requireRoomOn(query: Query, orgId: string, resourceId: string): Promise<void> {
-  requireWithin('rulesPerResource', ((await countRulesByResource(query, orgId)).get(resourceId) ?? 0) + 1);
+/** `counts` are the rules that each resource has now. */
+export function requireRoom(
+  counts: ReadonlyMap<string, number>,
+  additions: readonly { resourceId: string }[],
+): void {
+  for (const [id, added] of byResource(additions))
+    requireWithin('rulesPerResource', (counts.get(id) ?? 0) + added.length);
+  requireWithin(
+    'rulesPerOrganisation',
+    [...counts.values()].reduce((sum, count) => sum + count, additions.length),
+  );
 }
 
-export const addRule = (services: Services, manager: Member, rule: RuleInput): Promise<Rule> =>
-  changeCatalogue(services, manager, async (query) => {
-    await requireLinks(query, manager.orgId, rule);
-    await requireRoomOn(query, manager.orgId, rule.resourceId);
-    return insertRule(query, manager.orgId, rule);
-  });
+export const addRule = (services: Services, manager: Member, rule: RuleInput): Promise<Created<Rule>> =>
+  changeCatalogue(services, manager, (query, news) =>
+    createOnce(query, manager, {
+      asked: rule,
+      read: (id) => selectRule(query, manager.orgId, id),
+      async create() {
+        await requireLinks(query, manager.orgId, rule);
+        requireRoom(await countRulesByResource(query, manager.orgId), [rule]);
+        news.rules(rule.resourceId);
+        return insertRule(query, manager.orgId, rule);
+      },
+    }),
+  );
 
 export const editRule = (
   services: Services,
   manager: Member,
   id: string,
-  changes: Partial<RuleInput>,
+  { version, ...changes }: RuleEdit,
 ): Promise<Rule> =>
-  changeCatalogue(services, manager, async (query) => {
+  changeCatalogue(services, manager, async (query, news) => {
     const before = await selectRule(query, manager.orgId, id);
+    requireUnchanged(before, version, 'rule');
     const { data: rule, error } = ruleInputSchema.safeParse({ ...before, ...changes });
     if (error) throw invalidInput(error.issues);
     await requireLinks(query, manager.orgId, rule);
-    if (rule.resourceId !== before.resourceId) await requireRoomOn(query, manager.orgId, rule.resourceId);
+    if (rule.resourceId !== before.resourceId) {
+      requireWithin('rulesPerResource', (await selectRulesOf(query, [rule.resourceId])).length + 1);
+      news.rules(before.resourceId);
+    }
+    news.rules(rule.resourceId);
     return updateRule(query, id, rule);
   });
 
 export const removeRule = (services: Services, manager: Member, id: string): Promise<void> =>
-  changeCatalogue(services, manager, async (query) => void (await deleteRule(query, manager.orgId, id)));
+  changeCatalogue(services, manager, async (query, news) => {
+    const { resourceId } = await deleteRule(query, manager.orgId, id);
+    news.rules(resourceId);
+  });

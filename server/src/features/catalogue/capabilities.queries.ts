@@ -4,7 +4,7 @@ import type { Query } from '#server/core/database';
 import { readNameCursor, toNamePage } from '#server/core/paging';
 import { found } from '#server/core/rows';
 
-const CAPABILITY = 'id, name, duration_min AS "durationMin", start_minute AS "startMinute"';
+const CAPABILITY = 'id, name, duration_min AS "durationMin", start_minute AS "startMinute", version';
 const CURRENT = 'org_id = $1 AND NOT archived';
 
 export async function selectCapabilities(
@@ -37,7 +37,9 @@ export const insertCapability = (query: Query, orgId: string, fields: Capability
 
 export const updateCapability = (query: Query, id: string, fields: CapabilityInput): Promise<Capability> =>
   query<Capability>(
-    `UPDATE capabilities SET name = $2, duration_min = $3, start_minute = $4 WHERE id = $1 RETURNING ${CAPABILITY}`,
+    `UPDATE capabilities SET name = $2, duration_min = $3, start_minute = $4,
+            version = version + ((name, duration_min, start_minute) IS DISTINCT FROM ($2, $3, $4))::int
+      WHERE id = $1 RETURNING ${CAPABILITY}`,
     [id, fields.name, fields.durationMin, fields.startMinute],
   ).then(found('capability'));
 

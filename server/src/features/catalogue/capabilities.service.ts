@@ -1,7 +1,13 @@
-import type { Capability, CapabilityInput } from '@resource-booking/domain/catalogue.contract';
+import type {
+  Capability,
+  CapabilityEdit,
+  CapabilityInput,
+} from '@resource-booking/domain/catalogue.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+import { requireUnchanged } from '@resource-booking/domain/refusal';
 import type { Member } from '#server/core/caller';
 import type { Services } from '#server/core/services';
+import { createOnce, type Created } from '#server/core/write-keys';
 import {
   insertCapability,
   selectCapabilities,
@@ -24,21 +30,33 @@ export const addCapability = (
   services: Services,
   manager: Member,
   fields: CapabilityInput,
-): Promise<Capability> =>
-  changeCatalogue(services, manager, async (query) => {
-    requireWithin(
-      'capabilitiesPerOrganisation',
-      (await selectCapabilityIds(query, manager.orgId)).length + 1,
-    );
-    return insertCapability(query, manager.orgId, fields);
-  });
+): Promise<Created<Capability>> =>
+  changeCatalogue(services, manager, (query, news) =>
+    createOnce(query, manager, {
+      asked: fields,
+      read: (id) => selectCapability(query, manager.orgId, id),
+      async create() {
+        requireWithin(
+          'capabilitiesPerOrganisation',
+          (await selectCapabilityIds(query, manager.orgId)).length + 1,
+        );
+        news.capabilities();
+        return insertCapability(query, manager.orgId, fields);
+      },
+    }),
+  );
 
 export const editCapability = (
   services: Services,
   manager: Member,
   id: string,
-  changes: Partial<CapabilityInput>,
+  { version, ...changes }: CapabilityEdit,
 ): Promise<Capability> =>
-  changeCatalogue(services, manager, async (query) =>
-    updateCapability(query, id, { ...(await selectCapability(query, manager.orgId, id)), ...changes }),
-  );
+  changeCatalogue(services, manager, async (query, news) => {
+    const before = await selectCapability(query, manager.orgId, id);
+    requireUnchanged(before, version, 'capability');
+    const after = await updateCapability(query, id, { ...before, ...changes });
+    news.capabilities();
+    if (after.name !== before.name) await news.renamed({ kind: 'capability', id });
+    return after;
+  });

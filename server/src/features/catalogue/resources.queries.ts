@@ -4,7 +4,7 @@ import type { Query } from '#server/core/database';
 import { readNameCursor, toNamePage } from '#server/core/paging';
 import { found } from '#server/core/rows';
 
-const RESOURCE = `id, name,
+const RESOURCE = `id, name, version,
   ARRAY(SELECT DISTINCT unnest(capability_ids) FROM availability_rules WHERE resource_id = resources.id ORDER BY 1)
     AS "capabilityIds"`;
 const CURRENT = 'org_id = $1 AND NOT archived';
@@ -38,9 +38,10 @@ export const insertResource = (query: Query, orgId: string, name: string): Promi
   ]).then(found('resource'));
 
 export const updateResource = (query: Query, id: string, name: string): Promise<Resource> =>
-  query<Resource>(`UPDATE resources SET name = $2 WHERE id = $1 RETURNING ${RESOURCE}`, [id, name]).then(
-    found('resource'),
-  );
+  query<Resource>(
+    `UPDATE resources SET name = $2, version = version + (name <> $2)::int WHERE id = $1 RETURNING ${RESOURCE}`,
+    [id, name],
+  ).then(found('resource'));
 
 export const archiveResource = (query: Query, id: string): Promise<unknown> =>
   query('UPDATE resources SET archived = true WHERE id = $1', [id]);

@@ -1,7 +1,9 @@
-import type { Resource } from '@resource-booking/domain/catalogue.contract';
+import type { Resource, ResourceEdit, ResourceInput } from '@resource-booking/domain/catalogue.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+import { requireUnchanged } from '@resource-booking/domain/refusal';
 import type { Member } from '#server/core/caller';
 import type { Services } from '#server/core/services';
+import { createOnce, type Created } from '#server/core/write-keys';
 import { changeCatalogue, requireWithin } from './catalogue.service';
 import {
   countResources,
@@ -32,20 +34,32 @@ export async function readResource(
 export const addResource = (
   services: Services,
   manager: Member,
-  { name }: { name: string },
-): Promise<Resource> =>
-  changeCatalogue(services, manager, async (query) => {
-    requireWithin('resourcesPerOrganisation', (await countResources(query, manager.orgId)) + 1);
-    return insertResource(query, manager.orgId, name);
-  });
+  fields: ResourceInput,
+): Promise<Created<Resource>> =>
+  changeCatalogue(services, manager, (query, news) =>
+    createOnce(query, manager, {
+      asked: fields,
+      read: (id) => selectResource(query, manager.orgId, id),
+      async create() {
+        requireWithin('resourcesPerOrganisation', (await countResources(query, manager.orgId)) + 1);
+        const resource = await insertResource(query, manager.orgId, fields.name);
+        news.resource(resource.id);
+        return resource;
+      },
+    }),
+  );
 
 export const editResource = (
   services: Services,
   manager: Member,
   id: string,
-  { name }: { name?: string },
+  { name, version }: ResourceEdit,
 ): Promise<Resource> =>
-  changeCatalogue(services, manager, async (query) => {
+  changeCatalogue(services, manager, async (query, news) => {
     const before = await selectResource(query, manager.orgId, id);
-    return updateResource(query, id, name ?? before.name);
+    requireUnchanged(before, version, 'resource');
+    if (name === undefined || name === before.name) return before;
+    news.resource(id);
+    await news.renamed({ kind: 'resource', id });
+    return updateResource(query, id, name);
   });
