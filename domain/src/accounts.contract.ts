@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emailField } from './email';
 import type { Endpoint } from './endpoint';
-import { nameField, newPasswordField, passwordField } from './fields';
+import { nameField, newPasswordField, passwordField, textField } from './fields';
 
 export const roleSchema = z.enum(['manager', 'consumer'], { error: 'Choose manager or consumer.' });
 export type Role = z.output<typeof roleSchema>;
@@ -15,6 +15,8 @@ export const meSchema = z.object({
   organisation: z.object({ id: z.string(), name: z.string(), timeZone: z.string() }).nullable(),
   waitingFor: z.object({ name: z.string() }).nullable(),
   notice: z.string().nullable(),
+  actionEmails: z.boolean().meta({ description: "Whether a manager's actions are emailed, once the address is verified" }),
+  emailHintSeen: z.boolean().meta({ description: 'Whether the user was told what an unverified address misses' }),
 });
 export type Me = z.output<typeof meSchema>;
 
@@ -25,6 +27,24 @@ const mailedTokenField = z
   .string({ error: 'This link is incomplete. Open it again from the email.' })
   .max(200);
 
+const deviceField = textField('The device', 200)
+  .optional()
+  .meta({ description: "A secret of this installation. Strangers' guesses cannot lock out a device that got in before" });
+
+const mailedLinkSchema = z.object({
+  email: z.string(),
+  done: z.boolean().meta({ description: 'The address is verified, or the password was reset' }),
+});
+export type MailedLink = z.output<typeof mailedLinkSchema>;
+
+const switchField = z.boolean({ error: 'Say true or false.' });
+
+const profileEditSchema = z
+  .object({ displayName: nameField(1, 80), actionEmails: switchField, emailHintSeen: switchField })
+  .partial()
+  .refine((edit) => Object.keys(edit).length > 0, { error: 'The name is missing.', path: ['displayName'] });
+export type ProfileEdit = z.output<typeof profileEditSchema>;
+
 export const accountEndpoints = {
   register: {
     method: 'POST',
@@ -32,7 +52,7 @@ export const accountEndpoints = {
     access: 'public',
     status: 201,
     summary: 'Create an account and send its verification email',
-    body: z.object({ email: emailField, password: newPasswordField }),
+    body: z.object({ email: emailField, password: newPasswordField, device: deviceField }),
     reply: signedInSchema,
   },
   signIn: {
@@ -41,8 +61,28 @@ export const accountEndpoints = {
     access: 'public',
     status: 200,
     summary: 'Sign in and get a bearer token',
-    body: z.object({ email: emailField, password: passwordField }),
+    body: z.object({ email: emailField, password: passwordField, device: deviceField }),
     reply: signedInSchema,
+  },
+  readMailService: {
+    method: 'GET',
+    path: '/auth/mail',
+    access: 'public',
+    status: 200,
+    summary: 'Say whether this server sends email',
+    reply: z.object({ sends: z.boolean() }),
+  },
+  readMailedLink: {
+    method: 'POST',
+    path: '/auth/link',
+    access: 'public',
+    status: 200,
+    summary: 'Say whose mailed link this is, without using it',
+    body: z.object({
+      purpose: z.enum(['verify', 'reset'], { error: 'Say verify or reset.' }),
+      token: mailedTokenField,
+    }),
+    reply: mailedLinkSchema,
   },
   verifyEmail: {
     method: 'POST',
@@ -58,7 +98,10 @@ export const accountEndpoints = {
     access: 'public',
     status: 204,
     summary: 'Send a reset email, if the address is registered',
-    body: z.object({ email: emailField }),
+    body: z.object({
+      email: emailField,
+      key: textField('The key', 100).optional().meta({ description: 'A repeat with this key sends nothing more' }),
+    }),
   },
   resetPassword: {
     method: 'POST',
@@ -66,7 +109,7 @@ export const accountEndpoints = {
     access: 'public',
     status: 204,
     summary: 'Set a new password and sign out every device',
-    body: z.object({ token: mailedTokenField, password: newPasswordField }),
+    body: z.object({ token: mailedTokenField, password: newPasswordField, device: deviceField }),
   },
   resendVerification: {
     method: 'POST',
@@ -95,8 +138,8 @@ export const accountEndpoints = {
     path: '/me',
     access: 'account',
     status: 200,
-    summary: 'Change the display name',
-    body: z.object({ displayName: nameField(1, 80) }),
+    summary: 'Change the display name or the email settings',
+    body: profileEditSchema,
     reply: meSchema,
   },
 } as const satisfies Record<string, Endpoint>;

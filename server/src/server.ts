@@ -5,12 +5,12 @@ import { Background } from '#server/core/background';
 import { callerFinder } from '#server/core/caller';
 import { openDatabase } from '#server/core/database';
 import { removeExpired } from '#server/core/housekeeping';
-import { coreRoutes } from './core/http/core-routes';
+import { coreRoutes } from '#server/core/http/core-routes';
 import { createHttpServer } from '#server/core/http/http-server';
 import { guardRoutes } from '#server/core/http/router';
 import { serveWebBuild } from '#server/core/http/web-build';
 import { Live } from '#server/core/live/live';
-import { createMailer } from '#server/core/mailer';
+import { Mailer } from '#server/core/mail/mailer';
 import { migrate } from '#server/core/migrate';
 import { LocalPushService, type PushService } from '#server/core/push.service';
 import type { Services } from '#server/core/services';
@@ -19,12 +19,12 @@ import { accountRoutes } from '#server/features/accounts/accounts.routes';
 import { availabilityRoutes } from '#server/features/availability/availability.routes';
 import { bookingRoutes } from '#server/features/bookings/bookings.routes';
 import { catalogueRoutes } from '#server/features/catalogue/catalogue.routes';
-import { closureRoutes } from './features/closures/closures.routes';
-import { memberRoutes } from './features/members/members.routes';
+import { closureRoutes } from '#server/features/closures/closures.routes';
+import { memberRoutes } from '#server/features/members/members.routes';
 import { notificationRoutes } from '#server/features/notifications/notifications.routes';
 import { organisationRoutes } from '#server/features/organisations/organisations.routes';
 import { removalRoutes } from '#server/features/removal/removal.routes';
-import { scheduleRoutes } from './features/schedule/schedule.routes';
+import { scheduleRoutes } from '#server/features/schedule/schedule.routes';
 
 const FEATURES = [
   accountRoutes,
@@ -62,15 +62,17 @@ export async function startServer(settings: Settings, options: ServerOptions): P
   const live = new Live(app.server, database.query, findCaller);
   const background = new Background(app.log);
   let url = '';
+  const publicUrl = (): string => settings.publicUrl ?? url;
+  const mailer = new Mailer(settings, { query: database.query, log: app.log, now, publicUrl });
   const services: Services = {
     database,
     live,
     background,
     now,
     push: options.push ?? new LocalPushService(live),
-    mailer: createMailer(settings, background),
+    mailer,
     attempts: settings.rateLimit ? countedAttempts(database.query, now) : uncountedAttempts,
-    publicUrl: () => settings.publicUrl ?? url,
+    publicUrl,
   };
 
   const route = guardRoutes(app, findCaller);
@@ -79,7 +81,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
   for (const registerRoutes of FEATURES) registerRoutes(route, services);
   if (webDir) await serveWebBuild(app, webDir);
 
-  const sweep = (): void => background.run('removing expired tokens', removeExpired(services));
+  const sweep = (): void => background.run('removing expired tokens', removeExpired(services, app.log));
   const sweeper = setInterval(sweep, millisecondsInHour);
 
   async function close(): Promise<void> {
@@ -92,7 +94,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     await app.close();
     clearInterval(drainer);
     await live.close();
-    await background.finish();
+    await Promise.all([background.finish(), mailer.stop()]);
     await database.close();
   }
 
@@ -105,5 +107,6 @@ export async function startServer(settings: Settings, options: ServerOptions): P
   }
   url = reachableUrl(settings.host, (app.server.address() as AddressInfo).port);
   sweep();
+  mailer.start();
   return { url, close };
 }

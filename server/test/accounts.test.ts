@@ -33,6 +33,8 @@ test('an email is trimmed and compared without case or width', async () => {
     organisation: null,
     waitingFor: null,
     notice: null,
+    actionEmails: true,
+    emailHintSeen: false,
   });
   const typed = { email: 'ZOE\u0308.tester＠example.com\n', password: PASSWORD };
   expect(outcome(await api.post('/auth/register', typed))).toBe('422 email_taken');

@@ -11,6 +11,8 @@ export const meOf = (account: Account): Me => ({
   emailVerified: true,
   waitingFor: null,
   notice: null,
+  actionEmails: true,
+  emailHintSeen: false,
 });
 
 function signIn({ sessions }: Records, account: Account): SignedIn {
@@ -39,6 +41,7 @@ export const accountRoutes = [
     }
     return signIn(records, account);
   }),
+  route(endpoints.readMailService, () => ({ sends: true })),
   route(endpoints.signOut, ({ records, token }) => void records.sessions.delete(token)),
   route(endpoints.readMe, ({ caller }) => meOf(caller)),
 ];

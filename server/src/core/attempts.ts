@@ -24,53 +24,75 @@ export class TooManyAttempts extends Refusal {
   }
 }
 
-type Refund = () => Promise<unknown>;
-
-export interface Attempts {
-  /** Counts before the attempt is made, so that a burst cannot outrun the count. Throws past the allowance. */
-  spend(allowance: Allowance, ...who: string[]): Promise<Refund>;
+/** An allowance, and whose it is. */
+export interface Quota extends Allowance {
+  who: string[];
 }
 
-export const uncountedAttempts: Attempts = { spend: async () => async () => undefined };
+export interface Attempts {
+  /** Counts one attempt against every quota. If one is used up, it counts against none and throws. */
+  spend(...quotas: Quota[]): Promise<void>;
+  /** Throws as `spend` would, in turn with it, and counts nothing. */
+  check(...quotas: Quota[]): Promise<void>;
+}
+
+export const uncountedAttempts: Attempts = { spend: async () => undefined, check: async () => undefined };
 
 /** Counts live in PostgreSQL, so they hold across processes and restarts. */
-export const countedAttempts = (query: Query, now: () => number): Attempts => ({
-  async spend(allowance, ...who) {
-    const key = digestOf(JSON.stringify([allowance.what, ...who]));
+export function countedAttempts(query: Query, now: () => number): Attempts {
+  async function count(quotas: Quota[], cost: number): Promise<void> {
     const at = now();
-    const [counted] = await query<{ count: number; resetsAt: Date }>(
-      `INSERT INTO attempts AS a (key, count, resets_at) VALUES ($1, 1, $3)
-       ON CONFLICT (key) DO UPDATE
-         SET count = CASE WHEN a.resets_at <= $2 THEN 1 ELSE a.count + 1 END,
-             resets_at = CASE WHEN a.resets_at <= $2 THEN $3 ELSE a.resets_at END
-       RETURNING count, resets_at AS "resetsAt"`,
-      [key, new Date(at), new Date(at + allowance.minutes * millisecondsInMinute)],
+    const [blocked] = await query<{ place: number; until: Date }>(
+      'SELECT place, blocked_until AS until FROM count_attempt($1, $2, $3, $4, $5)',
+      [
+        quotas.map(({ what, who }) => digestOf(JSON.stringify([what, ...who]))),
+        quotas.map(({ max }) => max),
+        quotas.map(({ minutes }) => new Date(at + minutes * millisecondsInMinute)),
+        new Date(at),
+        cost,
+      ],
     );
-    const refund: Refund = () =>
-      query('UPDATE attempts SET count = count - 1 WHERE key = $1 AND count > 0', [key]);
-    if (counted && counted.count > allowance.max) {
-      await refund();
-      throw new TooManyAttempts(allowance, Math.ceil((counted.resetsAt.getTime() - at) / 1000));
-    }
-    return refund;
-  },
-});
+    const quota = blocked && quotas[blocked.place - 1];
+    if (quota) throw new TooManyAttempts(quota, Math.ceil((blocked.until.getTime() - at) / 1000));
+  }
+  return { spend: (...quotas) => count(quotas, 1), check: (...quotas) => count(quotas, 0) };
+}
+
+export interface Guesser {
+  what: string;
+  account: string;
+  address: string;
+  /** The device or address of this guess, if the account's owner has got in from it before. */
+  familiar?: string;
+}
 
 /**
- * Counts a guess that finds nothing against one account at one address, so that a stranger cannot lock the
- * owner out, and against the whole address, with room for a club's shared Wi-Fi.
+ * An origin has few guesses at an account, and a network many, for a club's shared Wi-Fi. An address can be
+ * forged, so all unfamiliar origins share a limit too. A familiar one is held only to its own, so that no
+ * stranger can lock the owner out.
+ */
+function quotasOf({ what, account, address, familiar }: Guesser): Quota[] {
+  const own = { what, max: 10, minutes: 15, who: [familiar ?? address, account] };
+  if (familiar) return [own];
+  return [
+    own,
+    { what: `${what} for this account from new places`, max: 50, minutes: 15, who: [account] },
+    { what: `${what} from this network`, max: 1000, minutes: 15, who: [address] },
+  ];
+}
+
+/**
+ * Only a guess that finds nothing is counted. Each outcome is told only if the limits still have room after
+ * the guess, so a burst learns no more than as many guesses made one by one.
  */
 export async function limitGuesses<Found>(
   attempts: Attempts,
-  { what, account, address }: { what: string; account: string; address: string },
+  guesser: Guesser,
   guess: () => Promise<Found | undefined>,
 ): Promise<Found | undefined> {
-  const refundAccount = await attempts.spend({ what, max: 10, minutes: 15 }, address, account);
-  const refundAddress = await attempts.spend(
-    { what: `${what} from this network`, max: 1000, minutes: 15 },
-    address,
-  );
+  const quotas = quotasOf(guesser);
+  await attempts.check(...quotas);
   const found = await guess();
-  if (found) await Promise.all([refundAccount(), refundAddress()]);
+  await (found ? attempts.check(...quotas) : attempts.spend(...quotas));
   return found;
 }

@@ -2,7 +2,7 @@ import type { Attempts } from './attempts';
 import type { Background } from './background';
 import type { Database } from './database';
 import type { Live } from './live/live';
-import type { Mailer } from './mailer';
+import type { Mailer } from './mail/mailer';
 import type { PushService } from './push.service';
 
 /** What the features are given to work with. */

@@ -6,6 +6,11 @@ import { z } from 'zod';
 const isAddressRange = (text: string): boolean =>
   ['loopback', 'linklocal', 'uniquelocal'].includes(text) || isIP(text.replace(/\/\d{1,3}$/, '')) !== 0;
 
+function isOrigin(address: string): boolean {
+  const { href, origin } = new URL(address);
+  return href.replace(/\/+$/, '') === origin;
+}
+
 const wholeNumber = (min: number, max: number): z.ZodType<number, string> =>
   z
     .string()
@@ -29,7 +34,13 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address', abort: true })
+    .refine(
+      isOrigin,
+      'must end after the host and port, as https://booking.example.com does. The app loads its files from the root of its host, so under a path it would show a blank page',
+    )
+    .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
   MAIL_FROM: z
     .string()
@@ -42,7 +53,7 @@ const environmentSchema = z.object({
       (entries) => entries.every(isAddressRange),
       'must be off, or a list of addresses, ranges or "loopback"',
     )
-    .default([]),
+    .default(['loopback']),
   RATE_LIMIT: z
     .string()
     .toLowerCase()

@@ -1,19 +1,21 @@
-import type { Me } from '@resource-booking/domain/accounts.contract';
+import type { Me, ProfileEdit } from '@resource-booking/domain/accounts.contract';
 import { signedOut } from '@resource-booking/domain/refusal';
 import type { Query } from '#server/core/database';
-import { digestOf, newToken } from '#server/core/tokens';
 
 export interface Account {
   id: string;
   email: string;
   passwordHash: string;
+  /** The organisation that it belongs to or waits for. */
+  orgId: string | null;
 }
 
-const ACCOUNT = 'id, email, password_hash AS "passwordHash"';
+const ACCOUNT = 'id, email, password_hash AS "passwordHash", coalesce(org_id, waiting_org_id) AS "orgId"';
 
 export async function readMe(query: Query, userId: string): Promise<Me> {
   const [me] = await query<Me>(
     `SELECT id, email, email_verified AS "emailVerified", display_name AS "displayName", role, notice,
+            action_emails AS "actionEmails", email_hint_seen AS "emailHintSeen",
             (SELECT json_build_object('id', o.id, 'name', o.name, 'timeZone', o.time_zone)
                FROM organisations o WHERE o.id = p.org_id) AS organisation,
             (SELECT json_build_object('name', o.name) FROM organisations o WHERE o.id = p.waiting_org_id) AS "waitingFor"
@@ -26,22 +28,21 @@ export async function readMe(query: Query, userId: string): Promise<Me> {
 
 /** The organisation that the user belongs to or waits for. */
 export async function organisationOf(query: Query, userId: string): Promise<string | null> {
-  const [profile] = await query<{ orgId: string | null }>(
-    'SELECT coalesce(org_id, waiting_org_id) AS "orgId" FROM profiles WHERE id = $1',
-    [userId],
-  );
-  return profile?.orgId ?? null;
+  return (await readAccount(query, userId))?.orgId ?? null;
 }
 
-export async function findAccount(query: Query, email: string): Promise<Account | undefined> {
-  const [account] = await query<Account>(`SELECT ${ACCOUNT} FROM profiles WHERE email = $1`, [email]);
+export async function readAccount(query: Query, userId: string): Promise<Account | undefined> {
+  const [account] = await query<Account>(`SELECT ${ACCOUNT} FROM profiles WHERE id = $1`, [userId]);
   return account;
 }
+
+export const findAccounts = (query: Query, emails: string[]): Promise<Account[]> =>
+  query<Account>(`SELECT ${ACCOUNT} FROM profiles WHERE email = ANY($1) ORDER BY id`, [emails]);
 
 /** Gives nothing if the email is taken. */
 export async function insertAccount(
   query: Query,
-  { email, passwordHash }: Omit<Account, 'id'>,
+  { email, passwordHash }: Pick<Account, 'email' | 'passwordHash'>,
   now: number,
 ): Promise<Account | undefined> {
   const [account] = await query<Account>(
@@ -53,14 +54,16 @@ export async function insertAccount(
   return account;
 }
 
-/** Gives nothing if the account was deleted, or its password reset, since it was read. */
-export async function openSession(query: Query, account: Account, now: number): Promise<string | undefined> {
-  const token = newToken();
-  const opened = await query(
-    `INSERT INTO sessions (token_hash, user_id, last_used_at)
-     SELECT $1, id, $4 FROM profiles WHERE id = $2 AND password_hash = $3 FOR SHARE
-     RETURNING id`,
-    [digestOf(token), account.id, account.passwordHash, new Date(now)],
+export const updateProfile = (query: Query, userId: string, edit: ProfileEdit): Promise<unknown> =>
+  query(
+    `UPDATE profiles SET display_name = coalesce($2, display_name), action_emails = coalesce($3, action_emails),
+            email_hint_seen = coalesce($4, email_hint_seen)
+      WHERE id = $1`,
+    [userId, edit.displayName, edit.actionEmails, edit.emailHintSeen],
   );
-  return opened.length > 0 ? token : undefined;
-}
+
+export const markVerified = (query: Query, userId: string): Promise<unknown> =>
+  query('UPDATE profiles SET email_verified = true WHERE id = $1', [userId]);
+
+export const updatePassword = (query: Query, userId: string, passwordHash: string): Promise<unknown> =>
+  query('UPDATE profiles SET password_hash = $2 WHERE id = $1', [userId, passwordHash]);

@@ -1,87 +1,132 @@
-import { WEB_PATHS } from '@resource-booking/domain/web-paths';
+import type { MailedLink } from '@resource-booking/domain/accounts.contract';
 import { Refusal } from '@resource-booking/domain/refusal';
-import { millisecondsInHour } from 'date-fns/constants';
+import type { Quota } from '#server/core/attempts';
 import type { Caller } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { rooms } from '#server/core/live/rooms';
+import { accountLocks, withLocks } from '#server/core/locks';
+import { queueLetters, unqueueLinks, type LinkPurpose } from '#server/core/mail/mail-queue';
+import { found } from '#server/core/rows';
 import type { Services } from '#server/core/services';
-import { digestOf, newToken } from '#server/core/tokens';
-import { readMe } from './accounts.queries';
+import { createOnce } from '#server/core/write-keys';
+import { findAccounts, markVerified, readMe, updatePassword, type Account } from './accounts.queries';
+import { spellingsOf } from './email-spellings';
+import { findLink, markLinksUsed, type Link, type StoredLink } from './mailed-links.queries';
 import { hashPassword } from './passwords';
 import { announceProfile } from './profile.events';
+import { deleteSessionsOf, rememberOrigin, type Origin } from './sessions.queries';
 
 const LINKS = {
   verify: {
     hours: 48,
     counted: 'verification emails to this address',
     subject: 'Verify your email for Resource Booking',
+    cause: 'was registered with Resource Booking',
     invitation: 'Open this link within two days to verify your email address:',
   },
   reset: {
     hours: 1,
     counted: 'reset emails to this address',
     subject: 'Reset your Resource Booking password',
+    cause: 'asked for a new password for Resource Booking',
     invitation: 'Open this link within an hour to choose a new password:',
   },
 };
-type Purpose = keyof typeof LINKS;
+
+export const linkQuota = (purpose: LinkPurpose, email: string): Quota => ({
+  what: LINKS[purpose].counted,
+  max: 5,
+  minutes: 60,
+  who: [spellingsOf(email)[0]],
+});
+
+export function queueLink(
+  query: Query,
+  purpose: LinkPurpose,
+  { id, email }: Pick<Account, 'id' | 'email'>,
+): Promise<{ id: string }> {
+  const { hours, subject, cause, invitation } = LINKS[purpose];
+  const text = `${email} ${cause}. If that was not you, ignore this email.\n\n${invitation}`;
+  return queueLetters(query, [{ userId: id, subject, text, link: { purpose, hours } }]).then(found('email'));
+}
+
+export async function resendVerification({ database, attempts, mailer }: Services, caller: Caller): Promise<void> {
+  const me = await readMe(database.query, caller.userId);
+  if (me.emailVerified) return;
+  await attempts.spend(linkQuota('verify', me.email));
+  await withLocks(database, accountLocks(caller), (query) => queueLink(query, 'verify', me));
+  await mailer.hurry();
+}
 
 /** Answers alike whether or not the email is registered. */
-export async function mailLink(services: Services, purpose: Purpose, email: string): Promise<void> {
-  const { hours, counted, subject, invitation } = LINKS[purpose];
-  const refund = await services.attempts.spend({ what: counted, max: 5, minutes: 60 }, email);
-  const token = newToken();
-  const [recipient] = await services.database.query<{ userId: string }>(
-    `INSERT INTO mailed_tokens (token_hash, user_id, purpose, expires_at)
-     SELECT $1, id, $3, $4 FROM profiles WHERE email = $2 FOR KEY SHARE
-     RETURNING user_id AS "userId"`,
-    [digestOf(token), email, purpose, new Date(services.now() + hours * millisecondsInHour)],
-  );
-  if (!recipient) return;
-  const link = `${services.publicUrl()}${WEB_PATHS[purpose]}?token=${token}`;
-  const text = [invitation, link, 'If you did not ask for this, you can ignore it.'].join('\r\n\r\n');
-  await services.mailer.send({ ...recipient, to: email, subject, text }, refund);
+export async function forgotPassword(
+  { database, attempts, mailer }: Services,
+  { email, key }: { email: string; key?: string },
+): Promise<void> {
+  await attempts.spend(linkQuota('reset', email));
+  for (const account of await findAccounts(database.query, spellingsOf(email))) {
+    const locks = { userId: account.id, orgId: account.orgId, writeKey: key && `forgot ${key}` };
+    await withLocks(database, locks, (query) =>
+      createOnce(query, locks, {
+        asked: 'reset',
+        create: () => queueLink(query, 'reset', account),
+        read: async (id) => ({ id }),
+      }),
+    );
+  }
+  await mailer.hurry();
 }
 
-export async function resendVerification(services: Services, { userId }: Caller): Promise<void> {
-  const { email, emailVerified } = await readMe(services.database.query, userId);
-  if (!emailVerified) await mailLink(services, 'verify', email);
+const deadLink = (): Refusal =>
+  new Refusal(422, 'bad_token', 'This link has expired or was already used. Ask for a new one.');
+
+export async function readLink({ database, now }: Services, link: Link): Promise<MailedLink> {
+  const stored = await findLink(database.query, link, now());
+  if (!stored) throw deadLink();
+  return { email: stored.email, done: link.purpose === 'verify' ? stored.emailVerified : stored.used };
 }
 
-/** Uses up the token, and the user's other tokens of that purpose. Either kind proves the address. */
-async function redeem(query: Query, purpose: Purpose, token: string, now: number): Promise<string> {
-  const valid =
-    'SELECT user_id FROM mailed_tokens WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3';
-  const values = [digestOf(token), purpose, new Date(now)];
-  // The user's row is locked first, as everywhere; the delete then sees whether a rival got there before.
-  await query(`UPDATE profiles SET email_verified = true WHERE id = (${valid})`, values);
-  const [used] = await query<{ userId: string }>(
-    `DELETE FROM mailed_tokens WHERE user_id = (${valid}) AND purpose = $2 RETURNING user_id AS "userId"`,
-    values,
-  );
-  if (!used)
-    throw new Refusal(422, 'bad_token', 'This link has expired or was already used. Ask for a new one.');
-  return used.userId;
+async function requireUnused(query: Query, link: Link, now: number): Promise<StoredLink> {
+  const stored = await findLink(query, link, now);
+  if (!stored || stored.used) throw deadLink();
+  return stored;
+}
+
+/** Uses up the link, and the user's others of that purpose. Either kind proves the address. */
+async function redeem(query: Query, link: Link, now: number): Promise<void> {
+  const { userId } = await requireUnused(query, link, now);
+  await Promise.all([
+    markVerified(query, userId),
+    markLinksUsed(query, userId, link.purpose),
+    unqueueLinks(query, userId, link.purpose),
+  ]);
 }
 
 export async function verifyEmail(services: Services, token: string): Promise<void> {
-  const userId = await services.database.transaction((query) =>
-    redeem(query, 'verify', token, services.now()),
-  );
-  await announceProfile(services, userId);
+  const { database, now } = services;
+  const link = { purpose: 'verify', token } as const;
+  const { userId, orgId } = await requireUnused(database.query, link, now());
+  await withLocks(database, { userId, orgId }, (query) => redeem(query, link, now()));
+  announceProfile(services, { userId, orgId });
 }
 
 export async function resetPassword(
-  { database, live, now }: Services,
-  token: string,
-  password: string,
+  services: Services,
+  { token, password }: { token: string; password: string },
+  origin: Origin,
 ): Promise<void> {
+  const { database, live, now } = services;
+  const link = { purpose: 'reset', token } as const;
+  const { userId, orgId } = await requireUnused(database.query, link, now());
   const passwordHash = await hashPassword(password);
-  const userId = await database.transaction(async (query) => {
-    const id = await redeem(query, 'reset', token, now());
-    await query('UPDATE profiles SET password_hash = $2 WHERE id = $1', [id, passwordHash]);
-    await query('DELETE FROM sessions WHERE user_id = $1', [id]);
-    return id;
+  await withLocks(database, { userId, orgId }, async (query) => {
+    await redeem(query, link, now());
+    await Promise.all([
+      updatePassword(query, userId, passwordHash),
+      deleteSessionsOf(query, userId),
+      rememberOrigin(query, userId, origin, now()),
+    ]);
   });
   await live.recheck(rooms.user(userId));
+  announceProfile(services, { userId, orgId });
 }

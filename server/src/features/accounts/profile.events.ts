@@ -1,12 +1,11 @@
+import type { Caller } from '#server/core/caller';
 import { rooms } from '#server/core/live/rooms';
 import type { Services } from '#server/core/services';
-import { organisationOf } from './accounts.queries';
 
-/** Tells the user's devices, and the managers who see this name in a list, that the profile changed. */
-export async function announceProfile({ database, live }: Services, userId: string): Promise<void> {
+/** Tells the user's devices, and the managers who see this person in a list, that the profile changed. */
+export function announceProfile({ live }: Services, { userId, orgId }: Pick<Caller, 'userId' | 'orgId'>): void {
   live.announce(rooms.user(userId), { topic: 'me' });
-  const orgId = await organisationOf(database.query, userId);
   if (!orgId) return;
-  live.announce(rooms.managers(orgId), { topic: 'organisation' });
-  live.announce(rooms.managers(orgId), { topic: 'bookings' });
+  for (const topic of ['organisation', 'members', 'bookings'] as const)
+    live.announce(rooms.managers(orgId), { topic });
 }
