@@ -15,8 +15,12 @@ export const meSchema = z.object({
   organisation: z.object({ id: z.string(), name: z.string(), timeZone: z.string() }).nullable(),
   waitingFor: z.object({ name: z.string() }).nullable(),
   notice: z.string().nullable(),
-  actionEmails: z.boolean().meta({ description: "Whether a manager's actions are emailed, once the address is verified" }),
-  emailHintSeen: z.boolean().meta({ description: 'Whether the user was told what an unverified address misses' }),
+  actionEmails: z
+    .boolean()
+    .meta({ description: "Whether a manager's actions are emailed, once the address is verified" }),
+  emailHintSeen: z
+    .boolean()
+    .meta({ description: 'Whether the user was told what an unverified address misses' }),
 });
 export type Me = z.output<typeof meSchema>;
 
@@ -29,7 +33,10 @@ const mailedTokenField = z
 
 const deviceField = textField('The device', 200)
   .optional()
-  .meta({ description: "A secret of this installation. Strangers' guesses cannot lock out a device that got in before" });
+  .meta({
+    description:
+      "A secret of this installation. Strangers' guesses cannot lock out a device that got in before",
+  });
 
 const mailedLinkSchema = z.object({
   email: z.string(),
@@ -100,7 +107,9 @@ export const accountEndpoints = {
     summary: 'Send a reset email, if the address is registered',
     body: z.object({
       email: emailField,
-      key: textField('The key', 100).optional().meta({ description: 'A repeat with this key sends nothing more' }),
+      key: textField('The key', 100)
+        .optional()
+        .meta({ description: 'A repeat with this key sends nothing more' }),
     }),
   },
   resetPassword: {

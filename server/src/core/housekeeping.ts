@@ -10,7 +10,10 @@ const MAIL_DAYS = 3;
 const sweep = (table: string, column: string): string =>
   `DELETE FROM ${table} WHERE ctid IN (SELECT ctid FROM ${table} WHERE ${column} < $1 FOR UPDATE SKIP LOCKED)`;
 
-export async function removeExpired({ database, live, now }: Services, log: FastifyBaseLogger): Promise<void> {
+export async function removeExpired(
+  { database, live, now }: Services,
+  log: FastifyBaseLogger,
+): Promise<void> {
   const at = now();
   await database.query(sweep('mailed_tokens', 'expires_at'), [new Date(at)]);
   await database.query(sweep('attempts', 'resets_at'), [new Date(at)]);

@@ -45,7 +45,11 @@ export const queueLetters = (query: Query, letters: Letter[]): Promise<{ id: str
 export const unqueueLinks = (query: Query, userId: string, purpose: LinkPurpose): Promise<unknown> =>
   query('DELETE FROM mail_queue WHERE user_id = $1 AND link_purpose = $2 AND NOT sending', [userId, purpose]);
 
-export async function claimLetter(query: Query, token: string, now: number): Promise<ClaimedLetter | undefined> {
+export async function claimLetter(
+  query: Query,
+  token: string,
+  now: number,
+): Promise<ClaimedLetter | undefined> {
   const [letter] = await query<ClaimedLetter>(
     `SELECT id, user_id AS "userId", subject, body AS text, link_purpose AS purpose, recipient AS to
        FROM (SELECT (letter).*, recipient FROM claim_letter($1, $2, $3, $4)) claimed`,

@@ -7,7 +7,14 @@ import { DatabaseUnavailable, type Query } from '#server/core/database';
 import { mailFolder, type Settings } from '#server/core/settings';
 import { newToken } from '#server/core/tokens';
 import { folderOutlet } from './folder-outlet';
-import { claimLetter, hasAccount, postponeLetter, removeLetter, renewLeases, type ClaimedLetter } from './mail-queue';
+import {
+  claimLetter,
+  hasAccount,
+  postponeLetter,
+  removeLetter,
+  renewLeases,
+  type ClaimedLetter,
+} from './mail-queue';
 import type { Line, Message, Outlet } from './outlet';
 import { concernsOneLetter, describeFailure, isUnknownMailbox, smtpOutlet } from './smtp-outlet';
 
@@ -122,7 +129,10 @@ export class Mailer {
     const { query, log } = this.around;
     if (failure) {
       const isFinal = isUnknownMailbox(failure);
-      log.warn({ mail: describeFailure(failure) }, isFinal ? 'mail was given up' : 'mail will be tried again');
+      log.warn(
+        { mail: describeFailure(failure) },
+        isFinal ? 'mail was given up' : 'mail will be tried again',
+      );
       if (!isFinal) return void (await postponeLetter(query, id));
     }
     await this.insist(() => removeLetter(query, id));

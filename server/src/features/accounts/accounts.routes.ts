@@ -2,7 +2,13 @@ import { endpoints } from '@resource-booking/domain/endpoints';
 import type { Route } from '#server/core/http/router';
 import type { Services } from '#server/core/services';
 import { register, signIn, signOut } from './accounts.service';
-import { forgotPassword, readLink, resendVerification, resetPassword, verifyEmail } from './mailed-links.service';
+import {
+  forgotPassword,
+  readLink,
+  resendVerification,
+  resetPassword,
+  verifyEmail,
+} from './mailed-links.service';
 import { editProfile, readProfile } from './profile.service';
 
 interface Arrival {

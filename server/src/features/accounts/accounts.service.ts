@@ -45,12 +45,20 @@ const mayBeMailed = ({ attempts }: Services, email: string): Promise<boolean> =>
 
 export async function register(services: Services, asked: Credentials, origin: Origin): Promise<SignedIn> {
   const { database, attempts, mailer, now } = services;
-  await attempts.spend({ what: 'registrations from this network', max: 1000, minutes: 15, who: [origin.address] });
+  await attempts.spend({
+    what: 'registrations from this network',
+    max: 1000,
+    minutes: 15,
+    who: [origin.address],
+  });
   const spellings = spellingsOf(asked.email);
   const [email] = spellings;
   if ((await findAccounts(database.query, spellings)).length > 0) throw emailTaken();
 
-  const [passwordHash, isMailed] = await Promise.all([hashPassword(asked.password), mayBeMailed(services, email)]);
+  const [passwordHash, isMailed] = await Promise.all([
+    hashPassword(asked.password),
+    mayBeMailed(services, email),
+  ]);
   const signedIn = await database.transaction(async (query) => {
     const account = await insertAccount(query, { email, passwordHash }, now());
     if (!account) throw emailTaken();
@@ -65,7 +73,10 @@ export async function register(services: Services, asked: Credentials, origin: O
 }
 
 /** Two older accounts may hold the two spellings of one address. The one that was typed goes first. */
-async function accountOpenedBy(accounts: Account[], { email, password }: Credentials): Promise<Account | undefined> {
+async function accountOpenedBy(
+  accounts: Account[],
+  { email, password }: Credentials,
+): Promise<Account | undefined> {
   const inOrder = accounts[1]?.email === email ? accounts.toReversed() : accounts;
   for (const account of inOrder.length > 0 ? inOrder : [undefined])
     if (await passwordMatches(account?.passwordHash, password)) return account;
@@ -92,7 +103,8 @@ export async function signIn(
 
   return withLocks(database, { userId: account.id, orgId: account.orgId }, async (query) => {
     // A reset may have come between the check and the lock.
-    if ((await readAccount(query, account.id))?.passwordHash !== account.passwordHash) throw wrongCredentials();
+    if ((await readAccount(query, account.id))?.passwordHash !== account.passwordHash)
+      throw wrongCredentials();
     return admit(query, account.id, origin, now());
   });
 }

@@ -50,7 +50,10 @@ export function queueLink(
   return queueLetters(query, [{ userId: id, subject, text, link: { purpose, hours } }]).then(found('email'));
 }
 
-export async function resendVerification({ database, attempts, mailer }: Services, caller: Caller): Promise<void> {
+export async function resendVerification(
+  { database, attempts, mailer }: Services,
+  caller: Caller,
+): Promise<void> {
   const me = await readMe(database.query, caller.userId);
   if (me.emailVerified) return;
   await attempts.spend(linkQuota('verify', me.email));

@@ -3,7 +3,10 @@ import { rooms } from '#server/core/live/rooms';
 import type { Services } from '#server/core/services';
 
 /** Tells the user's devices, and the managers who see this person in a list, that the profile changed. */
-export function announceProfile({ live }: Services, { userId, orgId }: Pick<Caller, 'userId' | 'orgId'>): void {
+export function announceProfile(
+  { live }: Services,
+  { userId, orgId }: Pick<Caller, 'userId' | 'orgId'>,
+): void {
   live.announce(rooms.user(userId), { topic: 'me' });
   if (!orgId) return;
   for (const topic of ['organisation', 'members', 'bookings'] as const)

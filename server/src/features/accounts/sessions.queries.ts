@@ -8,7 +8,8 @@ export interface Origin {
 }
 
 /** The device first: unlike an address, it can be neither shared nor forged. */
-const namesOf = ({ address, device }: Origin): string[] => (device ? [`device ${device}`, address] : [address]);
+const namesOf = ({ address, device }: Origin): string[] =>
+  device ? [`device ${device}`, address] : [address];
 
 /** With the user's id, so that the digests do not show which accounts share a device. */
 const digestFor = (userId: string, name: string): Buffer => digestOf(`${userId} ${name}`);
@@ -21,7 +22,11 @@ export const rememberOrigin = (query: Query, userId: string, origin: Origin, now
   );
 
 /** The name under which this user has got in from there before, if any. */
-export async function findFamiliar(query: Query, userId: string, origin: Origin): Promise<string | undefined> {
+export async function findFamiliar(
+  query: Query,
+  userId: string,
+  origin: Origin,
+): Promise<string | undefined> {
   const names = namesOf(origin);
   const [familiar] = await query<{ name: string }>(
     `SELECT name FROM unnest($2::text[], $3::bytea[]) WITH ORDINALITY AS asked (name, digest, place)

@@ -28,16 +28,25 @@ function deedOf(kind: NoticeKind, count: number): string {
   return `${kind === 'cancelled' ? 'cancelled' : 'moved'} ${count === 1 ? 'your booking' : `${count} of your bookings`}`;
 }
 
-function actionLetter(reader: Reader, { kind, bookings, before, removedId }: Action, timeZone: string): Letter {
+function actionLetter(
+  reader: Reader,
+  { kind, bookings, before, removedId }: Action,
+  timeZone: string,
+): Letter {
   const { organisationName: name, userId } = reader;
   const deed = deedOf(kind, bookings.length);
   const lines = bookings
     .toSorted((one, other) => one.startsAt.localeCompare(other.startsAt))
-    .map((booking) => noticeBody(kind, booking, before));
+    .map((booking) => noticeBody(booking, before));
   const reason = bookings[0]?.cancellation?.reason;
-  const details = [lines.join('\n'), ...(reason ? [`Reason: ${reason}`] : []), `Times are in ${timeZone} time.`];
+  const details = [
+    lines.join('\n'),
+    ...(reason ? [`Reason: ${reason}`] : []),
+    `Times are in ${timeZone} time.`,
+  ];
 
-  if (userId !== removedId) return letterTo(reader, `${name} ${deed}`, [`A manager of ${name} ${deed}.`, ...details]);
+  if (userId !== removedId)
+    return letterTo(reader, `${name} ${deed}`, [`A manager of ${name} ${deed}.`, ...details]);
   const removal = `A manager removed you from ${name}`;
   const paragraphs = lines.length > 0 ? [`${removal}, and ${deed}.`, ...details] : [`${removal}.`];
   return letterTo(reader, `You were removed from ${name}`, paragraphs);
