@@ -9,6 +9,11 @@ const organisationSchema = z.object({
   timeZone: z.string(),
   isPublic: z.boolean(),
   code: z.string().optional().meta({ description: 'For managers only' }),
+  hasBookings: z.boolean().optional().meta({ description: 'For managers: the time zone is then fixed' }),
+  hasNamesake: z
+    .boolean()
+    .optional()
+    .meta({ description: 'For managers: it is public, and so is another of the same name' }),
 });
 export type Organisation = z.output<typeof organisationSchema>;
 
@@ -83,10 +88,12 @@ export const organisationEndpoints = {
     path: '/orgs',
     access: 'manager',
     status: 200,
-    summary: 'Rename the organisation, or make it public or private',
+    summary:
+      'Rename the organisation, make it public or private, or correct its zone before the first booking',
     body: z.object({
       name: organisationName.optional(),
       isPublic: isPublicField.optional(),
+      timeZone: timeZoneField.optional(),
     }),
     reply: organisationSchema,
   },

@@ -43,6 +43,7 @@ test('a capability goes only when no future booking uses it, and takes its empti
   const shared = await ok(manager.post('/rules', ruleFor(court, { capabilityIds: [match.id, lesson.id] })));
   expect((await manager.delete(`/capabilities/${match.id}`)).body).toEqual({
     code: 'capability_in_use',
+    count: 1,
     message: 'Match cannot be deleted: 1 future booking uses it. Cancel or reschedule that booking first.',
   });
   await ok(manager.delete(`/bookings/${future.id}`));

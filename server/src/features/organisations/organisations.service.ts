@@ -1,39 +1,34 @@
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import { foldForSearch } from '@resource-booking/domain/search-fold';
 import type { Organisation, PublicOrganisation } from '@resource-booking/domain/organisations.contract';
-import { noOrganisation, type Caller, type Member } from '#server/core/caller';
-import type { Query } from '#server/core/database';
+import { Refusal } from '@resource-booking/domain/refusal';
+import type { Caller, Member } from '#server/core/caller';
 import { rooms } from '#server/core/live/rooms';
-import { memberLocks, withLocks } from '#server/core/locks';
-import { readNameCursor, toNamePage } from '#server/core/paging';
+import { accountLocks, memberLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';
-import { enrol, requireUnattached } from './membership.service';
+import { enrol } from './joining.queries';
+import { requireUnattached } from './joining.service';
 import { withFreshCode } from './organisation-code';
+import {
+  insertOrganisation,
+  selectOrganisation,
+  selectPublic,
+  updateOrganisation,
+  type OrganisationDetails,
+} from './organisations.queries';
 
-const FOR_CONSUMERS = 'id, name, time_zone AS "timeZone", is_public AS "isPublic"';
-const COLUMNS = { consumer: FOR_CONSUMERS, manager: `${FOR_CONSUMERS}, code` };
-
-function existing([organisation]: Organisation[]): Organisation {
-  if (!organisation) throw noOrganisation();
-  return organisation;
-}
-
-export const readOrganisation = (query: Query, { orgId, role }: Member): Promise<Organisation> =>
-  query<Organisation>(`SELECT ${COLUMNS[role]} FROM organisations WHERE id = $1`, [orgId]).then(existing);
+export const readOrganisation = ({ database }: Services, member: Member): Promise<Organisation> =>
+  selectOrganisation(database.query, member);
 
 export async function createOrganisation(
   { database, live, now }: Services,
-  { userId }: Caller,
-  { name, timeZone, isPublic }: Omit<Organisation, 'id'>,
+  caller: Caller,
+  details: OrganisationDetails,
 ): Promise<Organisation> {
+  const { userId } = caller;
   const organisation = await withFreshCode((code) =>
-    withLocks(database, { userId }, async (query) => {
+    withLocks(database, accountLocks(caller), async (query) => {
       await requireUnattached(query, userId);
-      const created = await query<Organisation>(
-        `INSERT INTO organisations (name, search_name, code, is_public, time_zone, created_by, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING ${COLUMNS.manager}`,
-        [name, foldForSearch(name), code, isPublic, timeZone, userId, new Date(now())],
-      ).then(existing);
+      const created = await insertOrganisation(query, { ...details, code }, userId, now());
       await enrol(query, userId, created.id, 'manager');
       return created;
     }),
@@ -45,36 +40,30 @@ export async function createOrganisation(
 export async function editOrganisation(
   { database, live }: Services,
   manager: Member,
-  { name, isPublic, code }: Partial<Pick<Organisation, 'name' | 'isPublic' | 'code'>>,
+  changes: Partial<OrganisationDetails>,
 ): Promise<Organisation> {
   const { orgId } = manager;
-  const organisation = await withLocks(database, memberLocks(manager, 'exclusive'), (query) =>
-    query<Organisation>(
-      `UPDATE organisations
-          SET name = coalesce($2, name), search_name = coalesce($3, search_name),
-              is_public = coalesce($4, is_public), code = coalesce($5, code)
-        WHERE id = $1 RETURNING ${COLUMNS.manager}`,
-      [orgId, name, name && foldForSearch(name), isPublic, code],
-    ).then(existing),
-  );
+  const { name, timeZone } = changes;
+  const organisation = await withLocks(database, memberLocks(manager, 'exclusive'), async (query) => {
+    const before = await selectOrganisation(query, manager);
+    if (timeZone && timeZone !== before.timeZone && before.hasBookings) {
+      const message =
+        'The time zone cannot be changed after the first booking, as that would shift its time.';
+      throw new Refusal(422, 'has_bookings', message);
+    }
+    return updateOrganisation(query, orgId, changes);
+  });
   live.announce(rooms.managers(orgId), { topic: 'organisation' });
-  if (name)
+  if (name || timeZone)
     for (const room of [rooms.members(orgId), rooms.waiting(orgId)]) live.announce(room, { topic: 'me' });
+  if (timeZone) live.announce(rooms.members(orgId), { topic: 'catalogue' });
   return organisation;
 }
 
 export const regenerateCode = (services: Services, manager: Member): Promise<Organisation> =>
   withFreshCode((code) => editOrganisation(services, manager, { code }));
 
-export async function searchPublic(
-  query: Query,
-  { q, cursor, limit }: PageQuery & { q: string },
-): Promise<Page<PublicOrganisation>> {
-  const rows = await query<PublicOrganisation>(
-    `SELECT id, name FROM organisations
-      WHERE is_public AND strpos(search_name, $1) > 0 AND (name, id) > ($2, $3)
-      ORDER BY name, id LIMIT $4`,
-    [foldForSearch(q), ...readNameCursor(cursor), limit + 1],
-  );
-  return toNamePage(rows, limit);
-}
+export const searchPublic = (
+  { database }: Services,
+  search: PageQuery & { q: string },
+): Promise<Page<PublicOrganisation>> => selectPublic(database.query, search);

@@ -2,11 +2,10 @@ import { endpoints } from '@resource-booking/domain/endpoints';
 import type { Route } from '#server/core/http/router';
 import type { Services } from '#server/core/services';
 import { removeAccount } from './account-removal.service';
-import { removeCapability, removeResource } from './catalogue-removal.service';
+import { catalogueRemovalRoutes } from './catalogue-removal.routes';
 
 export function removalRoutes(route: Route, services: Services): void {
-  route(endpoints.deleteCapability, ({ caller, params }) => removeCapability(services, caller, params.id));
-  route(endpoints.deleteResource, ({ caller, params }) => removeResource(services, caller, params.id));
+  catalogueRemovalRoutes(route, services);
   route(endpoints.deleteAccount, ({ caller, query }) =>
     removeAccount(services, caller, query.deleteOrganisation === 'true'),
   );

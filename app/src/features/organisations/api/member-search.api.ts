@@ -1,0 +1,33 @@
+import type { Role } from '@resource-booking/domain/accounts.contract';
+import { memberEndpoints as api, type MemberProfile } from '@resource-booking/domain/members.contract';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { callApi } from '@/core/http-client';
+import { BY_CURSOR, TRANSIENT } from '@/core/query-cache';
+
+interface MemberSearch {
+  q: string;
+  role?: Role;
+  removed?: 'true';
+}
+
+export const useMemberSearch = (search: MemberSearch): UseInfiniteQueryResult<MemberProfile[]> =>
+  useInfiniteQuery({
+    ...BY_CURSOR,
+    ...(search.q ? TRANSIENT : {}),
+    queryKey: ['members', 'list', search],
+    queryFn: ({ pageParam: cursor }) => callApi(api.listMembers, { query: { ...search, cursor } }),
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+
+/** It follows the bookings topic, as it holds their count. */
+export const useMember = (id: string | undefined): UseQueryResult<MemberProfile> =>
+  useQuery({
+    queryKey: ['bookings', 'member', id],
+    queryFn: () => callApi(api.readMember, { params: { id: id as string } }),
+    enabled: id !== undefined,
+  });
