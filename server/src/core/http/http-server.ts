@@ -34,6 +34,7 @@ export async function createHttpServer(settings: Settings, now: () => number): P
     return503OnClosing: false,
     frameworkErrors: answerWithRefusal,
   });
+  app.decorate('settings', settings);
   acceptJsonOnly(app);
   app.setErrorHandler(answerWithRefusal);
   app.setNotFoundHandler(() => {

@@ -1,11 +1,11 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { noticeBody } from '@resource-booking/domain/notice-body';
-import type { NoticeKind } from '@resource-booking/domain/notifications.contract';
 import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { rooms } from '#server/core/live/rooms';
 import type { Services } from '#server/core/services';
+import { queueActionMail, type Action } from '#server/features/notifications/action-mail.service';
 import { writeNotices, type WrittenNotice } from '#server/features/notifications/notice-writes.queries';
 import { deliverNotices } from '#server/features/notifications/notify.service';
 import { markCancelled, type CancelScope } from './booking-writes.queries';
@@ -27,28 +27,30 @@ export const NO_CHANGES: BookingChanges = { touched: [], notices: [] };
 export async function recordChanges(
   query: Query,
   actor: Member,
-  { kind, bookings, before }: { kind: NoticeKind; bookings: Booking[]; before?: Booking },
+  action: Action,
   now: number,
 ): Promise<BookingChanges> {
+  const { kind, bookings, before } = action;
   const news = bookings.map((booking) => ({
     bookingId: booking.id,
     consumerId: booking.consumer?.id ?? null,
     body: noticeBody(booking, before),
   }));
-  return {
-    touched: before ? [...bookings, before] : bookings,
-    notices: await writeNotices(query, actor, kind, news, now),
-  };
+  const [notices] = await Promise.all([
+    writeNotices(query, actor, kind, news, now),
+    queueActionMail(query, actor, action),
+  ]);
+  return { touched: before ? [...bookings, before] : bookings, notices };
 }
 
 export async function cancelBookings(
   query: Query,
   actor: Member,
-  scope: CancelScope & { reason?: string | null },
+  scope: CancelScope & { reason?: string | null } & Pick<Action, 'removedId'>,
   now: number,
 ): Promise<BookingChanges> {
   const bookings = await markCancelled(query, actor, scope, now);
-  return recordChanges(query, actor, { kind: 'cancelled', bookings }, now);
+  return recordChanges(query, actor, { kind: 'cancelled', bookings, removedId: scope.removedId }, now);
 }
 
 export function announceChanges(
