@@ -31,12 +31,10 @@ const mailedTokenField = z
   .string({ error: 'This link is incomplete. Open it again from the email.' })
   .max(200);
 
-const deviceField = textField('The device', 200)
-  .optional()
-  .meta({
-    description:
-      "A secret of this installation. Strangers' guesses cannot lock out a device that got in before",
-  });
+const deviceField = textField('The device', 200).optional().meta({
+  description:
+    "A secret of this installation. Strangers' guesses cannot lock out a device that got in before",
+});
 
 const mailedLinkSchema = z.object({
   email: z.string(),
@@ -44,10 +42,12 @@ const mailedLinkSchema = z.object({
 });
 export type MailedLink = z.output<typeof mailedLinkSchema>;
 
+export const displayNameField = nameField(1, 80);
+
 const switchField = z.boolean({ error: 'Say true or false.' });
 
 const profileEditSchema = z
-  .object({ displayName: nameField(1, 80), actionEmails: switchField, emailHintSeen: switchField })
+  .object({ displayName: displayNameField, actionEmails: switchField, emailHintSeen: switchField })
   .partial()
   .refine((edit) => Object.keys(edit).length > 0, { error: 'The name is missing.', path: ['displayName'] });
 export type ProfileEdit = z.output<typeof profileEditSchema>;

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { ConsumerRoutes } from '@/core/route-types';
+import { EmailHint } from '@/features/accounts/components/email-hint';
 import { MyBookingsScreen } from '@/features/bookings/screens/my-bookings.screen';
 import { PushInvitation } from '@/features/notifications/components/push-prompts';
 import { useMe } from '@/store/account.store';
@@ -12,7 +13,14 @@ const Consumer = createNativeStackNavigator<ConsumerRoutes>();
 function ConsumerHome(): ReactElement {
   return (
     <HomeFrame eyebrow="Hello," name={useMe().displayName}>
-      <MyBookingsScreen invitation={<PushInvitation />} />
+      <MyBookingsScreen
+        invitation={
+          <>
+            <PushInvitation />
+            <EmailHint />
+          </>
+        }
+      />
     </HomeFrame>
   );
 }

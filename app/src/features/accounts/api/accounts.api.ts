@@ -1,34 +1,34 @@
-import { accountEndpoints as api } from '@resource-booking/domain/accounts.contract';
-import { callApi } from '@/core/http-client';
+import {
+  accountEndpoints as api,
+  type Me,
+  type ProfileEdit,
+} from '@resource-booking/domain/accounts.contract';
+import { useQuery } from '@tanstack/react-query';
+import { callApi, type Call } from '@/core/http-client';
+import { sendWhenOnline } from '@/core/outbox';
 import { refreshMe } from '@/core/refresh-me';
-import { enterAccount, forgetAccount } from '@/store/account.store';
+import { forgetAccount, useAccount } from '@/store/account.store';
 
-export interface Credentials {
-  email: string;
-  password: string;
-}
-
-export const registerAccount = (body: Credentials): Promise<void> =>
-  callApi(api.register, { body }).then(enterAccount);
-
-export const signIn = (body: Credentials): Promise<void> => callApi(api.signIn, { body }).then(enterAccount);
-
-/** The device forgets the user at once, whether or not the server can be told. */
+/** The device forgets the user at once, and the server is told as soon as it answers. */
 export function signOut(): void {
-  callApi(api.signOut, {}).catch(() => undefined);
+  void sendWhenOnline(api.signOut, {});
   forgetAccount('left');
 }
 
-export const verifyEmail = (token: string): Promise<void> =>
-  callApi(api.verifyEmail, { body: { token } }).then(refreshMe);
+export const resendVerification = (call: Call): Promise<void> => call(api.resendVerification, {});
 
-export const resendVerification = (): Promise<void> => callApi(api.resendVerification, {});
+export async function editMe(body: ProfileEdit, call: Call): Promise<Me> {
+  const me = await call(api.editMe, { body });
+  useAccount.setState({ me });
+  return me;
+}
 
-export const askForReset = (body: { email: string }): Promise<void> => callApi(api.forgotPassword, { body });
+export const renameMe = (displayName: string, call: Call = callApi): Promise<Me> =>
+  editMe({ displayName }, call);
 
-/** Reading the profile afterwards signs this device out, if the password was its user's. */
-export const resetPassword = (body: { token: string; password: string }): Promise<void> =>
-  callApi(api.resetPassword, { body }).then(refreshMe);
+export const markEmailHintSeen = (): Promise<void> =>
+  sendWhenOnline(api.editMe, { body: { emailHintSeen: true } }).then(refreshMe);
 
-export const renameMe = (displayName: string): Promise<void> =>
-  callApi(api.editMe, { body: { displayName } }).then(refreshMe);
+/** Whether this server sends email. Undefined until it has said. */
+export const useSendsMail = (): boolean | undefined =>
+  useQuery({ queryKey: ['mail'], queryFn: () => callApi(api.readMailService, {}) }).data?.sends;

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { FormText, type FormTextProps } from '@/components/forms/text-field';
 
 type Preset<Typed extends FieldValues, Parsed> = Omit<FormTextProps<Typed, Parsed>, 'label'>;
+
+// On the web, "email" in lower case also sets type="email", where Chrome rewrites the domain: faß.de as fass.de.
+const EMAIL_KEYBOARD = (Platform.OS === 'web' ? 'EMAIL' : 'email') as 'email';
 
 export function EmailField<Typed extends FieldValues, Parsed>(props: Preset<Typed, Parsed>): ReactElement {
   return (
@@ -10,7 +14,7 @@ export function EmailField<Typed extends FieldValues, Parsed>(props: Preset<Type
       label="Email"
       icon="mail-outline"
       placeholder="name@example.com"
-      inputMode="email"
+      inputMode={EMAIL_KEYBOARD}
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,18 +1,16 @@
-import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
 import type { ReactElement } from 'react';
 import { FieldPanel } from '@/components/content/card';
 import { SubmitBlock } from '@/components/forms/editor';
-import { useWriteForm } from '@/hooks/use-write-form';
-import { registerAccount, signIn } from '../api/accounts.api';
+import type { SubmitForm } from '@/hooks/use-submit-form';
+import type { Credentials } from '../api/entry.api';
 import { EmailField, PasswordField } from './credential-fields';
 
-export function CredentialsForm({ isNew }: { isNew: boolean }): ReactElement {
-  const form = useWriteForm({
-    schema: (isNew ? accountEndpoints.register : accountEndpoints.signIn).body,
-    values: { email: '', password: '' },
-    send: isNew ? registerAccount : signIn,
-    refusalFields: { email_taken: 'email' },
-  });
+interface CredentialsFormProps {
+  form: SubmitForm<Credentials, Credentials>;
+  isNew: boolean;
+}
+
+export function CredentialsForm({ form, isNew }: CredentialsFormProps): ReactElement {
   return (
     <FieldPanel>
       <EmailField

@@ -1,18 +1,29 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Callout } from '@/components/feedback/callout';
-import { useWrite } from '@/hooks/use-write';
-import { toast } from '@/store/toast.store';
-import { resendVerification } from '../api/accounts.api';
+import { WriteStatus } from '@/components/feedback/write-status';
+import { useMe } from '@/store/account.store';
+import { useSendsMail } from '../api/accounts.api';
+import { useResend } from '../hooks/use-resend';
+import { reminderText } from '../lib/mail-wording';
 
-export function VerifyReminder(): ReactElement {
-  const resend = useWrite(resendVerification, {
-    onSuccess: () => toast('Verification email sent'),
-    onError: (error) => toast(error.message, 'problem'),
-  });
+export function ResendCallout({ text, children }: { text: string; children?: ReactNode }): ReactElement {
+  const resend = useResend();
+  const label = useSendsMail() === false ? 'New link' : 'Resend';
   return (
-    <Callout tone="amber" text="Your email is not verified yet. Open the link that we sent you.">
-      <Button writes look="link" label="Resend" busy={resend.isPending} onPress={resend.run} />
-    </Callout>
+    <>
+      <Callout tone="accent" text={text}>
+        {children}
+        <Button writes look="link" label={label} busy={resend.isBusy} onPress={() => resend.run()} />
+      </Callout>
+      <WriteStatus write={resend} />
+    </>
   );
+}
+
+/** Draws nothing once the address is verified. */
+export function VerifyReminder(): ReactElement | null {
+  const { email, emailVerified } = useMe();
+  const sendsMail = useSendsMail();
+  return emailVerified ? null : <ResendCallout text={reminderText(email, sendsMail)} />;
 }

@@ -1,24 +1,26 @@
-import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
+import { displayNameField } from '@resource-booking/domain/accounts.contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Card } from '@/components/content/card';
-import { IconTile } from '@/components/base/icon';
+import { Avatar } from '@/components/content/avatar';
 import { Column, Row } from '@/components/base/layout';
 import { ScrollBody, Section, SubPage } from '@/components/pages/page';
-import { RenameSheet } from '@/components/sheets/rename-sheet';
+import { NameSheet } from '@/components/sheets/name-sheet';
 import { RowGroup, TileRow } from '@/components/content/row-group';
 import { Txt } from '@/components/base/txt';
 import { ROLE_NAMES, zoneText } from '@/core/wording';
 import { useMe, useMembership } from '@/store/account.store';
 import { renameMe } from '../api/accounts.api';
+import { ActionEmailsSwitch } from '../components/action-emails-switch';
 import { SignOutRow } from '../components/sign-out-row';
 import { VerifyReminder } from '../components/verify-reminder';
 
 interface SettingsProps {
   pushHint: ReactNode;
+  leaveOrganisation?: ReactNode;
   deleteAccount: ReactNode;
 }
 
-export function SettingsScreen({ pushHint, deleteAccount }: SettingsProps): ReactElement {
+export function SettingsScreen({ pushHint, leaveOrganisation, deleteAccount }: SettingsProps): ReactElement {
   const me = useMe();
   const { role, organisation } = useMembership();
   const [isRenaming, setRenaming] = useState(false);
@@ -27,15 +29,16 @@ export function SettingsScreen({ pushHint, deleteAccount }: SettingsProps): Reac
       <ScrollBody>
         <Card>
           <Row gap="l">
-            <IconTile round name="person-outline" size={56} />
+            <Avatar name={me.displayName} size={56} />
             <Column fill>
               <Txt as="cardTitle">{me.displayName}</Txt>
               <Txt colour="soft">{me.email}</Txt>
             </Column>
           </Row>
         </Card>
-        {!me.emailVerified && <VerifyReminder />}
+        <VerifyReminder />
         {pushHint}
+        {role === 'consumer' && <ActionEmailsSwitch />}
         <Section title="Organisation">
           <RowGroup>
             <TileRow
@@ -43,6 +46,7 @@ export function SettingsScreen({ pushHint, deleteAccount }: SettingsProps): Reac
               title={organisation.name}
               detail={`${ROLE_NAMES[role]} · ${zoneText(organisation.timeZone)}`}
             />
+            {leaveOrganisation}
           </RowGroup>
         </Section>
         <Section title="Account">
@@ -60,10 +64,10 @@ export function SettingsScreen({ pushHint, deleteAccount }: SettingsProps): Reac
         </Section>
       </ScrollBody>
       {isRenaming && (
-        <RenameSheet
+        <NameSheet
           title="Display name"
           name={me.displayName}
-          rule={accountEndpoints.editMe.body.shape.displayName}
+          rule={displayNameField}
           send={renameMe}
           onClose={() => setRenaming(false)}
         />
