@@ -1,5 +1,6 @@
 import type { Me, ProfileEdit } from '@resource-booking/domain/accounts.contract';
 import { signedOut } from '@resource-booking/domain/refusal';
+import { foldForSearch } from '@resource-booking/domain/search-fold';
 import type { Query } from '#server/core/database';
 
 export interface Account {
@@ -45,21 +46,27 @@ export async function insertAccount(
   { email, passwordHash }: Pick<Account, 'email' | 'passwordHash'>,
   now: number,
 ): Promise<Account | undefined> {
+  const name = email.replace(/@.*/, '');
   const [account] = await query<Account>(
-    `INSERT INTO profiles (email, password_hash, display_name, created_at)
-     VALUES ($1, $2, split_part($1, '@', 1), $3)
+    `INSERT INTO profiles (email, password_hash, display_name, search_name, created_at) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (email) DO NOTHING RETURNING ${ACCOUNT}`,
-    [email, passwordHash, new Date(now)],
+    [email, passwordHash, name, foldForSearch(name), new Date(now)],
   );
   return account;
 }
 
 export const updateProfile = (query: Query, userId: string, edit: ProfileEdit): Promise<unknown> =>
   query(
-    `UPDATE profiles SET display_name = coalesce($2, display_name), action_emails = coalesce($3, action_emails),
-            email_hint_seen = coalesce($4, email_hint_seen)
+    `UPDATE profiles SET display_name = coalesce($2, display_name), search_name = coalesce($3, search_name),
+            action_emails = coalesce($4, action_emails), email_hint_seen = coalesce($5, email_hint_seen)
       WHERE id = $1`,
-    [userId, edit.displayName, edit.actionEmails, edit.emailHintSeen],
+    [
+      userId,
+      edit.displayName,
+      edit.displayName && foldForSearch(edit.displayName),
+      edit.actionEmails,
+      edit.emailHintSeen,
+    ],
   );
 
 export const markVerified = (query: Query, userId: string): Promise<unknown> =>

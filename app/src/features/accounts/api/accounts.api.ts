@@ -1,8 +1,4 @@
-import {
-  accountEndpoints as api,
-  type Me,
-  type ProfileEdit,
-} from '@resource-booking/domain/accounts.contract';
+import { accountEndpoints as api, type ProfileEdit } from '@resource-booking/domain/accounts.contract';
 import { useQuery } from '@tanstack/react-query';
 import { callApi, type Call } from '@/core/http-client';
 import { sendWhenOnline } from '@/core/outbox';
@@ -17,13 +13,12 @@ export function signOut(): void {
 
 export const resendVerification = (call: Call): Promise<void> => call(api.resendVerification, {});
 
-export async function editMe(body: ProfileEdit, call: Call): Promise<Me> {
-  const me = await call(api.editMe, { body });
-  useAccount.setState({ me });
-  return me;
+export async function editMe(body: ProfileEdit, call: Call): Promise<void> {
+  await call(api.editMe, { body });
+  useAccount.setState(({ me }) => ({ me: me && { ...me, ...body } }));
 }
 
-export const renameMe = (displayName: string, call: Call = callApi): Promise<Me> =>
+export const renameMe = (displayName: string, call: Call = callApi): Promise<void> =>
   editMe({ displayName }, call);
 
 export const markEmailHintSeen = (): Promise<void> =>

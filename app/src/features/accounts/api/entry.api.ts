@@ -10,7 +10,8 @@ export interface Credentials {
   password: string;
 }
 
-export const REGISTERING = { doing: 'Creating your account', done: 'Your account was created' };
+/** Role choice opens once it is done, which needs no word. */
+export const REGISTERING = { doing: 'Creating your account', done: '' };
 
 export async function registerAccount(credentials: Credentials): Promise<void> {
   enterAccount(await callApi(api.register, { body: { ...credentials, device: await deviceSecret() } }));

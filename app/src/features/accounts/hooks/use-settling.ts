@@ -4,6 +4,7 @@ import { randomId } from '@/core/random-id';
 import { beforeRetry } from '@/core/waiting';
 import { failedText, unknownText } from '@/core/writes';
 import { useStack } from '@/hooks/use-stack';
+import type { ToastMessage } from '@/store/toast.store';
 import { closeWrite, type WriteWording } from '@/store/writes.store';
 
 type Request = () => Promise<void>;
@@ -36,6 +37,10 @@ export function useSettling(wording: WriteWording): Settling {
     await untilAnswered(settle).finally(() => setUnknown(false));
   }
 
+  function tellIfGone(result: ToastMessage): void {
+    if (!stack.isFocused()) closeWrite(randomId(), result);
+  }
+
   return {
     doubt: isUnknown ? unknownText(wording) : undefined,
     async send(write, settle = write) {
@@ -43,11 +48,13 @@ export function useSettling(wording: WriteWording): Settling {
         await write().catch((error: unknown) =>
           refusalOf(error) ? Promise.reject(error) : settleLost(settle),
         );
-        if (!stack.isFocused()) closeWrite(randomId(), { kind: 'done', text: wording.done });
+        if (wording.done) tellIfGone({ kind: 'done', text: wording.done });
       } catch (error) {
         const { code, message } = refusalOf(error) ?? {};
-        const text = failedText(wording, code === 'lost' ? 'Try again.' : message);
-        if (!stack.isFocused()) closeWrite(randomId(), { kind: 'problem', text });
+        tellIfGone({
+          kind: 'problem',
+          text: code === 'lost' && message ? message : failedText(wording, message),
+        });
         throw error;
       }
     },

@@ -16,11 +16,11 @@ import { VerifyReminder } from '../components/verify-reminder';
 
 interface SettingsProps {
   pushHint: ReactNode;
-  leaveOrganisation?: ReactNode;
+  leave?: ReactNode;
   deleteAccount: ReactNode;
 }
 
-export function SettingsScreen({ pushHint, leaveOrganisation, deleteAccount }: SettingsProps): ReactElement {
+export function SettingsScreen({ pushHint, leave, deleteAccount }: SettingsProps): ReactElement {
   const me = useMe();
   const { role, organisation } = useMembership();
   const [isRenaming, setRenaming] = useState(false);
@@ -46,7 +46,6 @@ export function SettingsScreen({ pushHint, leaveOrganisation, deleteAccount }: S
               title={organisation.name}
               detail={`${ROLE_NAMES[role]} · ${zoneText(organisation.timeZone)}`}
             />
-            {leaveOrganisation}
           </RowGroup>
         </Section>
         <Section title="Account">
@@ -59,6 +58,7 @@ export function SettingsScreen({ pushHint, leaveOrganisation, deleteAccount }: S
               onPress={() => setRenaming(true)}
             />
             <SignOutRow />
+            {leave}
             {deleteAccount}
           </RowGroup>
         </Section>
