@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { runner } from 'node-pg-migrate';
 import { packageRoot } from './package-root';
+import { fillSearchNames } from './search-names';
 
 /** Servers that start together wait for each other, so each migration runs once. */
 export async function migrate(databaseUrl: string): Promise<void> {
@@ -13,4 +14,5 @@ export async function migrate(databaseUrl: string): Promise<void> {
     advisoryLockMode: 'wait',
     log: () => undefined,
   });
+  await fillSearchNames(databaseUrl);
 }

@@ -34,6 +34,11 @@ describe.each(Object.entries(LOADERS))('a %s of version 1.0.0', async (_, load) 
     }
   });
 
+  test('finds the public club by a search without its accents', async () => {
+    const { items } = await ok(as('declined').get('/orgs/public?q=lodz'));
+    expect(items).toMatchObject([{ name: 'Łódź Tenis' }]);
+  });
+
   test('keeps the registered devices', async () => {
     expect(await sql('SELECT token, user_id FROM device_tokens ORDER BY token')).toEqual([
       { token: 'consumer-phone', user_id: accounts.consumer.id },
@@ -44,6 +49,20 @@ describe.each(Object.entries(LOADERS))('a %s of version 1.0.0', async (_, load) 
   test('signs each address in to its own account, in the spelling that it registered with', async () => {
     for (const name of ['manager', 'consumer', 'bothUnicode', 'bothAscii', 'onlyUnicode', 'onlyAscii'])
       expect((await ok(signIn(name))).me.id, name).toBe(accounts[name].id);
+  });
+
+  test('takes either spelling of an address, and tells two accounts with both apart by password', async () => {
+    const spellings = {
+      onlyUnicode: 'jan@xn--w-uga1v8h.example',
+      onlyAscii: 'eva@münchen.example',
+      bothUnicode: accounts.bothAscii.email,
+      bothAscii: accounts.bothUnicode.email,
+    };
+    for (const [name, email] of Object.entries(spellings)) {
+      const { id, password } = accounts[name];
+      expect((await ok(api.post('/auth/login', { email, password }))).me.id, name).toBe(id);
+      expect(outcome(await api.post('/auth/register', { email, password })), name).toBe('422 email_taken');
+    }
   });
 
   test('still counts the wrong guesses', async () => {
@@ -71,5 +90,7 @@ describe.each(Object.entries(LOADERS))('a %s of version 1.0.0', async (_, load) 
     expect(outcome(await as('otherConsumer').post('/bookings', body))).toBe('201');
     await ok(as('manager').post(`/orgs/managers/${accounts.waiting.id}/confirm`));
     expect((await ok(as('waiting').get('/me'))).role).toBe('manager');
+    await ok(as('manager').delete(`/orgs/members/${accounts.consumer.id}`));
+    expect((await ok(as('consumer').get('/me'))).role).toBeNull();
   });
 });
