@@ -21,9 +21,9 @@ Settings are environment variables, all optional:
   PORT, HOST                   Where to listen (3000, 127.0.0.1)
   DATA_DIR                     The private database and local mail (~/.local/share/resource-booking)
   DATABASE_URL                 An existing PostgreSQL 15 or later, in place of the private one
-  PUBLIC_URL                   The base of links in emails
+  PUBLIC_URL                   The base of links in emails, without a path
   SMTP_URL, MAIL_FROM          Outgoing mail (default: files in DATA_DIR/mail)
-  TRUST_PROXY                  Which proxies may state the client's address (off)
+  TRUST_PROXY                  Which proxies may state the client's address (loopback)
   RATE_LIMIT                   on or off (on)
   WORKERS                      Server processes (one per core, up to 4)
   LOG_LEVEL                    debug, info, warn, error or silent (info)`;

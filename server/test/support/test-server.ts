@@ -34,6 +34,8 @@ export async function testServer(environment = {}, options: Partial<ServerOption
   const clock: Clock = { now: START };
   const server = await startServer(settings, { databaseUrl, now: () => clock.now, ...options });
   const pool = new pg.Pool({ connectionString: databaseUrl, max: 3 });
+  // Tests cut connections on purpose. A query on one still fails.
+  pool.on('error', () => undefined);
   const sql = async (text: string, values?: unknown[]) => (await pool.query(text, values)).rows;
 
   beforeEach(() => void (clock.now = START));

@@ -5,10 +5,11 @@ import { dirname, join } from 'node:path';
 import type { Settings } from '#server/core/settings';
 import { succeeded } from '#server/launcher/system/child-exit';
 import { clusterVersion } from '#server/launcher/postgres/database-cluster';
-import { programConnection, supportedServerVersion } from '#server/launcher/postgres/database-connection';
+import { supportedServerVersion } from '#server/launcher/postgres/database-connection';
 import { databaseFolder, startConfiguredDatabase } from '#server/launcher/postgres/configured-database';
 import { ensurePostgresProgram } from '#server/launcher/postgres/postgres-programs';
 import { joinPrivateDatabase, type PrivateDatabase } from '#server/launcher/postgres/private-database';
+import { withProgramEnvironment } from '#server/launcher/postgres/program-environment';
 
 export const datedBackupFile = (settings: Settings): string =>
   join(settings.dataDir, 'backups', `${new Date().toISOString().replaceAll(':', '-')}.dump`);
@@ -21,9 +22,10 @@ export async function dumpDatabase(url: string, file: string): Promise<void> {
   const draft = `${file}.${process.pid}.partial`;
   const output = await open(draft, 'wx', 0o600);
   try {
-    const { args, env } = programConnection(url);
-    await succeeded(
-      spawn(pgDump, [...args, '--format=custom'], { env, stdio: ['ignore', output.fd, 'inherit'] }),
+    await withProgramEnvironment(url, (env) =>
+      succeeded(
+        spawn(pgDump, ['--no-password', '--format=custom'], { env, stdio: ['ignore', output.fd, 'inherit'] }),
+      ),
     );
     await output.sync();
     await rename(draft, file);

@@ -4,21 +4,23 @@ import type pg from 'pg';
 import type { Settings } from '#server/core/settings';
 import { datedBackupFile, dumpDatabase } from './backup';
 import { succeeded } from '#server/launcher/system/child-exit';
-import {
-  programConnection,
-  supportedServerVersion,
-  withConnection,
-} from '#server/launcher/postgres/database-connection';
+import { supportedServerVersion, withConnection } from '#server/launcher/postgres/database-connection';
 import { startConfiguredDatabase } from '#server/launcher/postgres/configured-database';
 import {
   ensurePostgresProgram,
   findPostgresProgram,
   OLDEST_POSTGRES,
 } from '#server/launcher/postgres/postgres-programs';
+import { withProgramEnvironment } from '#server/launcher/postgres/program-environment';
 
 const MIGRATIONS_TABLE = 'migrations';
 // Tells our schema from another program's.
 const OWN_TABLE = 'availability_rules';
+
+// A bare ANALYZE warns of each system table that a plain owner may not touch.
+const ANALYZE_OWN_TABLES = `
+  SELECT format('ANALYZE public.%I', tablename) FROM pg_tables WHERE schemaname = 'public' \\gexec
+`;
 
 /** `unused` is our own schema without a row, as a first start leaves it. */
 type Contents = 'nothing' | 'unused' | 'data';
@@ -62,10 +64,9 @@ function checkIsBackup(pgRestore: string, file: string): void {
  */
 async function load(
   { psql, pgRestore }: { psql: string; pgRestore: string },
-  { url, file, clearFirst }: { url: string; file: string; clearFirst: boolean },
+  { env, file, clearFirst }: { env: NodeJS.ProcessEnv; file: string; clearFirst: boolean },
 ): Promise<void> {
-  const { args, env } = programConnection(url);
-  const session = spawn(psql, [...args, '--no-psqlrc', '--quiet', '--set=ON_ERROR_STOP=1'], {
+  const session = spawn(psql, ['--no-password', '--no-psqlrc', '--quiet', '--set=ON_ERROR_STOP=1'], {
     env,
     stdio: ['pipe', 'ignore', 'inherit'],
   });
@@ -79,7 +80,7 @@ async function load(
   if (clearFirst) session.stdin.write('DROP SCHEMA public CASCADE; CREATE SCHEMA public;\n');
   script.stdout.pipe(session.stdin, { end: false });
   const fed = succeeded(script)
-    .then(() => session.stdin.write('ANALYZE; COMMIT;\n'))
+    .then(() => session.stdin.write(`${ANALYZE_OWN_TABLES} COMMIT;\n`))
     .finally(() => session.stdin.end());
   const outcomes = await Promise.allSettled([fed, succeeded(session)]);
   if (outcomes.some(({ status }) => status === 'rejected'))
@@ -103,7 +104,9 @@ export async function restore(settings: Settings, file: string, overwrite: boole
       await dumpDatabase(url, safetyCopy);
       console.log(`Saved the present data as ${safetyCopy}`);
     }
-    await load(programs, { url, file, clearFirst: contents !== 'nothing' });
+    await withProgramEnvironment(url, (env) =>
+      load(programs, { env, file, clearFirst: contents !== 'nothing' }),
+    );
     console.log(`Restored ${file}`);
   } finally {
     await stop();

@@ -4,6 +4,7 @@ import type { Settings } from '#server/core/settings';
 import { clusterVersion } from './database-cluster';
 import { ensurePostgresProgram } from './postgres-programs';
 import { type PrivateDatabase, startPrivateDatabase } from './private-database';
+import { settleSslMode } from './ssl-mode';
 
 export const databaseFolder = (settings: Settings): string => join(settings.dataDir, 'database');
 
@@ -19,7 +20,8 @@ export async function prepareDataFolder(folder: string): Promise<void> {
 
 /** The database that the settings name: the one at DATABASE_URL, or else the private one, started. */
 export async function startConfiguredDatabase(settings: Settings): Promise<PrivateDatabase> {
-  if (settings.databaseUrl) return { url: settings.databaseUrl, stop: () => Promise.resolve() };
+  if (settings.databaseUrl)
+    return { url: await settleSslMode(settings.databaseUrl), stop: () => Promise.resolve() };
   const folder = databaseFolder(settings);
   await prepareDataFolder(folder);
   await ensurePostgresProgram('postgres', clusterVersion(folder));

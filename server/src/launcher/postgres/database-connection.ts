@@ -12,9 +12,9 @@ export async function withConnection<Result>(
   try {
     client = new pg.Client({ connectionString: url, connectionTimeoutMillis: CONNECT_LIMIT_MS });
     await client.connect();
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new Error(`The database cannot be reached (${message || code}). Check DATABASE_URL.`);
+  } catch (cause) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`The database cannot be reached (${message || code}). Check DATABASE_URL.`, { cause });
   }
   try {
     return await work(client);
@@ -31,16 +31,4 @@ export async function supportedServerVersion(url: string): Promise<number> {
   const major = rows[0]?.major ?? 0;
   if (major >= OLDEST_POSTGRES) return major;
   throw new Error(`DATABASE_URL names PostgreSQL ${major}, and ${OLDEST_POSTGRES} or later is needed.`);
-}
-
-/** How to point psql or pg_dump at `url`. Every user can read a command line, so the password stays off it. */
-export function programConnection(url: string): { args: string[]; env: NodeJS.ProcessEnv } {
-  const { password } = new pg.Client(url);
-  const withoutPassword = url
-    .replace(/^([^/]+\/\/[^:/?]*):[^/?]*@/, '$1@')
-    .replace(/(?<=[?&])password=[^&]*&?/g, '');
-  return {
-    args: ['--no-password', `--dbname=${withoutPassword}`],
-    env: { ...process.env, ...(password && { PGPASSWORD: password }) },
-  };
 }

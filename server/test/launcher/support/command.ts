@@ -11,6 +11,8 @@ import { copyDatabaseFolder } from '../../support/postgres';
 
 type Env = Record<string, string>;
 
+export const RELEASED_BACKUP = join(packageRoot, 'server/test/released/1.0.0/backup.pgdump');
+
 beforeAll(buildServer);
 
 /** Waits for what another process will bring about. The limit only ends a test that has failed. */
