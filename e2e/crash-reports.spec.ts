@@ -11,7 +11,7 @@ const test = base.extend<object, { sentry: SentryStandIn }>({
       await use(sentry);
       await sentry.stop();
     },
-    { scope: 'worker', timeout: 300_000 },
+    { scope: 'worker' },
   ],
   webDir: [({ sentry }, use) => use(sentry.webDir), { scope: 'worker' }],
 });

@@ -5,7 +5,7 @@ import { backend, monday, type Club, type User } from './support/backend';
 import { tapNotification, tray } from './support/fake-notifications';
 import { button, launch, launchAs, returnToApp, settle, signIn, tap } from './support/user';
 
-const BODY = 'Booked: Court 1, Match, Mon 1 Feb 2027 10:00–11:00.';
+const BODY = 'Court 1, Match, Mon 1 Feb 2027 10:00–11:00';
 const HINT = /^Push notifications are off/;
 
 let club: Club, consumer: User;

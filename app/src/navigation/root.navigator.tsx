@@ -4,26 +4,29 @@ import { useContext, useMemo, type ComponentType, type ReactElement } from 'reac
 import { CrashBoundary } from '@/components/feedback/crash-boundary';
 import { PALETTES } from '@/constants/theme';
 import type { RootRoutes } from '@/core/route-types';
-import { NewPasswordScreen } from '@/features/accounts/screens/new-password.screen';
-import { VerifyEmailScreen } from '@/features/accounts/screens/verify-email.screen';
+import { lazyPart } from '@/delivery/lazy';
 import { SchemeContext } from '@/hooks/use-palette';
 import { stageOf, useAccount, type Stage } from '@/store/account.store';
 import { ConsumerNavigator } from './consumer.navigator';
-import { GuestNavigator } from './guest.navigator';
-import { JoiningNavigator } from './joining.navigator';
 import { linksFor } from './links';
-import { ManagerNavigator } from './manager.navigator';
 import { invitationScreens } from './screens/invitation-screens';
 
 const Root = createNativeStackNavigator<RootRoutes>();
 
-// Functions, here and in each navigator, so that a screen's code runs only when it is first opened.
-const NAVIGATORS: Record<Stage, () => ComponentType> = {
-  Guest: () => GuestNavigator,
-  Joining: () => JoiningNavigator,
-  Manager: () => ManagerNavigator,
-  Consumer: () => ConsumerNavigator,
+// Most visits are a consumer's, so theirs is the one home in the first download.
+const NAVIGATORS: Record<Stage, ComponentType> = {
+  Consumer: ConsumerNavigator,
+  Guest: lazyPart(async () => (await import('./guest.navigator')).GuestNavigator),
+  Joining: lazyPart(async () => (await import('./joining.navigator')).JoiningNavigator),
+  Manager: lazyPart(async () => (await import('./manager.navigator')).ManagerNavigator, { ahead: false }),
 };
+
+const VerifyEmail = lazyPart(
+  async () => (await import('@/features/accounts/screens/verify-email.screen')).VerifyEmailScreen,
+);
+const ResetPassword = lazyPart(
+  async () => (await import('@/features/accounts/screens/new-password.screen')).NewPasswordScreen,
+);
 
 /** Mounts the one navigator that fits the user. The two mailed links work beside any of them. */
 export function RootNavigator(): ReactElement {
@@ -41,10 +44,10 @@ export function RootNavigator(): ReactElement {
         screenOptions={{ headerShown: false, animation: 'none' }}
         screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       >
-        <Root.Screen name={stage} getComponent={NAVIGATORS[stage]} />
+        <Root.Screen name={stage} component={NAVIGATORS[stage]} />
         {invitationScreens}
-        <Root.Screen name="VerifyEmail" getComponent={() => VerifyEmailScreen} />
-        <Root.Screen name="ResetPassword" getComponent={() => NewPasswordScreen} />
+        <Root.Screen name="VerifyEmail" component={VerifyEmail} />
+        <Root.Screen name="ResetPassword" component={ResetPassword} />
       </Root.Navigator>
     </NavigationContainer>
   );

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROUND, tintOf, type Colour, type Tone } from '@/constants/theme';
+import { Glyph, type GlyphProps } from '@/delivery/glyph';
 import { usePalette } from '@/hooks/use-palette';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = GlyphProps['name'];
 
 const styles = StyleSheet.create({ centre: { alignItems: 'center', justifyContent: 'center' } });
 
@@ -20,7 +20,7 @@ export function Icon({
   const palette = usePalette();
   return (
     <View aria-hidden style={[styles.centre, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={palette[colour]} allowFontScaling={false} />
+      <Glyph name={name} size={size} color={palette[colour]} />
     </View>
   );
 }

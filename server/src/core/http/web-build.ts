@@ -15,7 +15,9 @@ export async function serveWebBuild(app: FastifyInstance, webDir: string): Promi
   for (const url of ['/', WEB_PATHS.base, `${WEB_PATHS.base}/*`]) {
     app.get(url, PUBLIC_PAGE, (_, reply) => reply.sendFile('index.html'));
   }
-  app.get('/favicon.ico', PUBLIC_PAGE, (_, reply) => reply.sendFile('favicon.ico', { maxAge: '1d' }));
+  for (const file of ['service-worker.js', 'app.webmanifest']) {
+    app.get(`/${file}`, PUBLIC_PAGE, (_, reply) => reply.sendFile(file));
+  }
   // The names of these files hold a hash of their content.
   for (const folder of ['_expo', 'assets']) {
     app.get<{ Params: { '*': string } }>(`/${folder}/*`, PUBLIC_PAGE, ({ params }, reply) =>

@@ -1,0 +1,66 @@
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { create } from 'zustand';
+import { NotLoaded, Spinner, type Fetched } from '@/components/feedback/loaded';
+import { useIsOffline } from '@/store/reach.store';
+import { loadAhead, restartApp } from './installed-app';
+
+const NOT_LOADED = new Error('This part of the app did not arrive. The app may have been updated.');
+
+export interface Lazy<Value> {
+  /** Never rejects: a failure shows in `use`. */
+  load: () => Promise<void>;
+  /** Starts loading, and gives the outcome in the shape of a query. */
+  use: () => Fetched<Value>;
+}
+
+/** Code that a browser downloads only when it is needed. A phone has it already, and only runs it late. */
+export function lazyValue<Value>(importValue: () => Promise<Value>): Lazy<Value> {
+  const useOutcome = create<Omit<Fetched<Value>, 'refetch'>>(() => ({
+    data: undefined,
+    error: null,
+    isFetching: true,
+    dataUpdatedAt: 0,
+  }));
+
+  async function load(): Promise<void> {
+    if (useOutcome.getState().data) return;
+    useOutcome.setState({ isFetching: true });
+    const outcome = await importValue().then(
+      (data) => ({ data, error: null }),
+      () => ({ error: NOT_LOADED }),
+    );
+    useOutcome.setState({ ...outcome, isFetching: false });
+  }
+
+  // An update removes the old files, and a browser may remember a failed download until the page reloads.
+  async function refetch(): Promise<void> {
+    await load();
+    if (useOutcome.getState().error) restartApp();
+  }
+
+  function useValue(): Fetched<Value> {
+    const offline = useIsOffline();
+    useEffect(() => void load(), [offline]);
+    return { ...useOutcome(), refetch };
+  }
+
+  return { load, use: useValue };
+}
+
+/**
+ * A screen or other component that is left out of the first download. A browser fetches it once the
+ * first screen is up, so that it opens at once and offline; `ahead: false` waits until it is shown.
+ */
+export function lazyPart<Props extends object>(
+  importPart: () => Promise<ComponentType<Props>>,
+  { ahead = true } = {},
+): ComponentType<Props> {
+  const part = lazyValue(importPart);
+  if (ahead) loadAhead(part.load);
+  return function LazyPart(props: Props): ReactElement {
+    const query = part.use();
+    const { data: Part } = query;
+    if (Part) return <Part {...props} />;
+    return query.isFetching ? <Spinner /> : <NotLoaded query={query} />;
+  };
+}
