@@ -3,6 +3,14 @@ import { Refusal, slotTaken } from '@resource-booking/domain/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { TooManyAttempts } from '#server/core/attempts';
 import { DatabaseUnavailable } from '#server/core/database';
+import { isDiskFull } from '#server/core/disk-full';
+import type { Settings } from '#server/core/settings';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    settings: Settings;
+  }
+}
 
 type Failure = Error & { statusCode?: number; code?: string; constraint?: string };
 
@@ -13,8 +21,15 @@ export const unreadable = (): Refusal =>
     'This request could not be read. Send a valid address, and JSON as application/json.',
   );
 
-function refusalFor(error: Failure): Refusal {
+function refusalFor(error: Failure, settings: Settings): Refusal {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseUnavailable && isDiskFull(error, settings)) {
+    return new Refusal(
+      503,
+      'disk_full',
+      "The disk of the server's database is full. Ask whoever runs the server to free some space.",
+    );
+  }
   if (error instanceof DatabaseUnavailable) {
     return new Refusal(503, 'unavailable', 'The server cannot reach its database. Try again in a moment.');
   }
@@ -27,7 +42,7 @@ function refusalFor(error: Failure): Refusal {
 }
 
 export function answerWithRefusal(error: Failure, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = refusalFor(error);
+  const refusal = refusalFor(error, request.server.settings);
   if (refusal.status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, refusal.code);
   if (refusal instanceof TooManyAttempts) void reply.header('retry-after', refusal.retryAfterSeconds);
   void reply.code(refusal.status).send(refusal.body);
