@@ -73,9 +73,7 @@ try {
   run('git', ['clone', '--quiet', inProject(), clone], scratch);
   const tarball = join(clone, run('npm', ['pack', '--silent'], clone));
   const web = join(clone, 'dist', 'web');
-  const webFiles = ['_expo', 'assets']
-    .flatMap((name) => filesIn(join(web, name), /\.(br|gz)$/))
-    .map((file) => relative(web, file));
+  const webFiles = filesIn(join(web, 'assets'), /\.(br|gz)$/).map((file) => relative(web, file));
 
   await checkInstall(tarball, join(scratch, 'from tarball'), webFiles);
   await checkInstall(`git+${pathToFileURL(clone).href}`, join(scratch, 'from git'), webFiles);

@@ -70,6 +70,7 @@ export const test = base.extend<
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: ZONE,
+        serviceWorkers: 'block',
         ...options,
       });
       contexts.push(context);

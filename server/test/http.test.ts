@@ -6,10 +6,10 @@ import { afterAll, expect, test } from 'vitest';
 import { testServer } from './support/test-server';
 
 const webDir = await mkdtemp(join(tmpdir(), 'booking-web-'));
-await mkdir(join(webDir, '_expo'));
+await mkdir(join(webDir, 'assets'));
 await writeFile(join(webDir, 'index.html'), '<p>App</p>');
-await writeFile(join(webDir, '_expo', 'app-1234.js'), 'plain');
-await writeFile(join(webDir, '_expo', 'app-1234.js.gz'), gzipSync('compressed'));
+await writeFile(join(webDir, 'assets', 'app-1234.js'), 'plain');
+await writeFile(join(webDir, 'assets', 'app-1234.js.gz'), gzipSync('compressed'));
 afterAll(() => rm(webDir, { recursive: true }));
 
 const { api } = await testServer({}, { webDir });
@@ -29,10 +29,10 @@ test.each(['/', '/app', '/app/reset?token=secret'])(
 );
 
 test('hashed files are served compressed and kept for a year, and a missing one is not kept', async () => {
-  const response = await fetch(`${api.url}/_expo/app-1234.js`);
+  const response = await fetch(`${api.url}/assets/app-1234.js`);
   expect(await response.text()).toBe('compressed');
   expect(response.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
-  const missing = await api.get('/_expo/app-0000.js');
+  const missing = await api.get('/assets/app-0000.js');
   expect([missing.status, missing.headers.get('cache-control')]).toEqual([404, 'no-store']);
 });
 

@@ -21,7 +21,12 @@ function chainOf(certificate: DetailedPeerCertificate): string {
 
 async function tlsEnvironment(client: pg.Client, folder: string): Promise<Environment> {
   if (!client.ssl) return { PGSSLMODE: 'prefer' };
-  const { rejectUnauthorized = true, checkServerIdentity, cert, key } = client.ssl as ConnectionOptions;
+  const {
+    rejectUnauthorized = true,
+    checkServerIdentity,
+    cert,
+    key,
+  } = client.ssl as unknown as ConnectionOptions;
   // A file that is named but missing also keeps those in ~/.postgresql out of it.
   const file = async (name: string, content: unknown): Promise<string> => {
     if (content) await writeFile(join(folder, name), String(content), { mode: 0o600 });
