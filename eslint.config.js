@@ -42,7 +42,9 @@ const layers = [
   { target: 'server/src', from: 'app', message: 'The server imports nothing of the app.' },
   { target: 'app/src/features', from: 'app/src/navigation', message: 'Navigation is above the features.' },
   {
-    target: ['components', 'core', 'store', 'hooks', 'constants'].map((layer) => `app/src/${layer}`),
+    target: ['components', 'core', 'store', 'hooks', 'constants', 'delivery'].map(
+      (layer) => `app/src/${layer}`,
+    ),
     from: ['app/src/features', 'app/src/navigation'],
     message: 'Shared layers know no feature and no navigator.',
   },

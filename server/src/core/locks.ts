@@ -9,6 +9,8 @@ import { recordKey, requireNotWithdrawn } from './write-keys';
 export interface Locks {
   /** Shared to book, move or cancel. Exclusive to change what those depend on: catalogue, rules, members. */
   organisation?: { id: string; mode: 'shared' | 'exclusive' };
+  /** In place of `organisation`: each is locked exclusively, in order of id. */
+  organisations?: string[];
   userId: string;
   /** The user must still have this role in the locked organisation. */
   asRole?: Role;
@@ -44,6 +46,11 @@ async function takeLocks(query: Query, locks: Locks): Promise<void> {
   if (asRole && (user.orgId !== organisation?.id || user.role !== asRole)) throw noOrganisation();
 }
 
+const lockEach = (query: Query, orgIds: string[]): Promise<unknown> =>
+  query('SELECT take_locks(id, true, NULL, NULL, NULL, NULL, false) FROM unnest($1::uuid[]) id', [
+    orgIds.toSorted(),
+  ]);
+
 /**
  * Runs `work` in a transaction that holds these locks. Its first statements travel with them.
  * If `work` returns, the write counts as landed, so it throws to have done nothing.
@@ -55,7 +62,11 @@ export const withLocks = <Result>(
 ): Promise<Result> =>
   inWriteLane(locks.organisation?.id ?? locks.orgId ?? locks.userId, () =>
     database.transaction(async (query) => {
-      const locked = Promise.all([takeLocks(query, locks), requireNotWithdrawn(query, locks)]);
+      const locked = Promise.all([
+        locks.organisations && lockEach(query, locks.organisations),
+        takeLocks(query, locks),
+        requireNotWithdrawn(query, locks),
+      ]);
       const queryOnceLocked: Query = <Row>(...statement: Parameters<Query>): Promise<Row[]> =>
         Promise.all([locked, query<Row>(...statement)]).then(([, rows]) => rows);
       const [, result] = await Promise.all([locked, work(queryOnceLocked)]);

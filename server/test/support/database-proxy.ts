@@ -42,8 +42,10 @@ export async function databaseProxy(databaseUrl: string) {
     },
     /** Leaves the listening connections open, and lets nothing through them. */
     silenceListeners() {
-      for (const { near, far, sent } of links)
-        if (sent.includes('LISTEN')) (near.unpipe(far), far.unpipe(near));
+      for (const { near, far } of [...links].filter(({ sent }) => sent.includes('LISTEN'))) {
+        near.unpipe(far);
+        far.unpipe(near);
+      }
     },
   };
 }
