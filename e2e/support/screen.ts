@@ -35,7 +35,8 @@ export async function enterCredentials(
   await button(page, action).click();
 }
 
-export async function joinWithCode(page: Page, code: string) {
+export async function joinWithCode(page: Page, code: string, role = 'Consumer') {
+  await radio(page, role).click();
   await field(page, 'Organisation code').fill(code);
   await button(page, 'Join').click();
 }

@@ -17,7 +17,7 @@ export interface RequestParts {
 /** Calls one route of the contract as the signed-in user. It rejects with a CallFailure. */
 export type Call = <E extends Endpoint>(
   endpoint: E,
-  request: RequestOf<E> & RequestParts,
+  request: Omit<RequestOf<E>, 'headers'> & RequestParts,
 ) => Promise<ReplyOf<E>>;
 
 export const sendAs = (

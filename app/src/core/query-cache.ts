@@ -1,6 +1,8 @@
 import type { Page } from '@resource-booking/domain/endpoint';
 import type { Stale } from '@resource-booking/domain/live.contract';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { refusalOf } from './call-failure';
+import { refreshMe } from './refresh-me';
 
 /** A query's key starts with the live topic that makes it stale. */
 export type Topic = Exclude<Stale['topic'], 'me'>;
@@ -27,7 +29,13 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const MEMBERSHIP_REFUSALS: unknown[] = ['wrong_role', 'no_organisation'];
+
 export const queryCache = new QueryClient({
+  // The user may have lost their place in the organisation while no event could say so.
+  queryCache: new QueryCache({
+    onError: (error) => MEMBERSHIP_REFUSALS.includes(refusalOf(error)?.code) && void refreshMe(),
+  }),
   defaultOptions: {
     queries: { gcTime: Infinity, retry: false },
     // A write fails when offline. It is never queued.

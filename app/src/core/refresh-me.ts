@@ -1,4 +1,5 @@
-import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
+import { accountEndpoints, type Me } from '@resource-booking/domain/accounts.contract';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useAccount } from '@/store/account.store';
 import { callApi } from './http-client';
 
@@ -13,5 +14,11 @@ export async function refreshMe(): Promise<void> {
   // An overtaken reply would put the user back where they just were.
   if (!me || turn < lastApplied) return;
   lastApplied = turn;
-  useAccount.setState({ me });
+  useAccount.setState((account) => ({ me: replaceEqualDeep(account.me, me) }));
+}
+
+/** Takes what a write's reply says of the profile. A read that was sent before it no longer counts. */
+export function patchMe(changes: Partial<Me>): void {
+  lastApplied = ++lastAsked;
+  useAccount.setState(({ me }) => ({ me: me && { ...me, ...changes } }));
 }

@@ -10,14 +10,14 @@ import { useWrites } from '@/store/writes.store';
 import { startCrashReports } from './crash-reports';
 import { connectLive, live } from './live-connection';
 import { emptyOutbox, useOutbox } from './outbox';
-import { queryCache } from './query-cache';
+import { fetchAgain, queryCache } from './query-cache';
 import { refreshMe } from './refresh-me';
 import { startStoredCache } from './stored-cache';
 import { probeServer, quietForMs } from './transport';
 import { resumeWrites } from './writes';
 
 const PROBE_MS = 2000;
-const LONGEST_QUIET_MS = 20_000;
+const LONGEST_QUIET_MS = 15_000;
 
 /** Starts the live connection afresh, without waiting out its back-off, and reads the profile. */
 function resume(): void {
@@ -31,7 +31,11 @@ function resume(): void {
 async function watchServer(): Promise<void> {
   const { hasNetwork, outage } = useReach.getState();
   const isQuiet = useAccount.getState().token && quietForMs() > LONGEST_QUIET_MS;
-  if (hasNetwork && focusManager.isFocused() && (outage || isQuiet)) await probeServer();
+  if (hasNetwork && focusManager.isFocused() && (outage || isQuiet)) {
+    // Without the live connection, only asking keeps the screen current.
+    if (!outage && !live.connected) void Promise.all([refreshMe(), fetchAgain()]);
+    await probeServer();
+  }
   setTimeout(watchServer, PROBE_MS);
 }
 
@@ -43,6 +47,7 @@ function followReach(): void {
   // React Query's own listener knows nothing of phones, or of a server that is away.
   onlineManager.setEventListener(() => undefined);
   useReach.subscribe((reach, before) => {
+    if (reach.outage && reach.hasNetwork && !before.hasNetwork) void probeServer();
     if (isOffline(reach) === isOffline(before)) return;
     // A fetch that hangs would hold up the one that recovery starts.
     if (isOffline(reach) && reach.outage) void queryCache.cancelQueries({ fetchStatus: 'fetching' });

@@ -12,6 +12,9 @@ const PROBE_TIMEOUT_MS = 8000;
 // These come from a proxy whose server is away.
 const GATEWAY_STATUSES = [502, 503, 504];
 
+// The server's own failures after which a write has certainly not happened.
+const NOTHING_DONE = ['busy', 'disk_full'];
+
 const http = create({
   baseURL: SERVER_ADDRESS,
   validateStatus: null,
@@ -34,7 +37,7 @@ function failureOf({ status, headers, data }: AxiosResponse): CallFailure | unde
     return new CallFailure(status === 511 ? 'intercepted' : 'fault');
   }
   if (code === 'unavailable') return new CallFailure('database');
-  return new CallFailure(status < 500 || code === 'busy' ? data : 'fault');
+  return new CallFailure(status < 500 || NOTHING_DONE.includes(code) ? data : 'fault');
 }
 
 async function send(request: AxiosRequestConfig, timeout: number): Promise<Exchange> {

@@ -57,7 +57,7 @@ export function useEditForm<
   // What a refused save read. The list that gave `saved` may lag behind it.
   const [fetched, setFetched] = useState<Item>();
   const [isAsking, setAsking] = useState(false);
-  const latest = saved && fetched && !(saved.version >= fetched.version) ? fetched : saved;
+  const latest = saved && fetched && fetched.version > saved.version ? fetched : saved;
   const theirs = valuesOf(latest);
   const [basedOn, setBasedOn] = useState(latest);
 
@@ -65,12 +65,10 @@ export function useEditForm<
     ...options,
     values: theirs,
     async send(input, call) {
-      // A list stored by version 1.0.0 has no versions, and 0 never overwrites an edit.
-      const record = basedOn && { id: basedOn.id, version: basedOn.version ?? 0 };
       try {
-        return await send(input, call, record);
+        return await send(input, call, basedOn);
       } catch (error) {
-        if (record && refusalOf(error)?.code === CHANGED) await read(record.id).then(ask, () => undefined);
+        if (basedOn && refusalOf(error)?.code === CHANGED) await read(basedOn.id).then(ask, () => undefined);
         throw error;
       }
     },

@@ -17,11 +17,11 @@ export function useNow(): number {
   return now + useClock((clock) => clock.aheadMs);
 }
 
-/** Today on the organisation's wall clock, or on the device's if it is too old to know that zone. */
-export function useToday(): string {
+/** The organisation's zone, or the device's if it is too old to know that one. */
+export function useZone(): string {
   const { timeZone } = useMembership().organisation;
-  return localDateAt(
-    useMemo(() => knownZone(timeZone) ?? deviceZone(), [timeZone]),
-    useNow(),
-  );
+  return useMemo(() => knownZone(timeZone) ?? deviceZone(), [timeZone]);
 }
+
+/** Today on the organisation's wall clock. */
+export const useToday = (): string => localDateAt(useZone(), useNow());

@@ -7,6 +7,7 @@ import { callApi, type Call } from '@/core/http-client';
 import { randomId } from '@/core/random-id';
 import { failedText, resultOf, sendWrite, unknownText, type Ending } from '@/core/writes';
 import { isOffline, useReach } from '@/store/reach.store';
+import { shieldLastTap } from '@/store/tap-guard.store';
 import { toast } from '@/store/toast.store';
 import { closeWrite, useFormsInFront, useWrites, type WriteWording } from '@/store/writes.store';
 
@@ -93,6 +94,7 @@ export function useWriter<Input = void, Reply = unknown>(
   const conclude = useLatestCallback(
     (ending: Ending<Reply>, input: Input, failed?: string, next?: () => void) => {
       isSending.current = false;
+      shieldLastTap();
       if (!isMounted.current) return;
       if (ending.as === 'refused') {
         setProgress({ refusal: ending.refusal, problem: ending.refusal.message });
@@ -135,6 +137,7 @@ export function useWriter<Input = void, Reply = unknown>(
     run(input, next) {
       if (isSending.current || useWrites.getState().open.some((write) => write.name === name)) return;
       isSending.current = true;
+      shieldLastTap();
       setProgress({ isSending: true });
       const wording = typeof options.wording === 'function' ? options.wording(input) : options.wording;
       void (wording ? runNoted(input, wording, next) : runPublic(input, next));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapGuard } from '@/components/base/tap-guard';
 import { TouchRoot } from '@/components/base/touch-root';
 import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { ToastHost } from '@/components/feedback/toast-host';
@@ -28,20 +29,22 @@ export function AppFrame(): ReactElement {
   const isWide = useWidthClaims(({ count }) => count > 0);
   const { top } = useSafeAreaInsets();
   return (
-    <TouchRoot style={styles.window}>
-      <KeyboardAvoidingView
-        role="main"
-        behavior="padding"
-        style={[styles.column, isWide && styles.wide, { paddingTop: top }]}
-      >
-        <OfflineBanner />
-        <WriteResults />
-        {/* Measures the insets again, since the keyboard may already cover the lower one. */}
-        <SafeAreaProvider>
-          <RootNavigator />
-          <ToastHost />
-        </SafeAreaProvider>
-      </KeyboardAvoidingView>
-    </TouchRoot>
+    <TapGuard>
+      <TouchRoot style={styles.window}>
+        <KeyboardAvoidingView
+          role="main"
+          behavior="padding"
+          style={[styles.column, isWide && styles.wide, { paddingTop: top }]}
+        >
+          <OfflineBanner />
+          <WriteResults />
+          {/* Measures the insets again, since the keyboard may already cover the lower one. */}
+          <SafeAreaProvider>
+            <RootNavigator />
+            <ToastHost />
+          </SafeAreaProvider>
+        </KeyboardAvoidingView>
+      </TouchRoot>
+    </TapGuard>
   );
 }

@@ -37,6 +37,10 @@ export function stageOf({ me, isFounding }: AccountState): Stage {
   return me.role === 'manager' ? 'Manager' : 'Consumer';
 }
 
+/** Changes when the open screens belong to an organisation that the user is no longer in. */
+export const screensKeyOf = (account: AccountState): string | undefined =>
+  stageOf(account) === 'Joining' ? undefined : account.me?.organisation?.id;
+
 /** For screens that are mounted only while someone is signed in. */
 export function useMe(): Me {
   const me = useAccount((state) => state.me);

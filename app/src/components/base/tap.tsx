@@ -8,10 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { SIZE } from '@/constants/theme';
+import { shieldLastTap } from '@/store/tap-guard.store';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
+  /** A button that is meant to be tapped in quick succession, such as an arrow. */
+  repeats?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -29,19 +32,19 @@ const spacePresses = (onPress: () => void): object => ({
   },
 });
 
-/** Whatever can be tapped: big enough for a thumb, and dimmed while pressed. */
-export function Tap({ style, disabled, onPress, ...rest }: TapProps): ReactElement {
+/** Whatever can be tapped: big enough for a thumb, and dimmed while pressed. A button takes a double tap as one. */
+export function Tap({ style, disabled, onPress, repeats, ...rest }: TapProps): ReactElement {
+  const isButton = (rest.role ?? 'button') === 'button';
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (isButton && !repeats) shieldLastTap();
+        onPress();
+      }}
       style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled, style]}
-      {...(Platform.OS === 'web' &&
-        rest.role &&
-        rest.role !== 'button' &&
-        !disabled &&
-        spacePresses(onPress))}
+      {...(Platform.OS === 'web' && !isButton && !disabled && spacePresses(onPress))}
       {...rest}
     />
   );

@@ -17,6 +17,8 @@ interface CardListProps<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** Leaves no gap between the items. */
+  flush?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -31,6 +33,7 @@ export function CardList<Item extends { id: string }>({
   card,
   empty,
   header,
+  flush,
 }: CardListProps<Item>): ReactElement {
   const [isPulled, setPulled] = useState(false);
   const [endSeenAt, setEndSeenAt] = useState<number | null>(null);
@@ -46,7 +49,7 @@ export function CardList<Item extends { id: string }>({
     <FlashList
       data={query.data}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={styles.item}>{card(item)}</View>}
+      renderItem={({ item }) => <View style={!flush && styles.item}>{card(item)}</View>}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       // A new first row must come into view, not slide in above it.

@@ -4,7 +4,7 @@ import { ROUND, SIZE, SPACE, type Colour } from '@/constants/theme';
 import { paletteStyles, usePalette } from '@/hooks/use-palette';
 import { useIsOffline } from '@/store/reach.store';
 import { Icon, type IconName } from '@/components/base/icon';
-import { Tap } from '@/components/base/tap';
+import { Tap, type TapProps } from '@/components/base/tap';
 import { Txt } from '@/components/base/txt';
 
 const INK = {
@@ -72,7 +72,8 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-type RoundButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'look' | 'writes'> & { icon: IconName };
+type RoundButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'look' | 'writes'> &
+  Pick<TapProps, 'repeats' | 'disabled'> & { icon: IconName };
 
 export function RoundButton({
   label,
@@ -80,6 +81,8 @@ export function RoundButton({
   icon,
   look = 'quiet',
   writes,
+  repeats,
+  disabled,
 }: RoundButtonProps): ReactElement {
   const styles = useStyles();
   const offline = useIsOffline();
@@ -87,7 +90,8 @@ export function RoundButton({
     <Tap
       aria-label={label}
       onPress={onPress}
-      disabled={writes && offline}
+      repeats={repeats}
+      disabled={disabled || (writes && offline)}
       style={[styles.round, styles[look]]}
     >
       <Icon name={icon} colour={INK[look]} size={22} />

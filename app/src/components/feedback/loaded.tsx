@@ -18,6 +18,7 @@ import { Txt } from '@/components/base/txt';
 export type Fetched<Data> = Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'> & {
   data: Data | null | undefined;
   refetch: () => Promise<unknown>;
+  isPlaceholderData?: boolean;
 };
 
 const styles = StyleSheet.create({
@@ -97,7 +98,10 @@ export function Loaded<Data>({
   query: Fetched<Data>;
   children: (data: Data) => ReactNode;
 }): ReactElement {
-  if (query.data === undefined || query.data === null) return <NotLoaded query={query} />;
+  const offline = useIsOffline();
+  // A placeholder is another query's data, which may stand in only while its own is on the way.
+  const isStandIn = offline && query.isPlaceholderData;
+  if (query.data === undefined || query.data === null || isStandIn) return <NotLoaded query={query} />;
   return (
     <>
       <Staleness query={query} />

@@ -7,6 +7,7 @@ import { paletteStyles } from '@/hooks/use-palette';
 import { clearToast, useToast } from '@/store/toast.store';
 import { Icon } from '@/components/base/icon';
 import { Row } from '@/components/base/layout';
+import { SpringIn } from '@/components/base/spring-in';
 import { Txt } from '@/components/base/txt';
 
 const SHOWN_MS = 5000;
@@ -37,12 +38,14 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={[styles.host, { bottom: bottom + ABOVE_DOCK }]}>
       {message && (
-        <Row style={styles.toast}>
-          <Icon name={message.kind === 'done' ? 'checkmark-circle' : 'alert-circle'} colour="onInverse" />
-          <Txt as="strong" colour="onInverse">
-            {message.text}
-          </Txt>
-        </Row>
+        <SpringIn key={message.text} style={styles.toast}>
+          <Row>
+            <Icon name={message.kind === 'done' ? 'checkmark-circle' : 'alert-circle'} colour="onInverse" />
+            <Txt as="strong" colour="onInverse">
+              {message.text}
+            </Txt>
+          </Row>
+        </SpringIn>
       )}
     </View>
   );

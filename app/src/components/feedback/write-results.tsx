@@ -1,19 +1,33 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
 import { unknownText } from '@/core/writes';
-import { dismissResult, useFormsInFront, useWrites } from '@/store/writes.store';
+import { dismissResult, useFormsInFront, useWrites, type OpenWrite } from '@/store/writes.store';
 import { Strip } from './strip';
 
-/** The writes whose forms are out of view: those still unknown, and results until the user dismisses them. */
+const SLOW_MS = 1000;
+
+function Unfinished({ write }: { write: OpenWrite }): ReactElement | null {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!write.isUnknown && !isSlow) return null;
+  return (
+    <Strip icon="time-outline" tone="amber" text={write.isUnknown ? unknownText(write) : `${write.doing}…`} />
+  );
+}
+
+/** The writes whose forms are out of view: those that have not ended, and results until the user dismisses them. */
 export function WriteResults(): ReactElement {
   const { open, results } = useWrites();
   const { names } = useFormsInFront();
   return (
     <>
       {open
-        .filter(({ isUnknown, name }) => isUnknown && !names.includes(name))
+        .filter(({ name }) => !names.includes(name))
         .map((write) => (
-          <Strip key={write.key} icon="time-outline" tone="amber" text={unknownText(write)} />
+          <Unfinished key={write.key} write={write} />
         ))}
       {results.map(({ key, kind, text }) => (
         <Strip

@@ -1,8 +1,8 @@
-import { foldForSearch } from '@resource-booking/domain/search-fold';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { useSearchFold } from '@/hooks/use-search-fold';
 import { Chip, type Choice } from '@/components/controls/chip';
 import { PickerOpener } from './field';
 import { Icon } from '@/components/base/icon';
@@ -12,7 +12,10 @@ import { Tap } from '@/components/base/tap';
 import { SearchBox } from './text-box';
 import { Txt } from '@/components/base/txt';
 
-const MOST_CHIPS = 8;
+export const MOST_CHIPS = 8;
+const MOST_CHIPS_ON_A_LINE = 12;
+// How much stays in view before the chosen chip.
+const LEAD_IN = 96;
 
 export interface ChoicePickerProps {
   label: string;
@@ -34,7 +37,7 @@ const styles = StyleSheet.create({
   bleed: { marginHorizontal: -SPACE.l, flexGrow: 0 },
 });
 
-function SearchSheet({
+export function SearchSheet({
   label,
   choices,
   value,
@@ -42,8 +45,9 @@ function SearchSheet({
   onClose,
 }: ChoicePickerProps & { onClose: () => void }): ReactElement {
   const [search, setSearch] = useState('');
-  const wanted = foldForSearch(search.replace(/_/g, ' '));
-  const matches = choices.filter((choice) => foldForSearch(choice.label).includes(wanted));
+  const fold = useSearchFold();
+  const wanted = fold(search.replace(/_/g, ' '));
+  const matches = choices.filter((choice) => fold(choice.label).includes(wanted));
   return (
     <Sheet tall title={label} onClose={onClose}>
       <Column fill gap="s" style={styles.list}>
@@ -74,22 +78,15 @@ function SearchSheet({
   );
 }
 
-/** One of several: chips while they are few, a searchable sheet when they are many. */
-export function ChoicePicker(props: ChoicePickerProps): ReactElement {
-  const { label, choices, value, onChange, oneLine } = props;
-  const [isOpen, setOpen] = useState(false);
-
-  if (choices.length > MOST_CHIPS) {
-    const text = choices.find((choice) => choice.value === value)?.label ?? 'Choose';
-    return (
-      <>
-        <PickerOpener label={label} text={text} icon="chevron-down" onPress={() => setOpen(true)} />
-        {isOpen && <SearchSheet {...props} onClose={() => setOpen(false)} />}
-      </>
-    );
-  }
-
-  const chips = (
+function Chips({
+  label,
+  choices,
+  value,
+  onChange,
+  oneLine,
+  onPlaced,
+}: ChoicePickerProps & { onPlaced?: (value: string, x: number) => void }): ReactElement {
+  return (
     <Row wrap={!oneLine} role="radiogroup" aria-label={label}>
       {choices.map((choice) => (
         <Chip
@@ -98,20 +95,53 @@ export function ChoicePicker(props: ChoicePickerProps): ReactElement {
           oneLine={oneLine}
           checked={choice.value === value}
           onPress={() => onChange(choice.value)}
+          onLayout={onPlaced && (({ nativeEvent }) => onPlaced(choice.value, nativeEvent.layout.x))}
         />
       ))}
     </Row>
   );
-  return oneLine ? (
+}
+
+/** Scrolls to a chip that was chosen from outside. One that was tapped stays under the finger. */
+function ChipLine({ onChange, ...props }: ChoicePickerProps): ReactElement {
+  const line = useRef<ScrollView>(null);
+  const [places, setPlaces] = useState<Record<string, number>>({});
+  const tapped = useRef<string>(undefined);
+  const { value } = props;
+  const place = value === undefined ? undefined : places[value];
+  useEffect(() => {
+    if (place === undefined || value === tapped.current) return;
+    tapped.current = undefined;
+    line.current?.scrollTo({ x: Math.max(0, place - LEAD_IN), animated: false });
+  }, [place, value]);
+  return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.bleed}
       contentContainerStyle={styles.list}
     >
-      {chips}
+      <Chips
+        {...props}
+        onChange={(next) => onChange((tapped.current = next))}
+        onPlaced={(chip, x) => setPlaces((known) => ({ ...known, [chip]: x }))}
+      />
     </ScrollView>
-  ) : (
-    chips
+  );
+}
+
+/** One of several: chips while they are few, a searchable sheet when they are many. */
+export function ChoicePicker(props: ChoicePickerProps): ReactElement {
+  const { label, choices, value, oneLine } = props;
+  const [isOpen, setOpen] = useState(false);
+  if (oneLine && choices.length <= MOST_CHIPS_ON_A_LINE) return <ChipLine {...props} />;
+  if (choices.length <= MOST_CHIPS) return <Chips {...props} />;
+  const text = choices.find((choice) => choice.value === value)?.label ?? 'Choose';
+  return (
+    <>
+      <PickerOpener label={label} text={text} icon="chevron-down" onPress={() => setOpen(true)} />
+      {isOpen && <SearchSheet {...props} onClose={() => setOpen(false)} />}
+    </>
   );
 }

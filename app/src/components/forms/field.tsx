@@ -72,9 +72,7 @@ export function PickerOpener({ label, text, icon, onPress, disabled }: OpenerPro
   const styles = useFieldStyles();
   return (
     <Tap aria-label={`${label}: ${text}`} onPress={onPress} disabled={disabled} style={styles.box}>
-      <Txt numberOfLines={2} style={styles.value}>
-        {text}
-      </Txt>
+      <Txt style={styles.value}>{text}</Txt>
       <Icon name={icon} colour="muted" size={18} />
     </Tap>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROUND, SIZE, SPACE } from '@/constants/theme';
@@ -7,6 +7,9 @@ import { Button, RoundButton, type ButtonProps } from '@/components/controls/but
 import { WriteStatus } from '@/components/feedback/write-status';
 import type { WriteState } from '@/hooks/use-writer';
 import { Row } from '@/components/base/layout';
+import { SpringIn } from '@/components/base/spring-in';
+import { TapGuard } from '@/components/base/tap-guard';
+import { shieldLastTap } from '@/store/tap-guard.store';
 import { Txt } from '@/components/base/txt';
 
 interface SheetProps {
@@ -17,8 +20,16 @@ interface SheetProps {
   tall?: boolean;
 }
 
+const SLIDE = 360;
+
 const useStyles = paletteStyles((palette) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    overflow: 'hidden',
+    backgroundColor: palette.scrim,
+  },
   sheet: {
     width: '100%',
     maxWidth: SIZE.column,
@@ -44,7 +55,7 @@ function SheetBody({ title, onClose, children, tall }: SheetProps): ReactElement
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+      <SpringIn from={SLIDE} style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
         <Row style={styles.head}>
           <Txt as="section" level={2}>
             {title}
@@ -58,24 +69,30 @@ function SheetBody({ title, onClose, children, tall }: SheetProps): ReactElement
             {children}
           </ScrollView>
         )}
-      </View>
+      </SpringIn>
     </KeyboardAvoidingView>
   );
 }
 
 /** A bottom sheet. It is open while it is mounted. */
 export function Sheet(props: SheetProps): ReactElement {
+  // Opening, closing and turning to another question each put something new under the finger.
+  useLayoutEffect(() => {
+    shieldLastTap();
+    return shieldLastTap;
+  }, [props.title]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
       <SafeAreaProvider>
-        <SheetBody {...props} />
+        <TapGuard>
+          <SheetBody {...props} />
+        </TapGuard>
       </SafeAreaProvider>
     </Modal>
   );
