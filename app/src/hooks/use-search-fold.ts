@@ -1,17 +1,9 @@
-import { useEffect, useState } from 'react';
+import { lazyValue } from '@/delivery/lazy';
 
-type Fold = (text: string) => string;
+const folding = lazyValue(() => import('@resource-booking/domain/search-fold'));
 
-const ignoringCase: Fold = (text) => text.trim().toUpperCase();
+const ignoringCase = (text: string): string => text.trim().toUpperCase();
 
 /** Folds text as the server's search does. Its tables are large, so until they have loaded it only ignores case. */
-export function useSearchFold(): Fold {
-  const [fold, setFold] = useState(() => ignoringCase);
-  useEffect(() => {
-    import('@resource-booking/domain/search-fold').then(
-      ({ foldForSearch }) => setFold(() => foldForSearch),
-      () => undefined,
-    );
-  }, []);
-  return fold;
-}
+export const useSearchFold = (): ((text: string) => string) =>
+  folding.use().data?.foldForSearch ?? ignoringCase;
