@@ -71,6 +71,7 @@ export const test = base.extend<
         locale: 'en-GB',
         timezoneId: ZONE,
         serviceWorkers: 'block',
+        reducedMotion: 'reduce',
         ...options,
       });
       contexts.push(context);
