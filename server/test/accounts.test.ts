@@ -156,3 +156,53 @@ test('a starting server sweeps out expired tokens and keeps the others', async (
     expect(left).toEqual([{ user_id: fresh.id }]);
   }
 });
+
+test('reading a link names its address and changes nothing, and a used one says that it is done', async () => {
+  const { email } = await signUp(api);
+  await ok(api.post('/auth/forgot', { email }));
+  for (const purpose of ['verify', 'reset']) {
+    const [token] = await mailedTokens(email, purpose);
+    const before = await dump();
+    expect(await ok(api.post('/auth/link', { purpose, token }))).toEqual({ email, done: false });
+    expect(await dump()).toBe(before);
+    await ok(api.post(`/auth/${purpose}`, { token, password: 'a new password' }));
+    expect(await ok(api.post('/auth/link', { purpose, token }))).toEqual({ email, done: true });
+    clock.now += purpose === 'reset' ? HOUR : 0;
+  }
+  const [token] = await mailedTokens(email, 'reset');
+  expect(outcome(await api.post('/auth/link', { purpose: 'reset', token }))).toBe('422 bad_token');
+});
+
+test('asking for a reset again with the same key sends nothing more', async () => {
+  const { email } = await signUp(api);
+  await Promise.all(['first', 'first', 'second'].map((key) => ok(api.post('/auth/forgot', { email, key }))));
+  expect(await mailedTokens(email, 'reset')).toHaveLength(2);
+  expect(await ok(api.get('/auth/mail'))).toEqual({ sends: false });
+});
+
+test.each([
+  ['k@xn--bcherei-n2a.example', 'K@BÜCHEREI.example', 'k@bücherei.example'],
+  ['k@faß.example', 'k@xn--fa-hia.example', 'k@faß.example'],
+  ['k@ΟΔΟΣ-1.example', 'k@οδοσ-1.example', 'k@οδοσ-1.example'],
+  ['k@xn--ls8h.example', 'k@XN--LS8H.example', 'k@xn--ls8h.example'],
+])('%s and %s are one address, kept as %s', async (registered, other, stored) => {
+  const user = await signUp(api, registered);
+  const typed = { email: other, password: PASSWORD };
+  expect(user.email).toBe(stored);
+  expect(outcome(await api.post('/auth/register', typed))).toBe('422 email_taken');
+  expect((await ok(api.post('/auth/login', typed))).me.id).toBe(user.id);
+  await ok(api.post('/auth/forgot', { email: other }));
+  expect(await mailedTokens(stored, 'reset')).toHaveLength(1);
+});
+
+test('an address never becomes one at another domain', async () => {
+  const emails = ['j@strasse.example', 'j@straße.example', 'j@xn--strasse-.example', 'j@xn--zz.example'];
+  for (const email of emails) expect((await signUp(api, email)).email).toBe(email);
+});
+
+test('PUBLIC_URL is refused with a path or a query, and the reason is given', () => {
+  for (const PUBLIC_URL of ['https://example.org/booking', 'https://example.org/?club=1'])
+    expect(() => readSettings({ PUBLIC_URL })).toThrow(/^PUBLIC_URL must end after the host.*blank page\.$/);
+  expect(() => readSettings({ PUBLIC_URL: 'example.org' })).toThrow('must be an http');
+  expect(readSettings({ PUBLIC_URL: 'https://Example.org:443/' }).publicUrl).toBe('https://Example.org:443');
+});

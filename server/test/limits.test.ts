@@ -3,11 +3,7 @@ import { allPages, ok, outcome, type Answer } from './support/api-client';
 import { openClub, PASSWORD, signUp } from './support/club';
 import { testServer } from './support/test-server';
 
-const { api, clock, sql, databaseUrl, mailTo } = await testServer({
-  RATE_LIMIT: 'on',
-  TRUST_PROXY: 'loopback',
-});
-const second = await testServer({ RATE_LIMIT: 'on' }, { databaseUrl });
+const { api, clock, sql, mailTo } = await testServer({ RATE_LIMIT: 'on' });
 
 // Documentation addresses, named in a header only.
 const from = (address: string) => ({ 'x-forwarded-for': address });
@@ -42,10 +38,18 @@ describe('guessing', () => {
     expect(outcome(await signIn())).toBe('200');
   });
 
-  test('counts are shared by servers, and an untrusted header does not change the address', async () => {
-    const guess = { email: 'nobody@example.com', password: 'guess' };
-    await repeat(10, () => api.post('/auth/login', guess));
-    expect((await second.api.post('/auth/login', guess, from('192.0.2.3'))).status).toBe(429);
+  describe('with a second server that trusts no proxy', async () => {
+    const first = await testServer({ RATE_LIMIT: 'on' });
+    const second = await testServer(
+      { RATE_LIMIT: 'on', TRUST_PROXY: 'off' },
+      { databaseUrl: first.databaseUrl },
+    );
+
+    test('counts are shared, and an untrusted header does not change the address', async () => {
+      const guess = { email: 'nobody@example.com', password: 'guess' };
+      await repeat(10, () => first.api.post('/auth/login', guess));
+      expect((await second.api.post('/auth/login', guess, from('192.0.2.3'))).status).toBe(429);
+    });
   });
 
   test('an account gets ten guesses at a code, and an address 1,000', async () => {
