@@ -1,5 +1,7 @@
-import { freshEmail } from './support/club';
+import { apiClient, ok } from '../server/test/support/api-client';
+import { freshEmail, PASSWORD, register } from './support/club';
 import { expect, test } from './support/fixtures';
+import { dropNextReply, onNextCall } from './support/network';
 import {
   alert,
   answer,
@@ -10,66 +12,151 @@ import {
   heading,
   text,
   toast,
+  toggle,
 } from './support/screen';
+import type { Site } from './support/site';
 
-test('Register shows its errors at the field', async ({ open, club }) => {
+async function mailedLink(site: Site, email: string, kind: 'verify' | 'reset', count = 1) {
+  await expect.poll(() => site.mailedLinks(email, kind)).toHaveLength(count);
+  return site.mailedLinks(email, kind).at(-1)!;
+}
+
+test('Register shows its errors at the field, keeps the domain, and ends known when a call is lost', async ({
+  open,
+  club,
+  site,
+}) => {
   const page = await open(null, '/app/register');
   await enterCredentials(page, 'Register', 'maya', 'short');
   await expect(page.getByRole('alert')).toHaveText([/Enter an email/, /at least 8 characters/]);
   await enterCredentials(page, 'Register', club.manager.email);
   await expect(field(page, 'Email')).toHaveAttribute('aria-invalid', 'true');
-  await enterCredentials(page, 'Register', freshEmail());
+
+  const email = freshEmail().replace('example.com', 'faß.example');
+  await onNextCall(page, 'POST', /auth\/register/, (route) => route.abort());
+  await enterCredentials(page, 'Register', email);
+  await expect(alert(page, 'Creating your account may have gone through')).toBeVisible();
+  await expect(alert(page, 'Creating your account did not go through')).toBeVisible();
+  await dropNextReply(page, 'POST', /auth\/register/);
+  await button(page, 'Register').click();
   await expect(heading(page, 'Choose your role.')).toBeVisible();
-});
 
-test('an email is verified through a resent link, which works once', async ({ open, club, site }) => {
-  const ada = await club.join('Ada');
-  await expect.poll(() => site.mailedLinks(ada.email, 'verify')).toHaveLength(1);
-  const page = await open(ada, '/app/settings');
+  await expect(text(page, `${email} is not verified yet`)).toBeVisible();
+  await mailedLink(site, email, 'verify');
   await button(page, 'Resend').click();
-  await expect(toast(page)).toContainText('Verification email sent');
-  await expect.poll(() => site.mailedLinks(ada.email, 'verify')).toHaveLength(2);
-  const link = site.mailedLinks(ada.email, 'verify')[1]!;
-
-  const elsewhere = await open(null, link);
-  await expect(heading(elsewhere, 'Your email is verified.')).toBeVisible();
-  await expect(text(page, 'not verified')).toBeHidden();
-
-  await page.goto(link);
-  await expect(alert(page, /link/)).toBeVisible();
+  await expect(toast(page)).toContainText('A new link is on its way');
+  await page.goto(await mailedLink(site, email, 'verify', 2));
+  await expect(heading(page, 'Your email is verified.')).toBeVisible();
   await button(page, 'Continue').click();
-  await expectConsumerHome(page);
+  await expect(heading(page, 'Choose your role.')).toBeVisible();
+  await expect(text(page, 'not verified')).toBeHidden();
 });
 
-test('a password is reset through the mailed link, which signs out every device', async ({
+test('elsewhere, a verification link waits for a tap, and a used one is no error', async ({ open, site }) => {
+  const ada = await register(site, 'Ada');
+  const page = await open(null, await mailedLink(site, ada.email, 'verify'));
+  await expect(text(page, `An account was registered for ${ada.email}`)).toBeVisible();
+  expect((await ok(ada.api.get('/me'))).emailVerified).toBe(false);
+
+  await dropNextReply(page, 'POST', /auth\/verify/);
+  await button(page, 'Verify email').click();
+  await expect(heading(page, 'Your email is verified.')).toBeVisible();
+  expect((await ok(ada.api.get('/me'))).emailVerified).toBe(true);
+  await page.reload();
+  await expect(heading(page, 'Your email is verified.')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await button(page, 'Sign in').click();
+  await expect(field(page, 'Email')).toHaveValue(ada.email);
+  await field(page, 'Email').fill(ada.email.toUpperCase());
+  await button(page, 'Forgot password?').click();
+  await expect(field(page, 'Email')).toHaveValue(ada.email.toUpperCase());
+  await dropNextReply(page, 'POST', /auth\/forgot/);
+  await button(page, 'Send reset link').click();
+  await expect(text(page, `If ${ada.email} has an account, a reset link is on its way`)).toBeVisible();
+  await mailedLink(site, ada.email, 'reset');
+});
+
+test("a reset link names its address and leads to its sign-in, on someone else's device too", async ({
   open,
   club,
   site,
 }) => {
   const ada = await club.join('Ada');
-  const page = await open(null, '/app/sign-in');
-  await button(page, 'Forgot password?').click();
+  const page = await open(club.manager, '/app/reset?token=expired');
+  await expect(heading(page, 'This link no longer works.')).toBeVisible();
   await field(page, 'Email').fill(ada.email);
   await button(page, 'Send reset link').click();
-  await expect.poll(() => site.mailedLinks(ada.email, 'reset')).toHaveLength(1);
 
-  const signedIn = await open(ada, site.mailedLinks(ada.email, 'reset')[0]);
-  await field(signedIn, 'Password').fill('a new password');
-  await button(signedIn, 'Save password').click();
-  await button(signedIn, 'Continue').click();
+  await page.goto(await mailedLink(site, ada.email, 'reset'));
+  await expect(text(page, `For ${ada.email}`)).toBeVisible();
+  await field(page, 'Password').fill('a new password');
+  await dropNextReply(page, 'POST', /auth\/reset/);
+  await button(page, 'Save password').click();
+  await expect(text(page, `${ada.email} was signed out on every device`)).toBeVisible();
+  await expect(text(page, `still signed in as ${club.manager.email}`)).toBeVisible();
+  await button(page, 'Switch account').click();
 
-  await enterCredentials(signedIn, 'Sign in', ada.email);
-  await expect(alert(signedIn, /email or password/i)).toBeVisible();
-  await enterCredentials(signedIn, 'Sign in', ada.email, 'a new password');
-  await expectConsumerHome(signedIn);
+  await expect(field(page, 'Email')).toHaveValue(ada.email);
+  await enterCredentials(page, 'Sign in', ada.email);
+  await expect(alert(page, /email or password/i)).toBeVisible();
+  await dropNextReply(page, 'POST', /auth\/login/);
+  await enterCredentials(page, 'Sign in', ada.email, 'a new password');
+  await expect(alert(page, 'The server cannot be reached')).toBeVisible();
+  await button(page, 'Sign in').click();
+  await expectConsumerHome(page);
+
+  await ok(apiClient(site.url).post('/auth/forgot', { email: ada.email }));
+  await page.goto(await mailedLink(site, ada.email, 'reset', 2));
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Save password').click();
+  await button(page, 'Sign in').click();
+  await expect(field(page, 'Email')).toHaveValue(ada.email);
 });
 
-test('the display name is changed in Settings', async ({ open, club }) => {
-  const page = await open(await club.join('Ada'), '/app/settings');
+test('an unverified consumer is told once, and Settings keeps the name and the switch, and signs out offline', async ({
+  open,
+  club,
+}) => {
+  const ada = await club.join('Ada');
+  const me = () => ok(ada.api.get('/me'));
+  const page = await open(ada);
+  await expect(text(page, 'Until you verify your email')).toBeVisible();
+  await button(page, 'Got it').click();
+  await expect(text(page, 'Until you verify your email')).toBeHidden();
+  await expect.poll(me).toMatchObject({ emailHintSeen: true });
+
+  await button(page, 'Settings').click();
+  await toggle(page, 'Email me about changes').click();
+  await expect(toggle(page, 'Email me about changes')).not.toBeChecked();
   await button(page, /Display name/).click();
   await field(page, 'Name').fill('Ada L.');
   await answer(page, 'Save').click();
   await expect(text(page, 'Ada L.')).toBeVisible();
+  expect(await me()).toMatchObject({ displayName: 'Ada L.', actionEmails: false });
+
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect(text(page, 'Ada L.')).toBeHidden();
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await ada.api.get('/me')).status).toBe(401);
+});
+
+test('a server without mail says so, and promises no email', async ({ open, club }) => {
+  const page = await open(await club.join('Ada'), '/app/settings', {
+    prepare: (page) =>
+      page.route(/auth\/mail/, async (route) =>
+        route.fulfill({ response: await route.fetch(), json: { sends: false } }),
+      ),
+  });
+  await expect(text(page, /not verified yet. This server sends no email. Ask whoever runs it/)).toBeVisible();
+  await expect(toggle(page, 'Email me about changes')).toBeHidden();
+  await button(page, 'Sign out').click();
+  await button(page, 'Forgot password?').click();
+  await field(page, 'Email').fill(club.manager.email);
+  await button(page, 'Make a reset link').click();
+  await expect(text(page, 'the server has made a reset link')).toBeVisible();
+  await expect(text(page, 'This server sends no email')).toBeVisible();
 });
 
 test('a browser is asked for push permission once, on a tap, and a refusal leaves a hint', async ({

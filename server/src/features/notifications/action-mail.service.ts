@@ -38,15 +38,16 @@ function actionLetter(
   const lines = bookings
     .toSorted((one, other) => one.startsAt.localeCompare(other.startsAt))
     .map((booking) => noticeBody(booking, before));
-  const reason = bookings[0]?.cancellation?.reason;
+  const isRemoved = userId === removedId;
+  // A removal is its own reason.
+  const reason = isRemoved ? null : bookings[0]?.cancellation?.reason;
   const details = [
     lines.join('\n'),
     ...(reason ? [`Reason: ${reason}`] : []),
     `Times are in ${timeZone} time.`,
   ];
 
-  if (userId !== removedId)
-    return letterTo(reader, `${name} ${deed}`, [`A manager of ${name} ${deed}.`, ...details]);
+  if (!isRemoved) return letterTo(reader, `${name} ${deed}`, [`A manager of ${name} ${deed}.`, ...details]);
   const removal = `A manager removed you from ${name}`;
   const paragraphs = lines.length > 0 ? [`${removal}, and ${deed}.`, ...details] : [`${removal}.`];
   return letterTo(reader, `You were removed from ${name}`, paragraphs);
