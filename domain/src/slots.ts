@@ -1,6 +1,6 @@
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { Rule } from './availability.contract';
-import { minutesOf, shiftDate, timeOf } from './calendar';
+import { isoInstant, minutesOf, shiftDate, timeOf } from './calendar';
 import type { Capability } from './catalogue.contract';
 import { BOOKING_WINDOW_DAYS } from './limits';
 import type { Slot } from './schedule.contract';
@@ -46,13 +46,16 @@ function firstStart(dayStart: number, startMinute: number | null): number {
   return dayStart + ((startMinute - (dayStart % minutesInHour) + minutesInHour) % minutesInHour);
 }
 
+/** For each minute at which some rule starts a slot, the latest end of such a rule. Reused, as making one is slow. */
+const closesAt = new Uint16Array(minutesInDay);
+
 /** The slot generator: every slot that these rules give on a day, in order, whether or not it can be booked. */
 export function generateSlots(rules: readonly RuleWindow[], timing: Timing, day: ZonedDay): Span[] {
   const duration = timing.durationMin * millisecondsInMinute;
   const step = timing.startMinute === null ? timing.durationMin : minutesInHour;
 
-  // For each minute at which some rule starts a slot, the latest end of such a rule.
-  const closesAt = new Uint16Array(minutesInDay);
+  closesAt.fill(0);
+  const starts: number[] = [];
   for (const rule of rules) {
     if (!appliesOn(rule, day)) continue;
     const dayEnd = minutesOf(rule.dayEnd);
@@ -61,16 +64,16 @@ export function generateSlots(rules: readonly RuleWindow[], timing: Timing, day:
       minute < dayEnd;
       minute += step
     ) {
-      closesAt[minute] = Math.max(closesAt[minute] ?? 0, dayEnd);
+      const closes = closesAt[minute] ?? 0;
+      if (closes === 0) starts.push(minute);
+      if (closes < dayEnd) closesAt[minute] = dayEnd;
     }
   }
 
   const slots: Span[] = [];
-  for (let minute = 0; minute < minutesInDay; minute++) {
-    const dayEnd = closesAt[minute];
-    if (!dayEnd) continue;
+  for (const minute of starts.sort((a, b) => a - b)) {
     const start = day.instantOf(minute);
-    if (start !== null && start + duration <= day.boundaryOf(dayEnd))
+    if (start !== null && start + duration <= day.boundaryOf(closesAt[minute] ?? 0))
       slots.push({ start, end: start + duration });
   }
   return slots;
@@ -95,8 +98,8 @@ export function joinSpans(spans: readonly Span[]): Span[] {
 
 /** A span both as instants and on the organisation's wall clock. */
 export const describeSpan = (day: ZonedDay, { start, end }: Span): Slot => ({
-  startsAt: new Date(start).toISOString(),
-  endsAt: new Date(end).toISOString(),
+  startsAt: isoInstant(start),
+  endsAt: isoInstant(end),
   localDate: day.date,
   localStart: timeOf(day.minuteAt(start)),
   localEnd: timeOf(day.minuteAt(end)),

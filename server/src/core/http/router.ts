@@ -5,8 +5,8 @@ import { writeHeaders } from '@resource-booking/domain/writes.contract';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { requireAccess, type Caller, type FindCaller, type Member } from '#server/core/caller';
-import { inReadLane, readTogether } from '#server/core/lanes';
 import type { Created } from '#server/core/write-keys';
+import { answerRead } from './reading';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -138,11 +138,8 @@ export function guardRoutes(app: FastifyInstance, findCaller: FindCaller): Route
 
         // Writes wait in the lane of the organisation that they lock.
         if (!caller || !onlyReads) return reply.send(await handle(call));
-        const owner = caller.orgId ?? caller.userId;
-        const read = (): ReturnType<typeof handle> => handle(call);
-        return reply.send(
-          await (sameForAll?.(call) ? readTogether(owner, request.url, read) : inReadLane(owner, read)),
-        );
+        const asker = { owner: caller.orgId ?? caller.userId, shared: sameForAll?.(call) ?? false };
+        return answerRead(reply, asker, () => handle(call));
       },
     });
 }
