@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { datesFrom, daysBetween, isoWeekday } from './calendar';
 import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
-import { dateField, endTimeField, idField, timeField, versionField, wholeNumberField } from './fields';
+import { dateField, endTimeField, idField, timeField, versionField } from './fields';
 import { LIMITS } from './limits';
+import { checkWindow, weekdaysField } from './wall-window';
 import { writeHeaders } from './writes.contract';
 
 const kindField = z.enum(['recurring', 'one_off'], { error: 'Choose recurring or one-off.' });
@@ -22,7 +22,6 @@ const ruleSchema = z.object({
 export type Rule = z.output<typeof ruleSchema>;
 
 const NO_CAPABILITY = 'Choose at least one capability.';
-const NO_WEEKDAY = 'Choose at least one weekday.';
 
 const ruleFields = z.object({
   resourceId: idField,
@@ -32,10 +31,7 @@ const ruleFields = z.object({
     .overwrite((ids) => [...new Set(ids)])
     .min(1, NO_CAPABILITY)
     .max(LIMITS.capabilitiesPerRule, `A rule can link at most ${LIMITS.capabilitiesPerRule} capabilities.`),
-  weekdays: z
-    .array(wholeNumberField(1, 7, 'Weekdays run from 1 (Monday) to 7 (Sunday).'), { error: NO_WEEKDAY })
-    .overwrite((days) => [...new Set(days)].sort())
-    .min(1, NO_WEEKDAY),
+  weekdays: weekdaysField,
   dayStart: timeField,
   dayEnd: endTimeField,
   validFrom: dateField.nullable(),
@@ -48,20 +44,14 @@ export const ruleInputSchema = ruleFields
     validFrom: ruleFields.shape.validFrom.default(null),
     validTo: ruleFields.shape.validTo.default(null),
   })
-  .superRefine(({ kind, weekdays, dayStart, dayEnd, validFrom, validTo }, context) => {
+  .superRefine((rule, context) => {
     if (context.issues.length > 0) return;
-    const refuse = (field: string, message: string): void =>
-      context.addIssue({ code: 'custom', path: [field], message });
-
-    if (dayEnd <= dayStart) refuse('dayEnd', 'The end must be after the start, on the same day.');
-    if (kind === 'one_off' && !validFrom) refuse('validFrom', 'A one-off needs a first date.');
-    if (kind === 'one_off' && !validTo) refuse('validTo', 'A one-off needs a last date.');
-    if (!validFrom || !validTo) return;
-    if (validTo < validFrom) return refuse('validTo', 'The last date cannot be before the first.');
-    const firstWeek = datesFrom(validFrom, Math.min(7, daysBetween(validFrom, validTo) + 1));
-    if (!firstWeek.some((date) => weekdays.includes(isoWeekday(date)))) {
-      refuse('weekdays', 'These dates hold none of the chosen weekdays.');
-    }
+    checkWindow(rule, context);
+    if (rule.kind !== 'one_off') return;
+    if (!rule.validFrom)
+      context.addIssue({ code: 'custom', path: ['validFrom'], message: 'A one-off needs a first date.' });
+    if (!rule.validTo)
+      context.addIssue({ code: 'custom', path: ['validTo'], message: 'A one-off needs a last date.' });
   });
 export type RuleInput = z.output<typeof ruleInputSchema>;
 

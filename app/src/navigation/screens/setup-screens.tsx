@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ManagerRoutes } from '@/core/route-types';
 import { AvailabilityScreen } from '@/features/availability/screens/availability.screen';
+import { CopyHoursScreen } from '@/features/availability/screens/copy-hours.screen';
 import { RuleEditScreen } from '@/features/availability/screens/rule-edit.screen';
 import { CapabilityEditScreen } from '@/features/catalogue/screens/capability-edit.screen';
 import { ResourceEditScreen } from '@/features/catalogue/screens/resource-edit.screen';
@@ -29,5 +30,6 @@ export const setupScreens = (
     </Screen>
     <Screen name="Availability" getComponent={() => AvailabilityScreen} />
     <Screen name="RuleEdit" getComponent={() => RuleEditScreen} />
+    <Screen name="CopyHours" getComponent={() => CopyHoursScreen} />
   </>
 );

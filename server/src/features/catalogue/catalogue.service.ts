@@ -46,6 +46,7 @@ const LIMITED = {
   resourcesPerOrganisation: ['An organisation', 'resources'],
   capabilitiesPerOrganisation: ['An organisation', 'capabilities'],
   rulesPerOrganisation: ['An organisation', 'rules'],
+  closuresPerOrganisation: ['An organisation', 'closures that have not ended'],
   rulesPerResource: ['A resource', 'rules'],
 } as const;
 

@@ -1,88 +1,63 @@
 import type { RuleInput } from '@resource-booking/domain/availability.contract';
-import type { ReactElement } from 'react';
-import { Button, RoundButton } from '@/components/controls/button';
+import { useState, type ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { Column } from '@/components/base/layout';
 import { EitherOr } from '@/components/controls/chip';
-import { LabelledField } from '@/components/forms/field';
-import { Column, Row } from '@/components/base/layout';
-import { MomentPicker } from '@/components/forms/moment-picker';
 import { useToday } from '@/hooks/use-now';
-import type { RulePartProps } from '../lib/rule-draft';
-import { EVERY_DAY, KIND_NAMES } from '../lib/rule-text';
+import { isSingleDay, KIND_NAMES } from '../lib/rule-text';
+import { DateField } from './date-field';
+
+type Dates = Pick<RuleInput, 'validFrom' | 'validTo'>;
+
+interface RulePeriodProps {
+  value: Dates & Pick<RuleInput, 'kind'>;
+  onChange: (changes: Partial<RuleInput>) => void;
+  errors: FieldErrors<Dates>;
+}
 
 const KINDS = (['recurring', 'one_off'] as const).map((value) => ({ value, label: KIND_NAMES[value] }));
 
-interface BoundProps {
-  label: string;
-  value: string | null;
-  /** Where the picker starts. */
-  suggested: string;
-  isOptional: boolean;
-  error: string | undefined;
-  onChange: (date: string | null) => void;
-}
-
-function Bound({ label, value, suggested, isOptional, error, onChange }: BoundProps): ReactElement {
-  const name = label.toLowerCase();
-  if (!value)
-    return (
-      <Button
-        compact
-        look="quiet"
-        icon="calendar-outline"
-        label={`Set a ${name}`}
-        onPress={() => onChange(suggested)}
-      />
-    );
-  return (
-    <LabelledField label={label} error={error}>
-      <Row>
-        <Column fill>
-          <MomentPicker label={label} mode="date" value={value} onChange={onChange} />
-        </Column>
-        {isOptional && (
-          <RoundButton icon="close" label={`Remove the ${name}`} onPress={() => onChange(null)} />
-        )}
-      </Row>
-    </LabelledField>
-  );
-}
-
 /** Recurring or one-off, and the dates between which the rule holds. */
-export function RulePeriod({ rule, errors, change }: RulePartProps): ReactElement {
+export function RulePeriod({ value, onChange, errors }: RulePeriodProps): ReactElement {
+  const { kind, validFrom, validTo } = value;
   const today = useToday();
-  const isOptional = rule.kind === 'recurring';
+  const isOptional = kind === 'recurring';
+  // A one-off needs both dates. Those filled in for it go again with it, unless the user has changed them.
+  const [filling, setFilling] = useState<{ before: Dates; after: Dates }>();
 
-  const changeKind = (kind: RuleInput['kind']): void => {
-    if (kind === rule.kind) return;
-    const day = rule.validFrom ?? today;
-    if (kind === 'one_off')
-      change({ kind, validFrom: day, validTo: rule.validTo ?? day, weekdays: EVERY_DAY });
-    else change({ kind, validFrom: null, validTo: null });
+  const changeKind = (next: RuleInput['kind']): void => {
+    if (next === kind) return;
+    if (next === 'recurring') {
+      const isUntouched = filling?.after.validFrom === validFrom && filling.after.validTo === validTo;
+      return onChange({ kind: next, ...(isUntouched && filling.before) });
+    }
+    const first = validFrom ?? (validTo && validTo < today ? validTo : today);
+    const after = { validFrom: first, validTo: validTo ?? first };
+    setFilling({ before: { validFrom, validTo }, after });
+    onChange({ kind: next, ...after });
   };
   // A single day stays a single day when it is moved.
-  const changeFirst = (validFrom: string | null): void =>
-    change(
-      !isOptional && rule.validTo === rule.validFrom ? { validFrom, validTo: validFrom } : { validFrom },
-    );
+  const changeFirst = (date: string | null): void =>
+    onChange(!isOptional && isSingleDay(value) ? { validFrom: date, validTo: date } : { validFrom: date });
 
   return (
     <Column gap="m">
-      <EitherOr label="Type" choices={KINDS} value={rule.kind} onChange={changeKind} />
-      <Bound
+      <EitherOr label="Type" choices={KINDS} value={kind} onChange={changeKind} />
+      <DateField
         label="First date"
-        value={rule.validFrom}
+        value={validFrom}
         suggested={today}
         isOptional={isOptional}
         error={errors.validFrom?.message}
         onChange={changeFirst}
       />
-      <Bound
+      <DateField
         label="Last date"
-        value={rule.validTo}
-        suggested={rule.validFrom ?? today}
+        value={validTo}
+        suggested={validFrom ?? today}
         isOptional={isOptional}
         error={errors.validTo?.message}
-        onChange={(validTo) => change({ validTo })}
+        onChange={(date) => onChange({ validTo: date })}
       />
     </Column>
   );

@@ -1,61 +1,97 @@
-import { ruleInputSchema, type RuleInput } from '@resource-booking/domain/availability.contract';
-import { type RulePreview } from '@resource-booking/domain/schedule.contract';
+import type { RuleInput } from '@resource-booking/domain/availability.contract';
 import type { Capability } from '@resource-booking/domain/catalogue.contract';
-import type { ReactElement } from 'react';
-import { Callout } from '@/components/feedback/callout';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column } from '@/components/base/layout';
-import { Loaded } from '@/components/feedback/loaded';
-import { RowGroup } from '@/components/content/row-group';
 import { Txt } from '@/components/base/txt';
-import { countOf, shortDate } from '@/core/wording';
+import { Card } from '@/components/content/card';
+import { Callout } from '@/components/feedback/callout';
+import { Loaded } from '@/components/feedback/loaded';
+import { ChoicePicker } from '@/components/forms/choice-picker';
+import { SPACE } from '@/constants/theme';
+import { countOf, hoursText, shortDate } from '@/core/wording';
+import { linkedCapabilities } from '@/features/catalogue/lib/capability-text';
+import { useToday } from '@/hooks/use-now';
+import { useIsOffline } from '@/store/reach.store';
 import { useRulePreview } from '../api/rules.api';
+import { ruleDraftSchema } from '../lib/rule-draft';
+import { chartDays, fullestDay, type ChartDay } from '../lib/week-chart';
+import { WeekChart } from './week-chart';
 
-const MOST_TIMES = 24;
+// It keeps the week's height while the next one loads, so that the form does not jump.
+const styles = StyleSheet.create({ card: { gap: SPACE.m, minHeight: 416, justifyContent: 'center' } });
 
-interface PreviewProps {
-  rule: RuleInput;
-  capabilities: readonly Capability[];
-}
-
-function startsText(slots: RulePreview['items']): string {
-  const starts = slots.map((slot) => slot.localStart);
-  if (starts.length <= MOST_TIMES) return starts.join(', ');
-  return `${starts.slice(0, 4).join(', ')} … ${starts.at(-1)} (${countOf(starts.length, 'slot')})`;
-}
-
-function PreviewDays({ rule, capabilities }: PreviewProps): ReactElement {
+function DayTimes({ day: { date, slots, closed }, name }: { day: ChartDay; name: string }): ReactElement {
   return (
-    <Loaded query={useRulePreview(rule)}>
-      {({ items, reason }) =>
-        items.length === 0 ? (
-          <Callout tone="amber" text={reason} />
-        ) : (
-          <RowGroup>
-            {[...new Set(items.map((slot) => slot.localDate))].map((date) => (
-              <Column key={date} gap="xxs">
-                <Txt as="strong">{shortDate(date)}</Txt>
-                {capabilities.map(({ id, name }) => {
-                  const slots = items.filter((slot) => slot.localDate === date && slot.capabilityId === id);
-                  return (
-                    slots.length > 0 && (
-                      <Txt key={id} as="small" colour="soft">
-                        {name}: {startsText(slots)}
-                      </Txt>
-                    )
-                  );
-                })}
-              </Column>
-            ))}
-          </RowGroup>
-        )
-      }
-    </Loaded>
+    <Column gap="xxs">
+      <Txt as="strong">
+        {shortDate(date)} · {slots.length > 0 ? countOf(slots.length, 'slot') : 'no slots'}
+      </Txt>
+      {slots.length > 0 && (
+        <Txt as="small" colour="soft">
+          {name}: {slots.map(({ localStart }) => localStart).join(', ')}
+        </Txt>
+      )}
+      {closed.map((time) => (
+        <Txt key={time.closureId} as="small" colour="amber">
+          Closed {hoursText(time)}: {time.reason}
+        </Txt>
+      ))}
+    </Column>
   );
 }
 
+function Week({ rule, capability }: { rule: RuleInput; capability: Capability }): ReactElement {
+  const today = useToday();
+  const [date, setDate] = useState<string>();
+  // One capability's week is always a single page.
+  const preview = useRulePreview({ ...rule, capabilityIds: [capability.id] });
+  return (
+    <Card style={styles.card}>
+      <Loaded query={preview}>
+        {(week) => {
+          const days = chartDays(week, rule, today);
+          const day = days.find((other) => other.date === date) ?? fullestDay(days);
+          return (
+            <>
+              <Callout tone="amber" text={week.reason} />
+              <WeekChart hours={rule} days={days} chosenDate={day.date} onChoose={setDate} />
+              <DayTimes day={day} name={capability.name} />
+            </>
+          );
+        }}
+      </Loaded>
+    </Card>
+  );
+}
+
+interface WeekPreviewProps {
+  draft: RuleInput;
+  capabilities: readonly Capability[];
+}
+
 /** The slots that the unsaved rule gives in the next week, or why it gives none. */
-export function WeekPreview({ rule, capabilities }: PreviewProps): ReactElement {
-  const { data, error } = ruleInputSchema.safeParse(rule);
-  if (error) return <Callout tone="amber" text={`No preview yet. ${error.issues[0]?.message}`} />;
-  return <PreviewDays rule={data} capabilities={capabilities} />;
+export function WeekPreview({ draft, capabilities }: WeekPreviewProps): ReactElement {
+  const isOffline = useIsOffline();
+  const [chosenId, setChosenId] = useState<string>();
+  const linked = linkedCapabilities(capabilities, draft.capabilityIds);
+  const capability = linked.find(({ id }) => id === chosenId) ?? linked[0];
+  const rule = ruleDraftSchema.safeParse(draft).data;
+
+  if (isOffline) return <Callout tone="accent" text="The preview returns when the server can be reached." />;
+  if (!capability) return <Callout tone="accent" text="Choose a capability to see its slots." />;
+  if (!rule) return <Callout tone="accent" text="Correct the field marked above to see the slots." />;
+  return (
+    <>
+      {linked.length > 1 && (
+        <ChoicePicker
+          label="Capability to preview"
+          choices={linked.map(({ id, name }) => ({ value: id, label: name }))}
+          value={capability.id}
+          onChange={setChosenId}
+        />
+      )}
+      <Week rule={rule} capability={capability} />
+    </>
+  );
 }

@@ -1,35 +1,56 @@
 import {
   catalogueEndpoints as api,
   type Capability,
+  type CapabilityInput,
   type Resource,
+  type ResourceInput,
 } from '@resource-booking/domain/catalogue.contract';
-import type { RequestOf } from '@resource-booking/domain/endpoint';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi, readAllPages } from '@/core/http-client';
-import { catalogueChanged } from '@/core/query-cache';
+import { callApi, readAllPages, type Call } from '@/core/http-client';
+import { queryCache } from '@/core/query-cache';
+import { withInOrder } from '../lib/name-order';
+import { following, patchByResource, type BasedOn } from './catalogue-changes';
+
+const RESOURCES = ['catalogue', 'resources'];
+
+export const readResource = (id: string): Promise<Resource> => callApi(api.readResource, { params: { id } });
+
+export const readCapability = (id: string): Promise<Capability> =>
+  callApi(api.readCapability, { params: { id } });
+
+const putInList = (resource: Resource): void =>
+  void queryCache.setQueryData<Resource[]>(RESOURCES, (list) => list && withInOrder(list, resource));
 
 export const useResources = (): UseQueryResult<Resource[]> =>
   useQuery({
-    queryKey: ['catalogue', 'resources'],
+    queryKey: RESOURCES,
     queryFn: () => readAllPages((query) => callApi(api.listResources, { query })),
+    meta: { about: ['resource', 'rules'], patch: patchByResource((id) => readResource(id).then(putInList)) },
   });
 
 export const useCapabilities = (): UseQueryResult<Capability[]> =>
   useQuery({
     queryKey: ['catalogue', 'capabilities'],
     queryFn: () => readAllPages((query) => callApi(api.listCapabilities, { query })),
+    meta: { about: ['capability'] },
   });
 
-export const saveResource = (id: string | undefined, body: { name: string }): Promise<Resource> =>
-  (id ? callApi(api.editResource, { params: { id }, body }) : callApi(api.createResource, { body })).finally(
-    catalogueChanged,
+export async function saveResource(body: ResourceInput, call: Call, basedOn: BasedOn): Promise<Resource> {
+  const resource = await following(
+    basedOn
+      ? call(api.editResource, { params: { id: basedOn.id }, body: { ...body, version: basedOn.version } })
+      : call(api.createResource, { headers: {}, body }),
+    ({ id }) => ({ topic: 'catalogue', about: 'resource', resourceId: id }),
   );
+  // The next screen looks for a new one in the list.
+  putInList(resource);
+  return resource;
+}
 
-export const saveCapability = (
-  id: string | undefined,
-  body: RequestOf<typeof api.createCapability>['body'],
-): Promise<Capability> =>
-  (id
-    ? callApi(api.editCapability, { params: { id }, body })
-    : callApi(api.createCapability, { body })
-  ).finally(catalogueChanged);
+export const saveCapability = (body: CapabilityInput, call: Call, basedOn: BasedOn): Promise<Capability> =>
+  following(
+    basedOn
+      ? call(api.editCapability, { params: { id: basedOn.id }, body: { ...body, version: basedOn.version } })
+      : call(api.createCapability, { headers: {}, body }),
+    () => ({ topic: 'catalogue', about: 'capability' }),
+  );

@@ -13,5 +13,5 @@ export const linkedCapabilities = (
   ids: readonly string[],
 ): Capability[] => capabilities?.filter(({ id }) => ids.includes(id)) ?? [];
 
-export const namesText = (capabilities: readonly Capability[]): string =>
-  capabilities.map(({ name }) => name).join(', ');
+export const namesText = (items: readonly { name: string }[]): string =>
+  items.map(({ name }) => name).join(', ');

@@ -7,9 +7,10 @@ import { Edited } from '@/components/feedback/loaded';
 import { SubPage } from '@/components/pages/page';
 import { RowGroup } from '@/components/content/row-group';
 import { FormText } from '@/components/forms/text-field';
-import { useFinish } from '@/hooks/use-stack';
-import { useWriteForm } from '@/hooks/use-write-form';
-import { saveCapability, useCapabilities } from '../api/catalogue.api';
+import { useEditForm } from '@/hooks/use-edit-form';
+import { useLeave } from '@/hooks/use-stack';
+import { readCapability, saveCapability, useCapabilities } from '../api/catalogue.api';
+import { NamesakeWarning } from '../components/namesake-warning';
 import { typedNumber } from '../lib/typed-number';
 
 const rules = catalogueEndpoints.createCapability.body.shape;
@@ -19,23 +20,31 @@ const schema = z.object({
   startMinute: typedNumber.pipe(rules.startMinute.unwrap()),
 });
 
-function CapabilityForm({
-  capability,
-  children,
-}: {
-  capability?: Capability;
+interface CapabilityFormProps {
+  capability: Capability | undefined;
+  all: readonly Capability[] | undefined;
   children: ReactNode;
-}): ReactElement {
-  const finish = useFinish('Capability saved');
-  const form = useWriteForm({
+}
+
+function CapabilityForm({ capability, all, children }: CapabilityFormProps): ReactElement {
+  const form = useEditForm({
+    name: 'capability',
     schema,
-    values: {
-      name: capability?.name ?? '',
-      durationMin: String(capability?.durationMin ?? 60),
-      startMinute: String(capability?.startMinute ?? ''),
-    },
-    send: (body) => saveCapability(capability?.id, body),
-    onSaved: finish,
+    wording: ({ name }) => ({ doing: `Saving ${name}`, done: 'Capability saved' }),
+    saved: capability,
+    valuesOf: (saved) => ({
+      name: saved?.name ?? '',
+      durationMin: String(saved?.durationMin ?? 60),
+      startMinute: String(saved?.startMinute ?? ''),
+    }),
+    send: saveCapability,
+    read: readCapability,
+    describe: ({ name, durationMin, startMinute }) => ({
+      Name: name,
+      Duration: `${durationMin} minutes`,
+      'Starts at minute': startMinute || 'Not set',
+    }),
+    onDone: useLeave(),
   });
   return (
     <EditorBody form={form}>
@@ -47,6 +56,7 @@ function CapabilityForm({
           placeholder="Match"
           autoFocus={!capability}
         />
+        <NamesakeWarning kind="capability" all={all} ownId={capability?.id} form={form} />
         <FormText
           control={form.control}
           name="durationMin"
@@ -74,11 +84,12 @@ interface CapabilityEditProps {
 }
 
 export function CapabilityEditScreen({ id, deleteRow }: CapabilityEditProps): ReactElement {
+  const capabilities = useCapabilities();
   return (
     <SubPage title={id ? 'Edit capability' : 'New capability'}>
-      <Edited list={useCapabilities()} id={id}>
+      <Edited list={capabilities} id={id}>
         {(capability) => (
-          <CapabilityForm capability={capability}>
+          <CapabilityForm capability={capability} all={capabilities.data}>
             {capability && <RowGroup>{deleteRow(capability)}</RowGroup>}
           </CapabilityForm>
         )}

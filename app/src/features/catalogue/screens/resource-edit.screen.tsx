@@ -1,35 +1,44 @@
 import { catalogueEndpoints, type Resource } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldPanel } from '@/components/content/card';
-import { EditorBody } from '@/components/forms/editor';
-import { Edited } from '@/components/feedback/loaded';
-import { SubPage } from '@/components/pages/page';
 import { RowGroup, TileRow } from '@/components/content/row-group';
+import { Edited } from '@/components/feedback/loaded';
+import { EditorBody } from '@/components/forms/editor';
 import { FormText } from '@/components/forms/text-field';
+import { SubPage } from '@/components/pages/page';
 import type { ManagerRoutes } from '@/core/route-types';
-import { useFinish, useStack } from '@/hooks/use-stack';
-import { useWriteForm } from '@/hooks/use-write-form';
-import { saveResource, useResources } from '../api/catalogue.api';
+import { useEditForm } from '@/hooks/use-edit-form';
+import { useLeave, useStack } from '@/hooks/use-stack';
+import { readResource, saveResource, useResources } from '../api/catalogue.api';
+import { NamesakeWarning } from '../components/namesake-warning';
+import { ResourcePage } from '../components/resource-page';
 
 interface ResourceEditProps {
   id: string | undefined;
   deleteRow: (resource: Resource) => ReactNode;
 }
 
-function ResourceForm({
-  resource,
-  deleteRow,
-}: { resource?: Resource } & Omit<ResourceEditProps, 'id'>): ReactElement {
+interface ResourceFormProps extends Pick<ResourceEditProps, 'deleteRow'> {
+  resource: Resource | undefined;
+  all: readonly Resource[] | undefined;
+}
+
+function ResourceForm({ resource, all, deleteRow }: ResourceFormProps): ReactElement {
   const stack = useStack<ManagerRoutes>();
-  const finish = useFinish('Resource saved');
-  const form = useWriteForm({
+  const leave = useLeave();
+  const form = useEditForm({
+    name: 'resource',
     schema: catalogueEndpoints.createResource.body,
-    values: { name: resource?.name ?? '' },
-    send: (body) => saveResource(resource?.id, body),
-    onSaved: ({ id }) => {
+    wording: ({ name }) => ({ doing: `Saving ${name}`, done: 'Resource saved' }),
+    saved: resource,
+    valuesOf: (saved) => ({ name: saved?.name ?? '' }),
+    send: saveResource,
+    read: readResource,
+    describe: ({ name }) => ({ Name: name }),
+    onDone({ id }) {
       // A new resource cannot be booked until it has availability, so that comes next.
-      if (!resource && stack.isFocused()) stack.replace('Availability', { resourceId: id });
-      else finish();
+      if (!resource && id && stack.isFocused()) stack.replace('Availability', { resourceId: id });
+      else leave();
     },
   });
   return (
@@ -43,6 +52,7 @@ function ResourceForm({
           autoFocus={!resource}
           onSubmitEditing={form.submit}
         />
+        <NamesakeWarning kind="resource" all={all} ownId={resource?.id} form={form} />
       </FieldPanel>
       {resource && (
         <RowGroup>
@@ -60,11 +70,16 @@ function ResourceForm({
 }
 
 export function ResourceEditScreen({ id, deleteRow }: ResourceEditProps): ReactElement {
+  const resources = useResources();
+  const form = (
+    <Edited list={resources} id={id}>
+      {(resource) => <ResourceForm resource={resource} all={resources.data} deleteRow={deleteRow} />}
+    </Edited>
+  );
+  if (!id) return <SubPage title="New resource">{form}</SubPage>;
   return (
-    <SubPage title={id ? 'Edit resource' : 'New resource'}>
-      <Edited list={useResources()} id={id}>
-        {(resource) => <ResourceForm resource={resource} deleteRow={deleteRow} />}
-      </Edited>
-    </SubPage>
+    <ResourcePage resourceId={id} title="Edit resource">
+      {form}
+    </ResourcePage>
   );
 }

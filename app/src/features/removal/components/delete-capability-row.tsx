@@ -1,27 +1,55 @@
 import type { Capability } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement } from 'react';
 import { DeleteRow } from '@/components/content/delete-row';
-import { WriteSheet } from '@/components/sheets/write-sheet';
-import { useFinish } from '@/hooks/use-stack';
-import { deleteCapability } from '../api/removal.api';
+import { QuestionSheet } from '@/components/sheets/sheet';
+import type { ManagerRoutes } from '@/core/route-types';
+import { useLeave, useStack } from '@/hooks/use-stack';
+import { useWriter } from '@/hooks/use-writer';
+import { deleteCapability } from '../api/catalogue-removal.api';
 
-export function DeleteCapabilityRow({ capability: { id, name } }: { capability: Capability }): ReactElement {
-  const finish = useFinish('Capability deleted');
-  const text =
-    'It is taken off every rule, and a rule with no other capability goes too. Past bookings keep its name.';
+function Confirmation({
+  capability: { id, name },
+  onClose,
+}: {
+  capability: Capability;
+  onClose: () => void;
+}): ReactElement {
+  const stack = useStack<ManagerRoutes>();
+  const leave = useLeave();
+  const write = useWriter({
+    name: 'capability',
+    wording: { doing: `Deleting ${name}`, done: 'Capability deleted' },
+    send: (_: void, call) => deleteCapability(id, call),
+    onDone() {
+      onClose();
+      leave();
+    },
+  });
+  const showBookings = (): void => {
+    onClose();
+    stack.navigate('UpcomingBookings', { capability: id });
+  };
+  return (
+    <QuestionSheet
+      title={`Delete ${name}?`}
+      text="It is taken off every rule, and a rule with no other capability goes too. Past bookings keep its name."
+      write={write}
+      no="Keep it"
+      yes={
+        write.refusal?.code === 'capability_in_use'
+          ? { label: 'Show bookings', onPress: showBookings }
+          : { label: 'Delete', look: 'danger', onPress: write.run }
+      }
+      onClose={onClose}
+    />
+  );
+}
+
+export function DeleteCapabilityRow({ capability }: { capability: Capability }): ReactElement {
   return (
     <DeleteRow
       title="Delete capability"
-      sheet={(close) => (
-        <WriteSheet
-          title={`Delete ${name}?`}
-          text={text}
-          no="Keep it"
-          yes="Delete"
-          send={() => deleteCapability(id).then(finish)}
-          onClose={close}
-        />
-      )}
+      sheet={(close) => <Confirmation capability={capability} onClose={close} />}
     />
   );
 }

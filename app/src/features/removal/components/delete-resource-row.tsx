@@ -2,10 +2,10 @@ import type { Resource } from '@resource-booking/domain/catalogue.contract';
 import type { ReactElement } from 'react';
 import { DeleteRow } from '@/components/content/delete-row';
 import { NotLoaded } from '@/components/feedback/loaded';
-import { WriteSheet } from '@/components/sheets/write-sheet';
+import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { countOf } from '@/core/wording';
-import { useFinish } from '@/hooks/use-stack';
-import { deleteResource, useFutureBookingCount } from '../api/removal.api';
+import { useLeave } from '@/hooks/use-stack';
+import { deleteResource, useFutureBookingCount } from '../api/catalogue-removal.api';
 
 const lossText = (bookings: number): string =>
   bookings === 0
@@ -19,21 +19,26 @@ function Confirmation({
   resource: Resource;
   onClose: () => void;
 }): ReactElement {
-  const finish = useFinish('Resource deleted');
+  const leave = useLeave();
   const count = useFutureBookingCount(id);
   const isCounted = count.data !== undefined;
   return (
-    <WriteSheet
+    <ConfirmSheet
       title={`Delete ${name}?`}
       text={isCounted ? lossText(count.data) : undefined}
       no="Keep it"
       yes="Delete"
       disabled={!isCounted}
-      send={() => deleteResource(id).then(finish)}
+      write={{
+        name: 'resource',
+        wording: { doing: `Deleting ${name}`, done: 'Resource deleted' },
+        send: (call) => deleteResource(id, call),
+        onDone: leave,
+      }}
       onClose={onClose}
     >
       {!isCounted && <NotLoaded query={count} />}
-    </WriteSheet>
+    </ConfirmSheet>
   );
 }
 
