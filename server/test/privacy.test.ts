@@ -22,25 +22,33 @@ test('nothing that a consumer receives holds the code or anything of another con
   await ok(other.patch('/me', { displayName: 'Distinctive Name' }));
   const theirs = await ok(club.book(other, monday('10:00'), { note: 'Confidential note' }));
   await ok(other.patch(`/bookings/${theirs.id}`, { startsAt: monday('11:00') }));
+  const phoned = await ok(club.book(manager, monday('17:00'), { consumerId: other.id }));
+  await ok(manager.request('DELETE', `/bookings/${phoned.id}`, { reason: 'Confidential reason' }));
   const mine = await ok(club.book(watcher, monday('14:00')));
   const { code } = await ok(manager.post('/orgs/code'));
   await ok(manager.patch('/orgs', { name: 'New Name' }));
   await ok(manager.patch(`/bookings/${mine.id}`, { startsAt: monday('15:00') }));
 
-  const query = `resource=${court.id}&capability=${match.id}&date=${MONDAY}`;
+  const query = `capability=${match.id}&date=${MONDAY}&startsAt=${monday('11:00')}`;
   const idFor = (path: string) =>
-    ({ resources: court.id, capabilities: match.id })[path.split('/')[1]] ?? mine.id;
+    ({ resources: court.id, capabilities: match.id, orgs: other.id })[path.split('/')[1]] ?? mine.id;
   for (const [path, { get }] of Object.entries<any>((await ok(api.get('/openapi.json'))).paths)) {
-    if (get) received.push(await watcher.get(`${path.replace('{id}', idFor(path))}?${query}`));
+    for (const more of get ? [`resource=${court.id}`, 'resource=any', `consumer=${other.id}`] : [])
+      received.push(await watcher.get(`${path.replace('{id}', idFor(path))}?${query}&${more}`));
   }
   received.push(
     await watcher.get('/bookings?when=past'),
     await watcher.get(`/bookings/${theirs.id}`),
     await club.book(watcher, monday('11:00')),
     await watcher.patch(`/bookings/${mine.id}`, { startsAt: monday('11:00') }),
+    await club.book(watcher, monday('11:00'), { resourceId: 'any' }),
+    await club.book(watcher, monday('18:00'), { consumerId: other.id }),
+    await watcher.post('/writes/settle', { key: theirs.id }),
+    await watcher.delete(`/orgs/members/${other.id}`),
     await watcher.post('/orgs/join', { code }),
     await api.post('/auth/login', { email: watcher.email, password: PASSWORD }),
   );
+  await ok(manager.delete(`/orgs/members/${other.id}`));
   await ok(other.delete('/me'));
   await ok(manager.delete(`/resources/${court.id}`));
   await expect.poll(() => live.pushes).toHaveLength(2);
@@ -55,6 +63,7 @@ test('nothing that a consumer receives holds the code or anything of another con
     'Distinctive',
     'Confidential',
     theirs.id,
+    phoned.id,
   ];
   expect(secrets.filter((secret) => text.includes(secret))).toEqual([]);
   expect(text).toContain(mine.id);

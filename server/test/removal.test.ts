@@ -48,7 +48,7 @@ test('a capability goes only when no future booking uses it, and takes its empti
   });
   await ok(manager.delete(`/bookings/${future.id}`));
   await ok(manager.delete(`/capabilities/${match.id}`));
-  expect(await allPages(manager, '/rules')).toEqual([{ ...shared, capabilityIds: [lesson.id] }]);
+  expect(await allPages(manager, '/rules')).toEqual([{ ...shared, capabilityIds: [lesson.id], version: 2 }]);
   expect(await allPages(manager, '/capabilities')).toEqual([lesson]);
   expect(await ok(manager.get(`/bookings/${started.id}`))).toEqual(started);
 });

@@ -5,13 +5,13 @@ import type { Services } from '#server/core/services';
 import {
   announceChanges,
   cancelBookings,
+  NO_CHANGES,
   type BookingChanges,
 } from '#server/features/bookings/booking-changes';
 import { countManagers } from '#server/features/organisations/joining.queries';
 import { announceMembership } from '#server/features/organisations/joining.service';
 import { selectOrganisation } from '#server/features/organisations/organisations.queries';
 import { detach } from './departure.queries';
-import { selectMember } from './members.queries';
 
 export const isLastManager = async (query: Query, { role, orgId }: Member): Promise<boolean> =>
   role === 'manager' && (await countManagers(query, orgId)) === 1;
@@ -27,20 +27,25 @@ function lossText(bookings: number): string {
 export async function endMembership(
   query: Query,
   actor: Member,
-  userId: string,
+  { userId, role }: Pick<Member, 'userId' | 'role'>,
   now: number,
 ): Promise<BookingChanges> {
-  const [{ name }, { futureBookings }] = await Promise.all([
-    selectOrganisation(query, actor),
-    selectMember(query, actor.orgId, userId, now),
-  ]);
-  const [notice, reason] =
+  const { name } = await selectOrganisation(query, actor);
+  const { notice, ...why } =
     actor.userId === userId
-      ? [`You left ${name}.`, 'Left the organisation']
-      : [`A manager removed you from ${name}.`, 'Removed from the organisation'];
-  // First, so that the cancellations put nothing into the inbox that has just been emptied.
-  await detach(query, [userId], notice + lossText(futureBookings));
-  return cancelBookings(query, actor, { futureOfConsumer: userId, reason }, now);
+      ? { notice: `You left ${name}.`, reason: 'Left the organisation' }
+      : {
+          notice: `A manager removed you from ${name}.`,
+          reason: 'Removed from the organisation',
+          removedId: userId,
+        };
+  const { touched, notices } =
+    role === 'consumer'
+      ? await cancelBookings(query, actor, { futureOfConsumer: userId, ...why }, now)
+      : NO_CHANGES;
+  await detach(query, [userId], notice + lossText(touched.length));
+  // Their own notifications went with their inbox, and would open nothing.
+  return { touched, notices: notices.filter((written) => written.userId !== userId) };
 }
 
 /** Call it after the commit. */

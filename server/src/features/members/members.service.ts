@@ -28,7 +28,7 @@ export async function leave(services: Services, member: Member): Promise<void> {
         'You are the last manager. Confirm another one first, or delete your account, which deletes the organisation.';
       throw new Refusal(422, 'last_manager', message);
     }
-    return endMembership(query, member, userId, services.now());
+    return endMembership(query, member, member, services.now());
   });
   await announceDeparture(services, orgId, userId, changes);
 }
@@ -44,9 +44,10 @@ function requireRemovable({ id, displayName, status, isCreator }: MemberProfile,
 export async function removeMember(services: Services, manager: Member, id: string): Promise<void> {
   const { orgId } = manager;
   const changes = await withLocks(services.database, memberLocks(manager, 'exclusive'), async (query) => {
-    requireRemovable(await selectMember(query, orgId, id, services.now()), manager);
+    const member = await selectMember(query, orgId, id, services.now());
+    requireRemovable(member, manager);
     await setRemoved(query, orgId, id, true);
-    return endMembership(query, manager, id, services.now());
+    return endMembership(query, manager, { userId: id, role: member.role }, services.now());
   });
   await announceDeparture(services, orgId, id, changes);
 }

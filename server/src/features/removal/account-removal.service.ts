@@ -8,6 +8,7 @@ import { readMe } from '#server/features/accounts/accounts.queries';
 import { announceChanges, type BookingChanges } from '#server/features/bookings/booking-changes';
 import { detach } from '#server/features/members/departure.queries';
 import { endMembership, isLastManager } from '#server/features/members/departure.service';
+import { queueDeletionMail } from '#server/features/notifications/action-mail.service';
 import {
   deleteOrganisation,
   deleteProfile,
@@ -35,13 +36,14 @@ async function takeLeave(
   const { id: orgId, name, timeZone } = organisation;
   const member = { ...caller, role, orgId, timeZone };
   if (!(await isLastManager(query, member)))
-    return { orgId, changes: await endMembership(query, member, member.userId, now) };
+    return { orgId, changes: await endMembership(query, member, member, now) };
 
   if (!withOrganisation) {
     const message = `You are the last manager of ${name}. Deleting your account also deletes the organisation, with its resources and all its bookings.`;
     throw new Refusal(422, 'last_manager', message);
   }
   const notice = `${name} was deleted by its last manager, and its bookings with it.`;
+  await queueDeletionMail(query, orgId);
   await detach(query, await lockPeopleOf(query, orgId), notice);
   await deleteOrganisation(query, orgId);
   return { orgId };
@@ -70,21 +72,15 @@ export async function removeAccount(
   const { database, live, mailer } = services;
   const { userId } = caller;
   const orgIds = await selectKnownOrganisations(database.query, userId);
+  const locks = { ...accountLocks(caller), organisations: orgIds };
   let farewell: Farewell | undefined;
   try {
-    await withLocks(
-      database,
-      {
-        ...accountLocks(caller),
-        organisation: caller.orgId ? { id: caller.orgId, mode: 'exclusive' } : undefined,
-      },
-      async (query) => {
-        const known = await selectKnownOrganisations(query, userId);
-        if (known.some((id) => !orgIds.includes(id))) throw new JoinedMeanwhile();
-        farewell = await takeLeave(query, caller, withOrganisation, services.now());
-        await deleteProfile(query, userId);
-      },
-    );
+    await withLocks(database, locks, async (query) => {
+      const known = await selectKnownOrganisations(query, userId);
+      if (known.some((id) => !orgIds.includes(id))) throw new JoinedMeanwhile();
+      farewell = await takeLeave(query, caller, withOrganisation, services.now());
+      await deleteProfile(query, userId);
+    });
   } catch (error) {
     if (error instanceof JoinedMeanwhile) return removeAccount(services, caller, withOrganisation);
     throw error;
