@@ -1,23 +1,28 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { MemberRoutes } from '@/core/route-types';
-import { SettingsScreen } from '@/features/accounts/screens/settings.screen';
-import { BookScreen, RescheduleScreen } from '@/features/bookings/screens/book.screen';
-import { BookingDetailScreen } from '@/features/bookings/screens/booking-detail.screen';
-import { PushHint } from '@/features/notifications/components/push-prompts';
-import { NotificationsScreen } from '@/features/notifications/screens/notifications.screen';
-import { DeleteAccountRow } from '@/features/removal/components/delete-account-row';
+import { lazyPart } from '@/delivery/lazy';
 
 const { Screen } = createNativeStackNavigator<MemberRoutes>();
+
+const Book = lazyPart(async () => (await import('@/features/bookings/screens/book.screen')).BookScreen);
+const Reschedule = lazyPart(
+  async () => (await import('@/features/bookings/screens/book.screen')).RescheduleScreen,
+);
+const BookingDetail = lazyPart(
+  async () => (await import('@/features/bookings/screens/booking-detail.screen')).BookingDetailScreen,
+);
+const Notifications = lazyPart(
+  async () => (await import('@/features/notifications/screens/notifications.screen')).NotificationsScreen,
+);
+const Settings = lazyPart(async () => (await import('./member-settings')).MemberSettings);
 
 /** The screens that both roles' navigators hold. */
 export const memberScreens = (
   <>
-    <Screen name="Book" getComponent={() => BookScreen} />
-    <Screen name="BookingDetail" getComponent={() => BookingDetailScreen} />
-    <Screen name="Reschedule" getComponent={() => RescheduleScreen} />
-    <Screen name="Notifications" getComponent={() => NotificationsScreen} />
-    <Screen name="Settings">
-      {() => <SettingsScreen pushHint={<PushHint />} deleteAccount={<DeleteAccountRow />} />}
-    </Screen>
+    <Screen name="Book" component={Book} />
+    <Screen name="BookingDetail" component={BookingDetail} />
+    <Screen name="Reschedule" component={Reschedule} />
+    <Screen name="Notifications" component={Notifications} />
+    <Screen name="Settings" component={Settings} />
   </>
 );

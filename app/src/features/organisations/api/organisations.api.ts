@@ -11,9 +11,10 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { callApi, readAllPages } from '@/core/http-client';
+import { callApi, readAllPages, type Call } from '@/core/http-client';
 import { BY_CURSOR, fetchAgain, queryCache, TRANSIENT } from '@/core/query-cache';
-import { refreshMe } from '@/core/refresh-me';
+import { patchMe, refreshMe } from '@/core/refresh-me';
+import { useAccount } from '@/store/account.store';
 
 const OWN = ['organisation', 'own'];
 
@@ -35,30 +36,47 @@ export const usePublicOrganisations = (q: string): UseInfiniteQueryResult<Public
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 
-export async function createOrganisation(
-  body: RequestOf<typeof api.createOrganisation>['body'],
-): Promise<Organisation> {
-  const organisation = await callApi(api.createOrganisation, { body });
-  await refreshMe();
-  return organisation;
+/** Makes the user its manager on this device, whether or not their profile can be read just now. */
+export function enterAsManager({ id, name, timeZone }: Organisation): void {
+  patchMe({ role: 'manager', organisation: { id, name, timeZone }, notice: null });
 }
 
-export const joinOrganisation = (body: RequestOf<typeof api.joinOrganisation>['body']): Promise<void> =>
-  callApi(api.joinOrganisation, { body }).then(refreshMe);
-
-export const withdrawJoin = (): Promise<void> => callApi(api.withdrawJoin, {}).then(refreshMe);
-
+/** A late reply about an organisation that the user has left since is dropped. */
 function show(organisation: Organisation): void {
+  if (useAccount.getState().me?.organisation?.id !== organisation.id) return;
   queryCache.setQueryData(OWN, organisation);
   void refreshMe();
 }
 
-export const editOrganisation = (body: RequestOf<typeof api.editOrganisation>['body']): Promise<void> =>
-  callApi(api.editOrganisation, { body }).then(show);
+export const createOrganisation = (
+  body: RequestOf<typeof api.createOrganisation>['body'],
+  call: Call,
+): Promise<void> =>
+  call(api.createOrganisation, { body }).then((organisation) => {
+    enterAsManager(organisation);
+    show(organisation);
+  });
 
-export const regenerateCode = (): Promise<void> => callApi(api.regenerateCode, {}).then(show);
+export const joinOrganisation = (
+  body: RequestOf<typeof api.joinOrganisation>['body'],
+  call: Call,
+): Promise<void> => call(api.joinOrganisation, { body }).then(patchMe);
 
-export const answerNewcomer = (id: string, isWelcome: boolean): Promise<void> =>
-  callApi(isWelcome ? api.confirmManager : api.declineManager, { params: { id } }).finally(
+/** A manager may have confirmed the user meanwhile, which only the profile tells. */
+export const withdrawJoin = (call: Call): Promise<void> =>
+  call(api.withdrawJoin, {}).then(() => {
+    patchMe({ waitingFor: null });
+    return refreshMe();
+  });
+
+export const editOrganisation = (
+  body: RequestOf<typeof api.editOrganisation>['body'],
+  call: Call,
+): Promise<void> => call(api.editOrganisation, { body }).then(show);
+
+export const regenerateCode = (call: Call): Promise<void> => call(api.regenerateCode, {}).then(show);
+
+export const answerNewcomer = (id: string, isWelcome: boolean, call: Call): Promise<void> =>
+  call(isWelcome ? api.confirmManager : api.declineManager, { params: { id } }).finally(
     () => void fetchAgain('organisation', 'managers'),
   );

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { Share, StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Column, Row } from '@/components/base/layout';
-import { SERVER_ADDRESS } from '@/core/server-address';
+import { Callout } from '@/components/feedback/callout';
 import { toast } from '@/store/toast.store';
+import { invitationText, NAMESAKE_WARNING } from '../lib/joining-text';
 import { OrganisationCard } from './organisation-card';
 
 const styles = StyleSheet.create({ half: { flex: 1 } });
@@ -23,11 +24,10 @@ async function share(message: string): Promise<void> {
 }
 
 export function CodeCard({
-  organisation: { name, code = '' },
+  organisation: { name, code = '', hasNamesake },
 }: {
   organisation: Organisation;
 }): ReactElement {
-  const invitation = `Join ${name} on Resource Booking with the code ${code}: ${SERVER_ADDRESS}`;
   return (
     <Column gap="s">
       <OrganisationCard name={name} role="manager" code={code} />
@@ -48,9 +48,10 @@ export function CodeCard({
           label="Share"
           spoken="Share code"
           style={styles.half}
-          onPress={() => void share(invitation)}
+          onPress={() => void share(invitationText(name, code))}
         />
       </Row>
+      <Callout tone="amber" text={hasNamesake ? NAMESAKE_WARNING : undefined} />
     </Column>
   );
 }

@@ -2,10 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { DeleteRow } from '@/components/content/delete-row';
 import { QuestionSheet } from '@/components/sheets/sheet';
 import { SwitchRow } from '@/components/controls/switch-row';
-import { refusalOf } from '@/core/call-failure';
-import { useWrite } from '@/hooks/use-write';
+import { useWriter } from '@/hooks/use-writer';
 import { useMe } from '@/store/account.store';
-import { toast } from '@/store/toast.store';
 import { deleteAccount } from '../api/removal.api';
 
 const FOR_EVERYONE = 'Your email, name, password and notifications are erased. This cannot be undone.';
@@ -15,11 +13,17 @@ function Confirmation({ onClose }: { onClose: () => void }): ReactElement {
   const { role, organisation } = useMe();
   const [isLastManager, setLastManager] = useState(false);
   const [isUnderstood, setUnderstood] = useState(false);
-  const deletion = useWrite(deleteAccount, {
-    onSuccess: () => toast('Your account was deleted'),
-    onError: (error) => refusalOf(error)?.code === 'last_manager' && setLastManager(true),
+  const deletion = useWriter({
+    name: 'account',
+    endsAccount: true,
+    send: deleteAccount,
+    wording: { doing: 'Deleting your account', done: 'Your account was deleted' },
+    onRefused({ code }) {
+      if (code === 'last_manager') setLastManager(true);
+    },
   });
-  const problem = refusalOf(deletion.error)?.code === 'last_manager' ? undefined : deletion.error?.message;
+  // That refusal is what the second question says.
+  const write = deletion.refusal?.code === 'last_manager' ? { ...deletion, problem: undefined } : deletion;
   const question = isLastManager
     ? {
         title: `Delete ${organisation?.name} too?`,
@@ -30,13 +34,11 @@ function Confirmation({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <QuestionSheet
       {...question}
-      problem={problem}
+      write={write}
       no="Keep it"
       yes={{
         label: isLastManager ? 'Delete both' : 'Delete',
         look: 'danger',
-        writes: true,
-        busy: deletion.isPending,
         // The second button appears under the first, where a double tap would land.
         disabled: isLastManager && !isUnderstood,
         onPress: () => deletion.run(isLastManager),
@@ -48,6 +50,7 @@ function Confirmation({ onClose }: { onClose: () => void }): ReactElement {
           label="I understand that all bookings are lost"
           value={isUnderstood}
           onChange={setUnderstood}
+          disabled={deletion.isBusy}
         />
       )}
     </QuestionSheet>

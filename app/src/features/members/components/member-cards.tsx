@@ -1,0 +1,66 @@
+import type { MemberProfile } from '@resource-booking/domain/members.contract';
+import type { ReactElement } from 'react';
+import { Icon } from '@/components/base/icon';
+import { Column, Row } from '@/components/base/layout';
+import { Txt } from '@/components/base/txt';
+import { Avatar } from '@/components/content/avatar';
+import { Card } from '@/components/content/card';
+import { Pill } from '@/components/content/pill';
+import type { ManagerRoutes } from '@/core/route-types';
+import { ROLE_NAMES } from '@/core/wording';
+import { VerifiedPill } from '@/features/organisations/components/verified-pill';
+import { useStack } from '@/hooks/use-stack';
+
+function StandingPill({ member: { status, role } }: { member: MemberProfile }): ReactElement {
+  if (status === 'member') return <Pill text={ROLE_NAMES[role]} />;
+  return status === 'removed' ? <Pill text="Removed" tone="red" /> : <Pill text="Has left" tone="muted" />;
+}
+
+/** A row of the members list. It opens the member's page. */
+export function MemberCard({ member }: { member: MemberProfile }): ReactElement {
+  const stack = useStack<ManagerRoutes>();
+  const { id, displayName, email, role, status } = member;
+  return (
+    <Card onPress={() => stack.navigate('Member', { id })}>
+      <Row gap="m">
+        <Avatar name={displayName} tone={status === 'member' ? 'accent' : 'muted'} />
+        <Column fill>
+          <Txt as="cardTitle" numberOfLines={1}>
+            {displayName}
+          </Txt>
+          <Txt as="small" colour="muted" numberOfLines={1}>
+            {email}
+          </Txt>
+        </Column>
+        {status === 'member' && role === 'manager' && <StandingPill member={member} />}
+        <Icon name="chevron-forward" colour="muted" size={18} />
+      </Row>
+    </Card>
+  );
+}
+
+/** The head of a member's page. */
+export function MemberIdentity({ member }: { member: MemberProfile }): ReactElement {
+  const { displayName, email, emailVerified, status } = member;
+  return (
+    <Card>
+      <Row top gap="l">
+        <Avatar name={displayName} size={56} tone={status === 'member' ? 'accent' : 'muted'} />
+        <Column fill gap="xs">
+          <Txt as="section" level={2}>
+            {displayName}
+          </Txt>
+          {email && (
+            <Txt colour="soft" selectable>
+              {email}
+            </Txt>
+          )}
+          <Row wrap gap="xs">
+            <StandingPill member={member} />
+            {email && <VerifiedPill isVerified={emailVerified} />}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
