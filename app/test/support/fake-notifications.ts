@@ -11,6 +11,9 @@ const freshTray = () => ({
   answer: 'granted',
   timesAsked: 0,
   isBroken: false,
+  isExpoGo: false,
+  /** The background tasks that are registered, with their intervals. */
+  tasks: new Map<string, number>(),
   channels: new Set<string>(),
   shown: [] as NotificationRequestInput[],
   lastTap: null as Response | null,
@@ -30,13 +33,21 @@ export function tapNotification(request: NotificationRequestInput) {
 
 export const AndroidImportance = { HIGH: 6 };
 export const setNotificationHandler = (next: NotificationHandler) => void (handler = next);
-export const setNotificationChannelAsync = async (id: string) => void tray.channels.add(id);
 export const getPermissionsAsync = async () => ({ status: tray.permission });
 export const getLastNotificationResponse = () => tray.lastTap;
 export const clearLastNotificationResponse = () => void (tray.lastTap = null);
 export const dismissAllNotificationsAsync = async () => void (tray.shown = []);
 
+export async function setNotificationChannelAsync(id: string) {
+  if (tray.isExpoGo)
+    throw new Error(
+      "Call to function 'ExpoNotificationChannelManager.setNotificationChannelAsync' has been rejected.",
+    );
+  tray.channels.add(id);
+}
+
 export async function requestPermissionsAsync() {
+  if (tray.isBroken) throw new Error('The permission could not be requested.');
   tray.timesAsked += 1;
   tray.permission = tray.answer;
   return getPermissionsAsync();

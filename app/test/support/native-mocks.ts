@@ -8,6 +8,11 @@ axios.defaults.adapter = backendAdapter;
 
 jest.mock('socket.io-client', () => require('./fake-socket'));
 jest.mock('expo-notifications', () => require('./fake-notifications'));
+jest.mock('expo-task-manager', () => require('./fake-background-tasks').taskManager);
+jest.mock('expo-background-task', () => require('./fake-background-tasks').backgroundTask);
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => require('./fake-notifications').tray.isExpoGo,
+}));
 jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
   () => require('./fake-picker-dialog').pickerModule,

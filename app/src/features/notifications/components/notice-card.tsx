@@ -46,6 +46,7 @@ export function NoticeCard({
         <Column fill gap="xxs">
           <Txt as="cardTitle">{NOTICE_TITLES[notice.kind]}</Txt>
           <Txt colour="soft">{notice.body}</Txt>
+          {!!notice.reason && <Txt colour="soft">Reason: {notice.reason}</Txt>}
           <Txt as="small" colour="muted">
             {notice.actorName} · {agoText(Date.parse(notice.createdAt), now)}
           </Txt>

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Callout } from '@/components/feedback/callout';
+import { useDeviceRegistration } from '../api/device.api';
 import { askForPush, stopAsking, usePushPermission } from '../push/permission.store';
 import { systemNotices } from '../push/system-notices';
+
+const LIST_WORKS = 'The list behind the bell still works.';
 
 const TURN_ON = {
   look: 'link',
@@ -26,8 +29,11 @@ export function PushInvitation(): ReactElement | null {
 
 export function PushHint(): ReactElement | null {
   const { permission } = usePushPermission();
+  const { isFailing } = useDeviceRegistration(permission === 'granted');
+  if (permission === 'granted' && isFailing)
+    return <Callout text={`Push notifications are not set up yet. The app keeps trying. ${LIST_WORKS}`} />;
   if (permission === null || permission === 'granted') return null;
-  const off = 'Push notifications are off. The list behind the bell still works.';
+  const off = `Push notifications are off. ${LIST_WORKS}`;
   if (permission === 'undetermined') {
     return (
       <Callout tone="accent" text={off}>
@@ -39,7 +45,7 @@ export function PushHint(): ReactElement | null {
     return (
       <Callout
         tone="accent"
-        text={`${off} A desktop browser on HTTPS can allow them in its site settings.`}
+        text={`${off} On HTTPS, a browser can allow them in its site settings. An iPhone needs this app on its Home Screen first.`}
       />
     );
   return (

@@ -4,7 +4,7 @@ import type { SystemNotices } from './system-notices.types';
 
 const CHANNEL = 'bookings';
 
-// Without a handler, nothing shows while the app is on screen, which is when pushes arrive.
+// Without a handler, nothing shows while the app is on screen.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
@@ -14,13 +14,14 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android needs a channel before it will ask for permission or show anything. */
-async function ensureChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Bookings',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+/** Android's own channel for bookings. Expo Go refuses to make one, and then uses its general one. */
+async function ensureChannel(): Promise<Notifications.ChannelAwareTriggerInput | null> {
+  if (Platform.OS !== 'android') return null;
+  const channel = { name: 'Bookings', importance: Notifications.AndroidImportance.HIGH };
+  return Notifications.setNotificationChannelAsync(CHANNEL, channel).then(
+    () => ({ channelId: CHANNEL }),
+    () => null,
+  );
 }
 
 export const systemNotices: SystemNotices = {
@@ -30,24 +31,26 @@ export const systemNotices: SystemNotices = {
     await ensureChannel();
     return (await Notifications.requestPermissionsAsync()).status;
   },
-  async raise({ title, body, bookingId }) {
-    await ensureChannel();
+  async raise({ title, body, bookingId, notificationId }) {
     await Notifications.scheduleNotificationAsync({
+      identifier: notificationId,
       content: { title, body, data: { bookingId } },
-      trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+      trigger: await ensureChannel(),
     });
   },
   onTap(open) {
     const follow = (response: Notifications.NotificationResponse | null): void => {
-      const bookingId = response?.notification.request.content.data?.bookingId;
+      if (!response) return;
+      const { identifier, content } = response.notification.request;
+      const bookingId = content.data?.bookingId;
       if (typeof bookingId !== 'string') return;
       Notifications.clearLastNotificationResponse();
-      open(bookingId);
+      open({ bookingId, notificationId: identifier });
     };
     // A tap that launched the app came before this listener.
     follow(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(follow);
     return () => subscription.remove();
   },
-  dismissAll: () => void Notifications.dismissAllNotificationsAsync(),
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 };

@@ -2,6 +2,9 @@ import type { PushMessage } from '@resource-booking/domain/live.contract';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
+/** What a system notification carries, and gives back when it is tapped. */
+export type Tap = Pick<PushMessage, 'bookingId' | 'notificationId'>;
+
 /** The notifications of the phone or the browser. */
 export interface SystemNotices {
   /** A browser asks only in answer to a tap. */
@@ -10,6 +13,6 @@ export interface SystemNotices {
   askPermission: () => Promise<Permission>;
   raise: (message: PushMessage) => Promise<void>;
   /** Returns the way to stop listening. */
-  onTap: (open: (bookingId: string) => void) => () => void;
-  dismissAll: () => void;
+  onTap: (open: (tap: Tap) => void) => () => void;
+  dismissAll: () => Promise<void>;
 }

@@ -1,7 +1,16 @@
-import type { Permission, SystemNotices } from './system-notices.types';
+import type { Permission, SystemNotices, Tap } from './system-notices.types';
 
-const raised = new Set<Notification>();
-let openBooking: ((bookingId: string) => void) | undefined;
+// Absent on plain HTTP.
+const serviceWorker = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+
+const raisedByPage = new Set<Notification>();
+let openTapped: ((tap: Tap) => void) | undefined;
+/** The tap that opened this page comes before any screen listens. */
+let earlyTap: Tap | undefined;
+
+serviceWorker?.addEventListener('message', ({ data }: MessageEvent<Tap>) =>
+  openTapped ? openTapped(data) : (earlyTap = data),
+);
 
 function currentPermission(): Permission {
   // Safari on iPhone has no Notification in a tab.
@@ -9,24 +18,37 @@ function currentPermission(): Permission {
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
+/** For a page without a service worker, as in development. Only desktop browsers allow it. */
+function raiseFromPage(title: string, options: NotificationOptions): void {
+  const notification = new Notification(title, options);
+  raisedByPage.add(notification);
+  notification.onclose = () => raisedByPage.delete(notification);
+  notification.onclick = () => {
+    window.focus();
+    notification.close();
+    openTapped?.(options.data);
+  };
+}
+
 export const systemNotices: SystemNotices = {
   asksOnTap: true,
   readPermission: async () => currentPermission(),
   askPermission: () => Notification.requestPermission().then(currentPermission),
-  async raise({ title, body, bookingId }) {
+  async raise({ title, body, bookingId, notificationId }) {
     // Every open tab gets the push. The same tag makes the browser show it once.
-    const notification = new Notification(title, { body, tag: `${bookingId} ${body}` });
-    raised.add(notification);
-    notification.onclose = () => raised.delete(notification);
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      openBooking?.(bookingId);
-    };
+    const options = { body, tag: notificationId, data: { bookingId, notificationId } };
+    const registration = await serviceWorker?.getRegistration();
+    if (registration?.active) await registration.showNotification(title, options);
+    else raiseFromPage(title, options);
   },
   onTap(open) {
-    openBooking = open;
-    return () => (openBooking = undefined);
+    openTapped = open;
+    if (earlyTap) open(earlyTap);
+    earlyTap = undefined;
+    return () => (openTapped = undefined);
   },
-  dismissAll: () => raised.forEach((notification) => notification.close()),
+  async dismissAll() {
+    const raisedByWorker = (await (await serviceWorker?.getRegistration())?.getNotifications?.()) ?? [];
+    for (const notification of [...raisedByPage, ...raisedByWorker]) notification.close();
+  },
 };
