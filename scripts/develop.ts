@@ -10,7 +10,10 @@ const forPhone = process.argv.includes('--phone');
 const expoArgs = process.argv.slice(2).filter((arg) => arg !== '--phone');
 const settings = readSettings({ ...process.env, HOST: process.env.HOST || (forPhone ? '0.0.0.0' : '') });
 const port = await freePort(settings);
-const apiUrl = reachableUrl(settings.host, port);
+// A server on every interface is found at whichever address Expo chooses for itself.
+const serverAddress = ['0.0.0.0', '::'].includes(settings.host)
+  ? { EXPO_PUBLIC_API_PORT: String(port) }
+  : { EXPO_PUBLIC_API_URL: reachableUrl(settings.host, port) };
 
 // Held here, so that it stays up while the server reloads.
 const database = await startConfiguredDatabase(settings);
@@ -32,10 +35,8 @@ const server = spawnTool('tsx', ['watch', '--clear-screen=false', ...watched, 's
 const expo = spawnTool('expo', ['start', ...(forPhone ? [] : ['--localhost']), ...expoArgs], {
   cwd: 'app',
   stdio: 'inherit',
-  env: {
-    EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL || apiUrl,
-    ...(forPhone && { REACT_NATIVE_PACKAGER_HOSTNAME: new URL(apiUrl).hostname }),
-  },
+  // Expo Go on an iPhone opens a project only if Expo is signed in, and so online.
+  env: { ...serverAddress, ...(!forPhone && { EXPO_OFFLINE: '1' }), ...process.env },
 });
 
 const exits = [server, expo].map((child) => once(child, 'exit'));

@@ -9,7 +9,7 @@ export async function exportApp(outputDir: string, args: string[]): Promise<void
   await succeeded(
     spawnTool('expo', ['export', '--output-dir', outputDir, ...args], {
       cwd: 'app',
-      env: { TMPDIR: cache, NODE_ENV: 'production' },
+      env: { EXPO_OFFLINE: '1', TMPDIR: cache, NODE_ENV: 'production' },
       // Standard output belongs to `npm pack`.
       stdio: ['ignore', 2, 2],
     }),

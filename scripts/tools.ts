@@ -14,6 +14,6 @@ export function spawnTool(
     stdio: ['ignore', 'inherit', 'inherit'],
     ...options,
     cwd: inProject(options.cwd ?? '.'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.env },
+    env: { EXPO_NO_TELEMETRY: '1', ...process.env, ...options.env },
   });
 }
