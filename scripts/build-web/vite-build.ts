@@ -5,6 +5,7 @@ import { inProject } from '../tools';
 import { webFonts } from './fonts';
 import { iconsInUse } from './icons';
 import { completePage } from './page';
+import { SEARCH_TABLES, writeServiceWorker } from './service-worker';
 
 // A `.pwa` file replaces its namesake here alone; a `.web` file also does in development.
 const EXTENSIONS = ['.pwa', '.web', ''].flatMap((kind) => ['.tsx', '.ts', '.js'].map((end) => kind + end));
@@ -22,7 +23,7 @@ const onlyTheseIcons = (icons: Record<string, number>): Plugin => ({
   load: { filter: { id: /\/Ionicons\.json$/ }, handler: () => JSON.stringify(icons) },
 });
 
-const outDir = process.argv[2];
+const [outDir = ''] = process.argv.slice(2);
 const icons = iconsInUse();
 const fonts = await webFonts(Object.values(icons));
 const { EXPO_PUBLIC_API_URL = '', EXPO_PUBLIC_SENTRY_DSN = '' } = process.env;
@@ -64,6 +65,7 @@ await build({
         // The libraries change less often than the app, so an update leaves them in the browser's cache.
         codeSplitting: {
           groups: [
+            { name: SEARCH_TABLES, test: /any-ascii/ },
             { name: 'libraries', tags: ['$initial'], test: /node_modules/ },
             { name: 'app', tags: ['$initial'] },
           ],
@@ -72,3 +74,4 @@ await build({
     },
   },
 });
+await writeServiceWorker(outDir, fonts);

@@ -1,6 +1,8 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { queryCache } from '@/core/query-cache';
 
 const SETTLE_MS = 500;
+const TEXT_FIELDS = 'textarea, input:not([type=checkbox], [type=date])';
 
 /** Resolves when the first screen has what it asked for, so that nothing competes with it for the link. */
 const firstScreenShown = new Promise<void>((resolve) => {
@@ -19,4 +21,46 @@ export function restartApp(): void {
   location.reload();
 }
 
-export function keepInstalled(_isAtRest: () => boolean): void {}
+const holdsDraft = (): boolean =>
+  document.querySelector('[role=dialog]') !== null ||
+  [...document.querySelectorAll<HTMLInputElement>(TEXT_FIELDS)].some((field) => field.value !== '');
+
+/** Reloads once nothing would be lost, and the page is out of view or has been left alone for a minute. */
+function restartWhenUnnoticed(isAtHome: () => boolean): void {
+  let isInUse = true;
+  const restartIfSafe = (): void => {
+    if ((document.hidden || !isInUse) && isAtHome() && !holdsDraft()) restartApp();
+  };
+  for (const use of ['pointerdown', 'keydown', 'wheel'])
+    addEventListener(use, () => (isInUse = true), { capture: true, passive: true });
+  document.addEventListener('visibilitychange', restartIfSafe);
+  setInterval(() => {
+    restartIfSafe();
+    isInUse = false;
+  }, millisecondsInMinute);
+  restartIfSafe();
+}
+
+/** Stores the app on the device, and takes its updates. `isAtHome` says that no screen is open over the first. */
+export function keepInstalled(isAtHome: () => boolean): void {
+  // Browsers have no service workers on plain HTTP.
+  if (!('serviceWorker' in navigator)) return;
+  const { serviceWorker } = navigator;
+
+  let versionsSeen = serviceWorker.controller ? 1 : 0;
+  serviceWorker.addEventListener('controllerchange', () => {
+    if (++versionsSeen === 2) restartWhenUnnoticed(isAtHome);
+  });
+
+  // Offline this fails, and the next turn tries again.
+  const install = (): void =>
+    void serviceWorker
+      .register('/service-worker.js')
+      .then((registration) => registration.update())
+      .catch(() => undefined);
+  void firstScreenShown.then(() => {
+    install();
+    setInterval(install, millisecondsInHour);
+    document.addEventListener('visibilitychange', () => document.hidden || install());
+  });
+}

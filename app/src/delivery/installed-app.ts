@@ -4,4 +4,4 @@ export function loadAhead(_load: () => Promise<void>): void {}
 
 export function restartApp(): void {}
 
-export function keepInstalled(_isAtRest: () => boolean): void {}
+export function keepInstalled(_isAtHome: () => boolean): void {}

@@ -9,8 +9,8 @@ const NOT_LOADED = new Error('This part of the app did not arrive. The app may h
 export interface Lazy<Value> {
   /** Never rejects: a failure shows in `use`. */
   load: () => Promise<void>;
-  /** Starts loading, and gives the outcome in the shape of a query. */
-  use: () => Fetched<Value>;
+  /** Starts loading if it is wanted, and gives the outcome in the shape of a query. */
+  use: (isWanted?: boolean) => Fetched<Value>;
 }
 
 /** Code that a browser downloads only when it is needed. A phone has it already, and only runs it late. */
@@ -38,9 +38,11 @@ export function lazyValue<Value>(importValue: () => Promise<Value>): Lazy<Value>
     if (useOutcome.getState().error) restartApp();
   }
 
-  function useValue(): Fetched<Value> {
+  function useValue(isWanted = true): Fetched<Value> {
     const offline = useIsOffline();
-    useEffect(() => void load(), [offline]);
+    useEffect(() => {
+      if (isWanted) void load();
+    }, [isWanted, offline]);
     return { ...useOutcome(), refetch };
   }
 

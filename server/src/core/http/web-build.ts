@@ -19,9 +19,7 @@ export async function serveWebBuild(app: FastifyInstance, webDir: string): Promi
     app.get(`/${file}`, PUBLIC_PAGE, (_, reply) => reply.sendFile(file));
   }
   // The names of these files hold a hash of their content.
-  for (const folder of ['_expo', 'assets']) {
-    app.get<{ Params: { '*': string } }>(`/${folder}/*`, PUBLIC_PAGE, ({ params }, reply) =>
-      reply.sendFile(`${folder}/${params['*']}`, { maxAge: '1y', immutable: true }),
-    );
-  }
+  app.get<{ Params: { '*': string } }>('/assets/*', PUBLIC_PAGE, ({ params }, reply) =>
+    reply.sendFile(`assets/${params['*']}`, { maxAge: '1y', immutable: true }),
+  );
 }
