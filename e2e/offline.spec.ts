@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from './support/fixtures';
-import { withoutLiveEvents } from './support/network';
+import { returnToApp, withoutLiveEvents } from './support/network';
 import { alert, bookingCards, button, heading, storedOnDevice, tab, text, toggle } from './support/screen';
 
 /** The profile call is left hanging: if it failed first, the lists would pause and never fail. */
@@ -71,4 +71,11 @@ test('a list that fails says so and offers Retry', async ({ open, club }) => {
   await page.unroute(lists);
   await button(page, 'Retry').click();
   await expect(bookingCards(page)).toHaveCount(1);
+
+  await page.route(lists, (route) => route.fulfill({ status: 500 }));
+  await returnToApp(page);
+  await expect(alert(page, 'Could not refresh')).toBeVisible();
+  await page.route(lists, () => undefined);
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Retry')).toHaveAttribute('aria-busy', 'true');
 });

@@ -43,3 +43,34 @@ export async function holdNextReply(page: Page, method: string, url: RegExp) {
   });
   return { answered: answered.opened, release: () => (released.open(), delivered.opened) };
 }
+
+/** Lets `hurryTimeouts` work. Run it before the app loads. */
+export const withHurriedTimeouts = (page: Page) =>
+  page.addInitScript(() => {
+    const { send } = XMLHttpRequest.prototype;
+    const out = new Set<XMLHttpRequest>();
+    XMLHttpRequest.prototype.send = function (body) {
+      out.add(this);
+      this.addEventListener('loadend', () => out.delete(this));
+      send.call(this, body);
+    };
+    addEventListener('hurry', () => out.forEach((request) => request.ontimeout?.(new ProgressEvent('timeout'))));
+  });
+
+/** Times out the calls that are under way, since moving the page's clock does not. */
+export const hurryTimeouts = (page: Page) => page.evaluate(() => dispatchEvent(new Event('hurry')));
+
+/** Puts `handle` in the server's place for every API call, until the returned function is called. */
+export async function inPlaceOfServer(page: Page, handle: (route: Route) => unknown) {
+  const handler = (route: Route) => (route.request().resourceType() === 'xhr' ? handle(route) : route.fallback());
+  await page.route('**', handler);
+  return () => page.unroute('**', handler);
+}
+
+export const DATABASE_DOWN = {
+  status: 503,
+  json: { code: 'unavailable', message: 'The server cannot reach its database. Try again in a moment.' },
+};
+
+/** As when the user comes back to the app, which makes it ask the server at once. */
+export const returnToApp = (page: Page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

@@ -17,6 +17,8 @@ class Backend {
   readonly server = new FakeServer(() => Date.now());
   /** When false, the app hears of a change only by asking. */
   deliversLiveEvents = true;
+  /** When true, requests get no answer. */
+  hangs = false;
   private readonly requests: FakeRequest[] = [];
   private loss?: { endpoint: Endpoint; how: LostReply };
 
@@ -58,6 +60,7 @@ class Backend {
 
   answerApp(request: FakeRequest): FakeReply | LostReply {
     this.requests.push(request);
+    if (this.hangs) return 'silent';
     const reply = this.server.answer(request);
     const { loss } = this;
     if (!loss || !isFor(loss.endpoint, request)) return reply;

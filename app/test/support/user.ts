@@ -37,10 +37,13 @@ export async function type(label: string, text: string) {
 
 export const pressAndroidBack = () => settle(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-export const returnToApp = () =>
+const turnApp = (state: 'active' | 'background') =>
   settle(() =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
   );
+
+export const leaveApp = () => turnApp('background');
+export const returnToApp = () => turnApp('active');
 
 export async function launch() {
   render(createElement(AppRoot));
