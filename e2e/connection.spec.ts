@@ -3,10 +3,19 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { ok } from '../server/test/support/api-client';
 import { onMonday } from './support/club';
 import { expect, test } from './support/fixtures';
-import { DATABASE_DOWN, hurryTimeouts, inPlaceOfServer, returnToApp, withHurriedTimeouts } from './support/network';
+import {
+  DATABASE_DOWN,
+  hurryTimeouts,
+  inPlaceOfServer,
+  returnToApp,
+  withHurriedTimeouts,
+} from './support/network';
 import { alert, bookingCards, button, storedOnDevice, text } from './support/screen';
 
-const SIGN_IN_PAGE = { contentType: 'text/html', body: '<html><body>Welcome to the hotel Wi-Fi</body></html>' };
+const SIGN_IN_PAGE = {
+  contentType: 'text/html',
+  body: '<html><body>Welcome to the hotel Wi-Fi</body></html>',
+};
 
 test('each way of losing the server has its own banner, and keeps the lists', async ({ open, club }) => {
   const ada = await club.join('Ada');
@@ -48,7 +57,11 @@ test('each way of losing the server has its own banner, and keeps the lists', as
   });
 });
 
-test("a device left by version 1.0.0 stays signed in, and follows the server's clock", async ({ open, club, site }) => {
+test("a device left by version 1.0.0 stays signed in, and follows the server's clock", async ({
+  open,
+  club,
+  site,
+}) => {
   const ada = await club.join('Ada');
   const booking = await club.book(ada, '10:00');
   const me = await ok(ada.api.get('/me'));
@@ -60,7 +73,13 @@ test("a device left by version 1.0.0 stays signed in, and follows the server's c
     timestamp: site.now(),
     clientState: {
       mutations: [],
-      queries: [{ queryKey, queryHash: JSON.stringify(queryKey), state: { data, status: 'success', dataUpdatedAt: site.now() } }],
+      queries: [
+        {
+          queryKey,
+          queryHash: JSON.stringify(queryKey),
+          state: { data, status: 'success', dataUpdatedAt: site.now() },
+        },
+      ],
     },
   };
   site.setClock(Date.parse(onMonday('09:52')));

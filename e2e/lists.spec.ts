@@ -2,9 +2,13 @@ import { ok } from '../server/test/support/api-client';
 import { expect, test } from './support/fixtures';
 import { answer, button, tab, text } from './support/screen';
 
-test('a list keeps its place under another screen, also when it loses a row there', async ({ open, club }) => {
+test('a list keeps its place under another screen, also when it loses a row there', async ({
+  open,
+  club,
+}) => {
   const { api } = club.manager;
-  for (let number = 10; number < 40; number++) await ok(api.post('/capabilities', { name: `Lesson ${number}`, durationMin: 30 }));
+  for (let number = 10; number < 40; number++)
+    await ok(api.post('/capabilities', { name: `Lesson ${number}`, durationMin: 30 }));
   const page = await open(club.manager, '/', { reducedMotion: 'no-preference' });
   await tab(page, 'Capabilities').click();
   await button(page, /Lesson 10/).hover();

@@ -33,7 +33,8 @@ test('an event fetches at once what shows it, and nothing else', async () => {
     other: await show('slots', { date: MONDAY, resourceId: 'two' }),
     list: await show('bookings', { about: ['resource'] }),
   };
-  const fetched = () => Object.entries(queries).flatMap(([name, { fetch }]) => fetch.mock.calls.splice(0).map(() => name));
+  const fetched = () =>
+    Object.entries(queries).flatMap(([name, { fetch }]) => fetch.mock.calls.splice(0).map(() => name));
 
   followEvent({ topic: 'slots', resourceId: 'one', date: MONDAY });
   await pass(0);

@@ -54,7 +54,9 @@ export const withHurriedTimeouts = (page: Page) =>
       this.addEventListener('loadend', () => out.delete(this));
       send.call(this, body);
     };
-    addEventListener('hurry', () => out.forEach((request) => request.ontimeout?.(new ProgressEvent('timeout'))));
+    addEventListener('hurry', () =>
+      out.forEach((request) => request.ontimeout?.(new ProgressEvent('timeout'))),
+    );
   });
 
 /** Times out the calls that are under way, since moving the page's clock does not. */
@@ -62,7 +64,8 @@ export const hurryTimeouts = (page: Page) => page.evaluate(() => dispatchEvent(n
 
 /** Puts `handle` in the server's place for every API call, until the returned function is called. */
 export async function inPlaceOfServer(page: Page, handle: (route: Route) => unknown) {
-  const handler = (route: Route) => (route.request().resourceType() === 'xhr' ? handle(route) : route.fallback());
+  const handler = (route: Route) =>
+    route.request().resourceType() === 'xhr' ? handle(route) : route.fallback();
   await page.route('**', handler);
   return () => page.unroute('**', handler);
 }
@@ -73,4 +76,5 @@ export const DATABASE_DOWN = {
 };
 
 /** As when the user comes back to the app, which makes it ask the server at once. */
-export const returnToApp = (page: Page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+export const returnToApp = (page: Page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

@@ -98,12 +98,14 @@ export async function sendWrite<Reply>(
   }
 }
 
-/** Settles what the last run of the app left open. A user's writes and results leave the device with them. */
+/** Settles what the last run of the app left open. Writes leave the device with their user, and results with their organisation. */
 export function resumeWrites(): void {
   const { token } = useAccount.getState();
   for (const write of useWrites.getState().open)
     void settle(write, token).then((ending) => closeWrite(write.key, resultOf(write, ending)));
   useAccount.subscribe((account, before) => {
     if (account.token !== before.token) useWrites.setState({ open: [], results: [] });
+    else if (before.me?.organisation && before.me.organisation.id !== account.me?.organisation?.id)
+      useWrites.setState({ results: [] });
   });
 }

@@ -38,9 +38,7 @@ export async function type(label: string, text: string) {
 export const pressAndroidBack = () => settle(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
 const turnApp = (state: 'active' | 'background') =>
-  settle(() =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
-  );
+  settle(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
 
 export const leaveApp = () => turnApp('background');
 export const returnToApp = () => turnApp('active');

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { isOutdated } from '@/core/query-cache';
+import { useIsOutdated } from '@/hooks/use-outdated';
 import { agoText } from '@/core/wording';
 import { useNow } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
@@ -70,8 +70,9 @@ export function NotLoaded({ query }: { query: Fetched<unknown> }): ReactElement 
 function Age({ since }: { since: number }): ReactElement | null {
   // `since` is on the device's clock.
   const age = agoText(since, useNow() - useClock((clock) => clock.aheadMs));
+  const isOutdated = useIsOutdated(since);
   if (!since) return null;
-  if (isOutdated(since))
+  if (isOutdated)
     return <Callout tone="amber" text={`Out of date. Last updated ${age}, and it may have changed since.`} />;
   return (
     <Txt as="small" colour="muted">
