@@ -45,7 +45,7 @@ export function SearchSheet({
   onClose,
 }: ChoicePickerProps & { onClose: () => void }): ReactElement {
   const [search, setSearch] = useState('');
-  const fold = useSearchFold();
+  const fold = useSearchFold(search !== '');
   const wanted = fold(search.replace(/_/g, ' '));
   const matches = choices.filter((choice) => fold(choice.label).includes(wanted));
   return (
