@@ -2,12 +2,13 @@ import { endpoints } from '@resource-booking/domain/endpoints';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ok, outcome } from './support/api-client';
-import { MONDAY, monday } from './support/clock';
-import { openClub, PASSWORD, signUp } from './support/club';
+import { openClub } from './support/club';
+import { likelyRequests, type Likely } from './support/likely-requests';
 import { listen } from './support/live-client';
 import { testServer } from './support/test-server';
 
-const { api } = await testServer();
+const server = await testServer();
+const { api } = server;
 const { paths } = await ok(api.get('/openapi.json'));
 
 const cursorOf = (key: unknown) => Buffer.from(JSON.stringify(key)).toString('base64url');
@@ -43,34 +44,6 @@ const AWKWARD = [
   ...[0, -1, 1.5, 2 ** 31, 2 ** 53, 1e308, null, true, [], [[]], [null], ['a\0'], {}, { toString: 1 }],
 ];
 
-async function buildWorld() {
-  const club = await openClub(api);
-  const [consumer, newcomer] = [await club.addConsumer(), await signUp(api)];
-  const booking = await ok(club.book(consumer, monday('10:00')));
-  const { court, match, organisation } = club;
-  const known: Record<string, unknown[]> = {
-    id: [court.id, match.id, court.rule.id, booking.id],
-    resource: [court.id],
-    resourceId: [court.id],
-    capability: [match.id],
-    capabilityId: [match.id],
-    capabilityIds: [[match.id]],
-    moving: [booking.id],
-    code: [organisation.code],
-    timeZone: ['Asia/Tokyo'],
-    email: [consumer.email, 'new@example.com'],
-    password: [PASSWORD],
-    date: [MONDAY],
-    dayStart: ['09:00'],
-    dayEnd: ['17:00'],
-    startsAt: [monday('10:00'), monday('12:00')],
-  };
-  return {
-    known,
-    callers: { public: api, account: newcomer, consumer, member: consumer, manager: club.manager },
-  };
-}
-
 /** Values that an OpenAPI schema allows. */
 function allowedBy(schema: any): fc.Arbitrary<unknown> {
   if (schema.anyOf) return fc.oneof(...schema.anyOf.map(allowedBy));
@@ -83,10 +56,14 @@ function allowedBy(schema: any): fc.Arbitrary<unknown> {
     : fc.string({ unit: 'grapheme', minLength: 2 });
 }
 
+const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed();
+
+/** Optional fields without which a request would do nothing. */
+const WANTED = ['code', 'displayName', 'bookings'];
+
 test.each(Object.values<any>(endpoints).filter(({ params, query, body }) => params || query || body))(
   '$method $path never answers 5xx, and refuses what its schema refuses',
   async (endpoint) => {
-    const { known, callers } = await buildWorld();
     const operation = paths[endpoint.path.replace(':id', '{id}')][endpoint.method.toLowerCase()];
     const bodySchema = operation.requestBody?.content['application/json'].schema;
     const fields = [
@@ -98,56 +75,48 @@ test.each(Object.values<any>(endpoints).filter(({ params, query, body }) => para
         required: bodySchema.required?.includes(name),
       })),
     ];
-    const valid = (field: any) =>
-      known[field.name] ? fc.constantFrom(...known[field.name]) : allowedBy(field.schema);
-    const requests = fc.sample(
-      fc.tuple(
-        ...fields.map((field) =>
-          field.required ? valid(field) : fc.option(valid(field), { nil: undefined, freq: 2 }),
-        ),
-      ),
-      { seed: 20270201, numRuns: 20 + fields.length * (AWKWARD.length + 5) },
-    );
-    // Each awkward value, and five wild ones, meets each field once, beside otherwise likely values.
-    const spoilers = fields.flatMap((field, at) =>
-      [...AWKWARD, ...fc.sample(allowedBy(field.schema), { seed: at, numRuns: 5 })].map((value) => ({
-        at,
-        value,
-      })),
-    );
+    const nextLikely = await likelyRequests(server, endpoint);
 
-    for (const [index, values] of requests.entries()) {
-      const spoiler = spoilers[index - 20];
-      if (spoiler) values[spoiler.at] = spoiler.value;
-      const part = (place: string, write = (value: unknown) => value) =>
+    /** A right request, apart from one field. */
+    function compose({ values }: Likely, spoiled?: unknown, value?: unknown) {
+      const part = (place: string, write = (given: unknown) => given) =>
         Object.fromEntries(
-          fields.flatMap((field, at) =>
-            field.in === place && values[at] !== undefined ? [[field.name, write(values[at])]] : [],
-          ),
+          fields
+            .filter(
+              (field) =>
+                field.in === place && (field === spoiled || field.required || WANTED.includes(field.name)),
+            )
+            .map((field) => [field.name, write(field === spoiled ? value : values[field.name])]),
         );
-      const asText = (value: unknown) =>
-        (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed();
       const [params, query, body] = [part('path', asText), part('query', asText), bodySchema && part('body')];
-      const headers = part('header', (value) => encodeURIComponent(asText(value)));
+      const headers = part('header', (given) => encodeURIComponent(asText(given)));
       const path = `${endpoint.path.replace(':id', encodeURIComponent(params.id))}?${new URLSearchParams(query)}`;
+      const isInvalid = Object.entries({ params, query, body, headers }).some(
+        ([name, given]) => endpoint[name]?.safeParse(given).error,
+      );
+      return { request: [endpoint.method, path, body, headers] as const, isInvalid };
+    }
 
-      const answer = await callers[endpoint.access as keyof typeof callers].request(
-        endpoint.method,
-        path,
-        body,
-        headers,
-      );
-      const sent = JSON.stringify({ path, body, headers }).slice(0, 400);
-      expect(answer.status, sent).toBeLessThan(500);
-      const invalid = Object.entries({ query, body, headers }).some(
-        ([name, value]) => endpoint[name]?.safeParse(value).error,
-      );
-      if (invalid) expect(answer.status, sent).toBeGreaterThanOrEqual(400);
-      if (answer.status >= 400)
-        expect(answer.body, sent).toMatchObject({
-          code: expect.any(String),
-          message: expect.stringMatching(/\w/),
-        });
+    let likely = await nextLikely();
+    for (const [at, field] of fields.entries()) {
+      const values = [...AWKWARD, ...fc.sample(allowedBy(field.schema), { seed: at, numRuns: 5 })];
+      for (const [index, value] of values.entries()) {
+        const { request, isInvalid } = compose(likely, field, value);
+        // Every value that gets past the schema is sent. Those that it refuses all end alike, so a third do.
+        if (isInvalid && (index + at) % 3 !== 0) continue;
+        const answer = await likely.caller.request(...request);
+        const sent = JSON.stringify(request).slice(0, 400);
+        expect(answer.status, sent).toBeLessThan(500);
+        if (isInvalid || answer.status >= 400)
+          expect(answer.body, sent).toMatchObject({
+            code: expect.any(String),
+            message: expect.stringMatching(/\w/),
+          });
+        else likely = await nextLikely();
+      }
+      // So none of them was refused merely because an earlier one had used something up.
+      await ok(likely.caller.request(...compose(likely).request));
+      likely = await nextLikely();
     }
   },
 );

@@ -9,6 +9,14 @@ const BREACHES = {
   onSomethingDeleted: `SELECT FROM bookings b
     JOIN resources r ON r.id = b.resource_id JOIN capabilities c ON c.id = b.capability_id
     WHERE b.status = 'active' AND b.starts_at > $1 AND (r.archived OR c.archived OR b.consumer_id IS NULL)`,
+  heldByNoConsumer: `SELECT FROM bookings b WHERE status = 'active' AND starts_at > $1
+    AND NOT EXISTS (SELECT FROM profiles WHERE id = b.consumer_id AND org_id = b.org_id AND role = 'consumer')`,
+  insideAClosure: `SELECT FROM bookings b JOIN organisations o ON o.id = b.org_id JOIN closures c ON c.org_id = b.org_id,
+    LATERAL (SELECT starts_at AT TIME ZONE time_zone AS starts, ends_at AT TIME ZONE time_zone AS ends) wall
+    WHERE b.status = 'active' AND b.starts_at > $1 AND coalesce(b.resource_id = ANY(c.resource_ids), true)
+      AND starts::date BETWEEN valid_from AND coalesce(valid_to, 'infinity')
+      AND coalesce(extract(isodow FROM starts) = ANY(weekdays), true)
+      AND starts < starts::date + coalesce(day_end, '24:00') AND ends > starts::date + coalesce(day_start, '00:00')`,
   rulesOnSomethingDeleted: `SELECT FROM availability_rules a JOIN resources r ON r.id = a.resource_id
     WHERE r.archived OR EXISTS (SELECT FROM capabilities c WHERE c.id = ANY(a.capability_ids) AND c.archived)`,
   organisationsWithoutManager: `SELECT FROM organisations o

@@ -7,6 +7,7 @@ interface World extends Club {
   courts: { id: string; rule: { id: string } }[];
   capabilityIds: string[];
   bookings: { id: string; owner: User }[];
+  closureIds: string[];
 }
 
 /** Lehmer's generator: the same seed gives the same choices, though not the same interleaving. */
@@ -23,12 +24,19 @@ async function buildWorld(api: Api): Promise<World> {
     consumers: await Promise.all([1, 2, 3, 4].map(() => club.addConsumer())),
     courts: await Promise.all(['A', 'B', 'C'].map((name) => club.addCourt(name, { capabilityIds }))),
     bookings: [],
+    closureIds: [],
   };
 }
 
+async function rejoin({ organisation, manager, managers }: World, member: User) {
+  const role = managers.includes(member) ? 'manager' : 'consumer';
+  await ok(member.post('/orgs/join', { code: organisation.code, role }));
+  if (role === 'manager') await ok(manager.post(`/orgs/managers/${member.id}/confirm`));
+}
+
 /**
- * Books, moves, cancels, edits rules and deletes everything that can be deleted, all at once, in two small
- * organisations. `firstDay` is a UTC midnight in the future. Gives a count of each operation's outcomes.
+ * Books, moves, cancels, edits rules, closes, leaves, removes and deletes, all at once, in two small
+ * organisations. No closure keeps a booking. `firstDay` is a UTC midnight in the future. Gives a count of each operation's outcomes.
  */
 export async function randomRun(
   api: Api,
@@ -40,7 +48,7 @@ export async function randomRun(
   const startsAt = () => new Date(firstDay + Math.floor(random() * 96) * 3_600_000).toISOString();
   const place = (world: World) => ({
     startsAt: startsAt(),
-    resourceId: pick(world.courts).id,
+    resourceId: random() < 0.25 ? 'any' : pick(world.courts).id,
     capabilityId: pick(world.capabilityIds),
   });
   const worlds = await Promise.all([buildWorld(api), buildWorld(api)]);
@@ -64,10 +72,26 @@ export async function randomRun(
       500,
       async (world) => {
         const owner = pick(world.consumers);
-        const answer = await owner.post('/bookings', place(world), { 'idempotency-key': `${random()}` });
+        const actor = random() < 0.15 ? pick(world.managers) : owner;
+        const request = { ...place(world), ...(actor !== owner && { consumerId: owner.id }) };
+        const answer = await actor.post('/bookings', request, { 'idempotency-key': `${random()}` });
         if (answer.status === 201)
           world.bookings = [...world.bookings.slice(-80), { id: answer.body.id, owner }];
         return answer;
+      },
+    ],
+    [
+      'rush to the cap',
+      3,
+      async (world) => {
+        const owner = pick(world.consumers);
+        // Days of their own, where little is in the way.
+        const later = () => new Date(Date.parse(startsAt()) + 10 * 86_400_000).toISOString();
+        const request = () => ({ resourceId: 'any', capabilityId: world.match.id, startsAt: later() });
+        const answers = await Promise.all(
+          Array.from({ length: 24 }, () => owner.post('/bookings', request())),
+        );
+        return answers.sort((a, b) => b.status - a.status)[0]!;
       },
     ],
     ['move', 220, onBooking((actor, path, world) => actor.patch(path, place(world)))],
@@ -85,6 +109,46 @@ export async function randomRun(
           dayStart: pick(['00:00', '06:00']),
           capabilityIds: world.capabilityIds,
         }),
+    ],
+    [
+      'close',
+      12,
+      async (world) => {
+        const [validFrom, from] = [startsAt().slice(0, 10), 10 + Math.floor(random() * 10)];
+        const answer = await pick(world.managers).post('/closures', {
+          ...{
+            validFrom,
+            validTo: validFrom,
+            dayStart: `${from}:30`,
+            dayEnd: `${from + 4}:00`,
+            reason: 'Repair',
+          },
+          resourceIds: random() < 0.3 ? null : [pick(world.courts).id],
+          bookings: pick(['cancel', 'cancel', undefined]),
+        });
+        if (answer.status === 201) world.closureIds.push(answer.body.id);
+        return answer;
+      },
+    ],
+    ['reopen', 6, (world) => world.manager.delete(`/closures/${world.closureIds.shift() ?? world.court.id}`)],
+    [
+      'leave',
+      8,
+      (world) => {
+        const member = pick([...world.consumers, world.managers[1]!]);
+        return replacing(member.post('/orgs/leave'), () => rejoin(world, member));
+      },
+    ],
+    [
+      'remove',
+      8,
+      (world) => {
+        const member = pick([...world.consumers, ...world.managers]);
+        return replacing(pick(world.managers).delete(`/orgs/members/${member.id}`), async () => {
+          await ok(world.manager.post(`/orgs/members/${member.id}/allow`));
+          await rejoin(world, member);
+        });
+      },
     ],
     [
       'delete rule',
@@ -147,13 +211,16 @@ export async function randomRun(
       },
     ],
   ];
-  const weighted = steps.flatMap((step) => Array<typeof step>(step[1]).fill(step));
+  // Shuffled once and dealt in turn, so that even the rarest step has its share of every run.
+  const deck = steps
+    .flatMap((step) => Array.from({ length: step[1] }, () => ({ step, place: random() })))
+    .sort((a, b) => a.place - b.place);
 
   let started = 0;
   await Promise.all(
     Array.from({ length: 24 }, async () => {
       while (started++ < operations) {
-        const [name, , run] = pick(weighted);
+        const [name, , run] = deck[started % deck.length]!.step;
         const result = `${name}: ${outcome(await run(pick(worlds)))}`;
         tally[result] = (tally[result] ?? 0) + 1;
       }
