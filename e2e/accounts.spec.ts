@@ -121,9 +121,9 @@ test('an unverified consumer is told once, and Settings keeps the name and the s
   const ada = await club.join('Ada');
   const me = () => ok(ada.api.get('/me'));
   const page = await open(ada);
-  await expect(text(page, 'Until you verify your email')).toBeVisible();
+  await expect(text(page, 'Verify your address')).toBeVisible();
   await button(page, 'Got it').click();
-  await expect(text(page, 'Until you verify your email')).toBeHidden();
+  await expect(text(page, 'Verify your address')).toBeHidden();
   await expect.poll(me).toMatchObject({ emailHintSeen: true });
 
   await button(page, 'Settings').click();

@@ -2,8 +2,8 @@ import { accountEndpoints as api, type ProfileEdit } from '@resource-booking/dom
 import { useQuery } from '@tanstack/react-query';
 import { callApi, type Call } from '@/core/http-client';
 import { sendWhenOnline } from '@/core/outbox';
-import { refreshMe } from '@/core/refresh-me';
-import { forgetAccount, useAccount } from '@/store/account.store';
+import { patchMe, refreshMe } from '@/core/refresh-me';
+import { forgetAccount } from '@/store/account.store';
 
 /** The device forgets the user at once, and the server is told as soon as it answers. */
 export function signOut(): void {
@@ -15,14 +15,17 @@ export const resendVerification = (call: Call): Promise<void> => call(api.resend
 
 export async function editMe(body: ProfileEdit, call: Call): Promise<void> {
   await call(api.editMe, { body });
-  useAccount.setState(({ me }) => ({ me: me && { ...me, ...body } }));
+  patchMe(body);
 }
 
 export const renameMe = (displayName: string, call: Call = callApi): Promise<void> =>
   editMe({ displayName }, call);
 
-export const markEmailHintSeen = (): Promise<void> =>
-  sendWhenOnline(api.editMe, { body: { emailHintSeen: true } }).then(refreshMe);
+export function markEmailHintSeen(): void {
+  const body = { emailHintSeen: true };
+  patchMe(body);
+  void sendWhenOnline(api.editMe, { body }).then(refreshMe);
+}
 
 /** Whether this server sends email. Undefined until it has said. */
 export const useSendsMail = (): boolean | undefined =>

@@ -1,20 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
 import { useMe } from '@/store/account.store';
 import { markEmailHintSeen, useSendsMail } from '../api/accounts.api';
 import { ResendCallout } from './verify-reminder';
 
 function Hint(): ReactElement | null {
-  const sendsMail = useSendsMail();
-  const [isDismissed, setDismissed] = useState(false);
-  if (!sendsMail || isDismissed) return null;
-  const dismiss = (): void => {
-    setDismissed(true);
-    void markEmailHintSeen();
-  };
+  if (!useSendsMail()) return null;
   return (
-    <ResendCallout text="Until you verify your email, you get none when a manager moves or cancels a booking.">
-      <Button look="link" label="Got it" onPress={dismiss} />
+    <ResendCallout text="Verify your address to get an email when a manager moves or cancels your booking.">
+      <Button look="link" label="Got it" onPress={markEmailHintSeen} />
     </ResendCallout>
   );
 }

@@ -21,9 +21,9 @@ export function ResendCallout({ text, children }: { text: string; children?: Rea
   );
 }
 
-/** Draws nothing once the address is verified. */
-export function VerifyReminder(): ReactElement | null {
+/** Names the address, so that a typo in it shows, unless given another `subject`. Draws nothing once it is verified. */
+export function VerifyReminder({ subject }: { subject?: string }): ReactElement | null {
   const { email, emailVerified } = useMe();
   const sendsMail = useSendsMail();
-  return emailVerified ? null : <ResendCallout text={reminderText(email, sendsMail)} />;
+  return emailVerified ? null : <ResendCallout text={reminderText(subject ?? email, sendsMail)} />;
 }

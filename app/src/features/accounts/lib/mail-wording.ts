@@ -1,9 +1,10 @@
 export const NO_MAIL = 'This server sends no email.';
 export const ASK_THE_OPERATOR = 'Ask whoever runs it for your link.';
 
-export function reminderText(email: string, sendsMail: boolean | undefined): string {
-  if (sendsMail) return `${email} is not verified yet. Open the link in your email.`;
-  return `${email} is not verified yet.${sendsMail === false ? ` ${NO_MAIL} ${ASK_THE_OPERATOR}` : ''}`;
+export function reminderText(subject: string, sendsMail: boolean | undefined): string {
+  const state = `${subject} is not verified yet.`;
+  if (sendsMail === undefined) return state;
+  return `${state} ${sendsMail ? 'Look for the link in your inbox.' : `${NO_MAIL} ${ASK_THE_OPERATOR}`}`;
 }
 
 export const resetRequestedText = (email: string, sendsMail: boolean | undefined): string =>

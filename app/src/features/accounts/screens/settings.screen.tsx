@@ -36,7 +36,7 @@ export function SettingsScreen({ pushHint, leave, deleteAccount }: SettingsProps
             </Column>
           </Row>
         </Card>
-        <VerifyReminder />
+        <VerifyReminder subject="Your email" />
         {pushHint}
         {role === 'consumer' && <ActionEmailsSwitch />}
         <Section title="Organisation">
