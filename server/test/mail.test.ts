@@ -167,12 +167,16 @@ describe('five processes', async () => {
   while (servers.length < 5) servers.push(await testServer(SETTINGS, { databaseUrl: first.databaseUrl }));
 
   test("send 300 sign-ups' mail once each, within 10 connections", async () => {
+    const waiting = smtp.hangAt('data');
     const emails = Array.from({ length: 300 }, (_, index) => `member.${index}@example.com`);
     await Promise.all(
       emails.map((email, index) =>
         ok(servers[index % 5].api.post('/auth/register', { email, password: PASSWORD })),
       ),
     );
+    await expect.poll(() => waiting).toHaveLength(4);
+    smtp.at = {};
+    waiting.forEach((release) => release());
     await queueEmpties(first.sql);
     expect(smtp.recipients().sort()).toEqual(emails.sort());
     expect(smtp.mostConnections).toBeLessThanOrEqual(10);

@@ -36,9 +36,11 @@ export async function mailServer() {
     },
   });
   smtp.on('error', () => undefined);
-  smtp.server.on('connection', () => {
-    state.mostConnections = Math.max(state.mostConnections, smtp.connections.size);
-  });
+  smtp.server.on('connection', () =>
+    smtp.server.getConnections(
+      (_, count) => (state.mostConnections = Math.max(state.mostConnections, count)),
+    ),
+  );
   await new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve));
   beforeEach(() => void Object.assign(state, { inbox: [], at: {}, logins: [], mostConnections: 0 }));
   afterAll(() => new Promise<void>((resolve) => smtp.close(resolve)));
