@@ -6,8 +6,7 @@ import {
   type ClosureListQuery,
 } from '@resource-booking/domain/closures.contract';
 import type { Page } from '@resource-booking/domain/endpoint';
-import { LIMITS } from '@resource-booking/domain/limits';
-import { invalidInput, Refusal, requireUnchanged } from '@resource-booking/domain/refusal';
+import { invalidInput, requireUnchanged } from '@resource-booking/domain/refusal';
 import { localDateAt } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
@@ -16,6 +15,7 @@ import { memberLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';
 import { createOnce, type Created } from '#server/core/write-keys';
 import { announceChanges, NO_CHANGES } from '#server/features/bookings/booking-changes';
+import { requireWithin } from '#server/features/catalogue/catalogue.service';
 import { applyChoice, requireResources } from './bookings-inside.service';
 import {
   countNotEnded,
@@ -38,6 +38,8 @@ export async function listClosures(
 export const showClosure = ({ database }: Services, { orgId }: Member, id: string): Promise<Closure> =>
   readClosure(database.query, orgId, id);
 
+type Save = BookingsChoice & { closure: ClosureInput; before?: Closure };
+
 /** Closures that have ended do not count, so history never has to be deleted. */
 async function requireRoom(
   query: Query,
@@ -48,13 +50,8 @@ async function requireRoom(
   const today = localDateAt(timeZone, now);
   const counts = ({ validTo }: ClosureInput): boolean => (validTo ?? today) >= today;
   if (!counts(closure) || (before && counts(before))) return;
-  if ((await countNotEnded(query, orgId, today)) >= LIMITS.closuresPerOrganisation) {
-    const message = `An organisation can have at most ${LIMITS.closuresPerOrganisation} closures that have not ended. Delete one first.`;
-    throw new Refusal(422, 'limit_reached', message);
-  }
+  requireWithin('closuresPerOrganisation', (await countNotEnded(query, orgId, today)) + 1);
 }
-
-type Save = BookingsChoice & { closure: ClosureInput; before?: Closure };
 
 /** Runs while no booking does. `work` stores a closure through `save`, which also deals with its bookings. */
 async function changeClosures<Result>(
