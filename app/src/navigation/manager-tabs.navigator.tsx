@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ManagerTabRoutes } from '@/core/route-types';
 import { DayBookingsScreen } from '@/features/bookings/screens/day-bookings.screen';
 import { CapabilitiesScreen } from '@/features/catalogue/screens/capabilities.screen';
-import { ResourcesScreen } from '@/features/catalogue/screens/resources.screen';
+import { ResourcesScreen } from '@/features/availability/screens/resources.screen';
 import { PushInvitation } from '@/features/notifications/components/push-prompts';
 import { useManagers } from '@/features/organisations/api/organisations.api';
 import { OrganisationScreen } from '@/features/organisations/screens/organisation.screen';
