@@ -1,0 +1,6 @@
+import type { Closure } from '@resource-booking/domain/closures.contract';
+
+/** The fields of the closure form. */
+export type ClosureDraft = Omit<Closure, 'id' | 'version' | 'cancelled'>;
+
+export const draftOf = ({ id, version, cancelled, ...fields }: Closure): ClosureDraft => fields;
