@@ -64,8 +64,7 @@ export async function selectBookings(
 const BELONGS = {
   resource: 'SELECT FROM resources WHERE id = $1 AND org_id = $2',
   capability: 'SELECT FROM capabilities WHERE id = $1 AND org_id = $2',
-  consumer: `SELECT FROM profiles WHERE id = $1 AND org_id = $2
-             UNION ALL SELECT FROM bookings WHERE consumer_id = $1 AND org_id IS NOT DISTINCT FROM $2 LIMIT 1`,
+  consumer: 'SELECT FROM memberships WHERE user_id = $1 AND org_id = $2',
 };
 
 export const belongsTo = async (
