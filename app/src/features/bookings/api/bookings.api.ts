@@ -1,5 +1,8 @@
-import type { Slot } from '@resource-booking/domain/schedule.contract';
-import { bookingEndpoints as api, type Booking } from '@resource-booking/domain/bookings.contract';
+import {
+  bookingEndpoints as api,
+  type Booking,
+  type Standing,
+} from '@resource-booking/domain/bookings.contract';
 import type { Page, RequestOf } from '@resource-booking/domain/endpoint';
 import {
   useInfiniteQuery,
@@ -9,9 +12,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Fetched } from '@/components/feedback/loaded';
-import { callApi, readAllPages } from '@/core/http-client';
+import { callApi, readAllPages, type Call } from '@/core/http-client';
 import { BY_CURSOR, CLOCK_REFRESH, fetchAgain, queryCache } from '@/core/query-cache';
-import type { OfferIds } from './slots.api';
+import { wordSettled } from '@/core/writes';
+import { useWrites } from '@/store/writes.store';
+import { settledClaimMessage } from '../lib/claim-wording';
+import type { OfferedSlot } from './slots.api';
 
 type Pages = InfiniteData<Page<Booking>>;
 
@@ -19,6 +25,8 @@ type Pages = InfiniteData<Page<Booking>>;
 export const BOOKING_LISTS = ['bookings', 'list'] as const;
 
 const detailKey = (id: string): string[] => ['bookings', 'one', id];
+/** Of the catalogue, a booking shows only names. */
+const NAMES = ['resource', 'capability'] as const;
 const flatten = ({ pages }: Pages): Booking[] => pages.flatMap((page) => page.items);
 
 export type BookingFilter = Omit<RequestOf<typeof api.listBookings>['query'], 'cursor' | 'limit'>;
@@ -33,6 +41,7 @@ function usePagedList(
     queryKey: [...BOOKING_LISTS, name],
     queryFn: ({ pageParam: cursor }) => callApi(api.listBookings, { query: { ...filter, cursor } }),
     select: flatten,
+    meta: { about: filter.outsideHours ? undefined : NAMES },
   });
 }
 
@@ -66,6 +75,7 @@ export function useBooking(id: string): Fetched<Booking> {
   const query = useQuery({
     queryKey: detailKey(id),
     queryFn: () => callApi(api.readBooking, { params: { id } }),
+    meta: { about: NAMES },
   });
   const listed = listedCopy(id);
   return listed && listed.booking.version > (query.data?.version ?? -1)
@@ -73,10 +83,23 @@ export function useBooking(id: string): Fetched<Booking> {
     : query;
 }
 
-export const readMyUpcoming = (): Promise<Booking[]> =>
-  readAllPages((page) => callApi(api.listBookings, { query: { ...page, when: 'upcoming' } }));
+const standingKey = (consumerId: string | undefined): string[] => [
+  'bookings',
+  'standing',
+  consumerId ?? 'own',
+];
 
-/** Even a failed change may have happened, so the lists are read again either way. */
+/** What a consumer booked last, and how near the cap they are. A manager names the consumer. */
+export const useStanding = (consumerId?: string, enabled = true): UseQueryResult<Standing> =>
+  useQuery({
+    ...CLOCK_REFRESH,
+    enabled,
+    queryKey: standingKey(consumerId),
+    queryFn: () => callApi(api.readStanding, { query: { consumer: consumerId } }),
+    meta: { about: [] },
+  });
+
+/** A refusal shows that the lists were out of date, so they are read again either way. */
 async function applyChange(change: Promise<Booking>): Promise<Booking> {
   try {
     const booking = await change;
@@ -88,25 +111,40 @@ async function applyChange(change: Promise<Booking>): Promise<Booking> {
   }
 }
 
-/** One press of Confirm. Sending the same claim again is always safe. */
-export interface Claim extends OfferIds {
-  slot: Slot;
-  key: string;
+/** One press of Confirm. */
+export interface Claim extends OfferedSlot {
   note: string;
-  moving: Booking | undefined;
+  consumerId: string | undefined;
+  /** Of the booking that moves. */
+  version: number | undefined;
 }
 
-export function sendClaim({ resourceId, capabilityId, slot, key, note, moving }: Claim): Promise<Booking> {
-  const target = { resourceId, capabilityId, startsAt: slot.startsAt };
-  return applyChange(
-    moving
-      ? callApi(api.moveBooking, { params: { id: moving.id }, body: { ...target, version: moving.version } })
-      : callApi(api.createBooking, {
-          headers: { 'idempotency-key': key },
-          body: { ...target, note: note || null },
-        }),
+export const CLAIM_WRITE = 'claim';
+
+wordSettled(CLAIM_WRITE, async (id, { id: movedId }) =>
+  settledClaimMessage(await callApi(api.readBooking, { params: { id } }), !!movedId),
+);
+
+export async function sendClaim(claim: Claim, call: Call): Promise<Booking> {
+  const { resourceId, capabilityId, slot, moving, version, consumerId, note } = claim;
+  const target = { resourceId, capabilityId, startsAt: slot.startsAt, endsAt: slot.endsAt };
+  if (moving)
+    return applyChange(call(api.moveBooking, { params: { id: moving }, body: { ...target, version } }));
+
+  const booking = await applyChange(
+    call(api.createBooking, { headers: {}, body: { ...target, consumerId, note: note || null } }),
   );
+  // Book may be opened again before the standing has been read.
+  queryCache.setQueryData<Standing>(
+    standingKey(consumerId),
+    (standing) => standing && { ...standing, lastChoice: { resourceId, capabilityId } },
+  );
+  return booking;
 }
 
-export const cancelBooking = (id: string): Promise<Booking> =>
-  applyChange(callApi(api.cancelBooking, { params: { id }, body: undefined }));
+/** Whether a move or a cancellation of this booking has been sent from here, and its answer was lost. */
+export const useIsInDoubt = (id: string): boolean =>
+  useWrites(({ open }) => open.some((write) => write.isUnknown && write.id === id));
+
+export const cancelBooking = (id: string, reason: string, call: Call): Promise<Booking> =>
+  applyChange(call(api.cancelBooking, { params: { id }, body: reason ? { reason } : undefined }));

@@ -1,61 +1,123 @@
+import { bookingEndpoints, type SlotCheck } from '@resource-booking/domain/bookings.contract';
+import { shiftDate } from '@resource-booking/domain/calendar';
+import type { ReplyOf } from '@resource-booking/domain/endpoint';
 import {
+  ANY_RESOURCE,
   scheduleEndpoints as api,
   type DayCount,
+  type DaySlots,
+  type Named,
   type Slot,
 } from '@resource-booking/domain/schedule.contract';
-import { shiftDate } from '@resource-booking/domain/calendar';
 import {
   skipToken,
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { Fetched } from '@/components/feedback/loaded';
 import { callApi } from '@/core/http-client';
-import { CLOCK_REFRESH } from '@/core/query-cache';
+import { live } from '@/core/live-connection';
+import { CLOCK_REFRESH, queryCache } from '@/core/query-cache';
 
-/** One capability on one resource. */
-export interface OfferIds {
+/** One capability on one resource, or on any. `moving` is a booking that does not count as in the way. */
+export interface Offer {
   resourceId: string;
   capabilityId: string;
+  moving?: string;
 }
 
-/** Free times go out of date quickly, so those that nobody looks at are soon dropped. */
-const SHORT_LIVED = { ...CLOCK_REFRESH, gcTime: millisecondsInHour };
+export type OfferedSlot = Offer & { slot: Slot };
 
-export function useFreeDays(
-  offer: OfferIds | undefined,
-  moving: string | undefined,
-): UseInfiniteQueryResult<DayCount[]> {
-  const query = offer && { resource: offer.resourceId, capability: offer.capabilityId, moving };
-  return useInfiniteQuery({
-    ...SHORT_LIVED,
-    queryKey: ['slots', offer?.resourceId, 'days', query],
-    queryFn: query
-      ? ({ pageParam: from }) => callApi(api.countSlotsByDay, { query: { ...query, from } })
-      : skipToken,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ items, lastDate }) => {
-      const last = items.at(-1)?.date;
-      return last && last < lastDate ? shiftDate(last, 1) : null;
-    },
-    select: ({ pages }) =>
-      pages.flatMap(({ items, lastDate }) => items.filter(({ date }) => date <= lastDate)),
-  });
-}
+const KEPT_MS = 5 * millisecondsInMinute;
+
+/** Free times are current only for as long as a live event would say otherwise. */
+const WHILE_WATCHED = {
+  ...CLOCK_REFRESH,
+  gcTime: KEPT_MS,
+  staleTime: () => (live.connected ? KEPT_MS : 0),
+  refetchOnWindowFocus: 'always',
+} as const;
+
+const asQuery = ({
+  resourceId,
+  capabilityId,
+  moving,
+}: Offer): { resource: string; capability: string; moving?: string } => ({
+  resource: resourceId,
+  capability: capabilityId,
+  moving,
+});
+
+type CountedDays = ReplyOf<typeof api.countSlotsByDay>;
+
+const bookableDays = ({ pages }: InfiniteData<CountedDays>): DayCount[] =>
+  pages.flatMap(({ items, lastDate }) => items.filter(({ date }) => date <= lastDate));
+
+const daysQuery = (
+  offer: Offer | undefined,
+): UseInfiniteQueryOptions<CountedDays, Error, DayCount[], unknown[], string | undefined> => ({
+  ...WHILE_WATCHED,
+  queryKey: ['slots', 'days', offer],
+  queryFn: offer
+    ? ({ pageParam: from }) => callApi(api.countSlotsByDay, { query: { ...asQuery(offer), from } })
+    : skipToken,
+  initialPageParam: undefined,
+  getNextPageParam: ({ items, lastDate }) => {
+    const last = items.at(-1)?.date;
+    return last && last < lastDate ? shiftDate(last, 1) : null;
+  },
+  select: bookableDays,
+  meta: { resourceId: offer?.resourceId, transient: true },
+});
 
 /** Each day is a query of its own, so a late reply can never show under another day. */
-export function useFreeSlots(
-  offer: OfferIds | undefined,
-  date: string | undefined,
-  moving: string | undefined,
-): UseQueryResult<Slot[]> {
-  const query = offer && date && { resource: offer.resourceId, capability: offer.capabilityId, date, moving };
+const slotsQuery = (offer: Offer | undefined, date: string | undefined): UseQueryOptions<DaySlots> => ({
+  ...WHILE_WATCHED,
+  queryKey: ['slots', 'times', offer, date],
+  queryFn: offer && date ? () => callApi(api.listSlots, { query: { ...asQuery(offer), date } }) : skipToken,
+  meta: { resourceId: offer?.resourceId, date, transient: true },
+});
+
+export const useFreeDays = (offer: Offer | undefined): UseInfiniteQueryResult<DayCount[]> =>
+  useInfiniteQuery(daysQuery(offer));
+
+/** A copy that has gone out of date out of sight is not shown while its successor is on the way. */
+export function useFreeSlots(offer: Offer | undefined, date: string | undefined): Fetched<DaySlots> {
+  const { data, error, dataUpdatedAt, refetch, isFetching, isStale, isFetchedAfterMount } = useQuery(
+    slotsQuery(offer, date),
+  );
+  const isOutdated = isStale && isFetching && !isFetchedAfterMount;
+  return { data: isOutdated ? undefined : data, error, dataUpdatedAt, refetch, isFetching };
+}
+
+export const fetchSlotsAhead = (offer: Offer, date: string): Promise<void> =>
+  queryCache.prefetchQuery(slotsQuery(offer, date));
+
+/** Fetches what Book opens on: the days, and the times of the first free one. */
+export async function fetchOfferAhead(offer: Offer): Promise<void> {
+  const { queryKey, ...options } = daysQuery(offer);
+  await queryCache.prefetchInfiniteQuery({ ...options, queryKey });
+  const counted = queryCache.getQueryData<InfiniteData<CountedDays>>(queryKey);
+  const firstFree = counted && bookableDays(counted).find(({ free }) => free > 0);
+  if (firstFree) await fetchSlotsAhead(offer, firstFree.date);
+}
+
+export const checkSlot = ({ slot: { startsAt, endsAt }, ...offer }: OfferedSlot): Promise<SlotCheck> =>
+  callApi(bookingEndpoints.checkSlot, { query: { ...asQuery(offer), startsAt, endsAt } });
+
+/** The resources that have this time free, whichever it was chosen on. */
+export function useFreeResources(wanted: OfferedSlot | undefined): UseQueryResult<Named[]> {
+  const anywhere = wanted && { ...wanted, resourceId: ANY_RESOURCE };
   return useQuery({
-    ...SHORT_LIVED,
-    queryKey: ['slots', offer?.resourceId, 'times', query],
-    queryFn: query ? async () => (await callApi(api.listSlots, { query })).items : skipToken,
-    meta: { date },
+    queryKey: ['slots', 'resources', anywhere],
+    queryFn: anywhere ? async () => (await checkSlot(anywhere)).resources : skipToken,
+    gcTime: 0,
+    meta: { date: wanted?.slot.localDate, transient: true },
   });
 }

@@ -1,118 +1,97 @@
-import type { Slot } from '@resource-booking/domain/schedule.contract';
 import type { Booking } from '@resource-booking/domain/bookings.contract';
-import type { ServerEvents } from '@resource-booking/domain/live.contract';
-import { useEffect, useRef, useState } from 'react';
+import type { RefusalBody } from '@resource-booking/domain/refusal';
+import type { FreeSlot } from '@resource-booking/domain/schedule.contract';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { refusalOf } from '@/core/call-failure';
-import { live } from '@/core/live-connection';
-import { randomId } from '@/core/random-id';
-import { useWrite } from '@/hooks/use-write';
+import { fetchAgain } from '@/core/query-cache';
+import { useWriter, type WriteState } from '@/hooks/use-writer';
+import { useMembership } from '@/store/account.store';
 import { clearToast } from '@/store/toast.store';
-import { sendClaim } from '../api/bookings.api';
-import type { OfferIds } from '../api/slots.api';
-import { announceOutcome, MAY_BE_SAVED, NOT_OFFERED, refusalText, whyGone } from '../lib/claim-wording';
+import { CLAIM_WRITE, sendClaim, type Claim } from '../api/bookings.api';
+import { checkSlot, type Offer, type OfferedSlot } from '../api/slots.api';
+import { claimedText, claimWording, NO_LONGER_FREE, refusalText } from '../lib/claim-wording';
 
 /** After these refusals the slot cannot be had. After the others it can be confirmed again. */
 const SLOT_IS_LOST = ['slot_taken', 'slot_not_offered', 'not_found'];
 
-type Selection = OfferIds & { slot: Slot };
-
-export interface ClaimState {
-  slot: Slot | undefined;
-  /** `unanswered`: the request failed without a refusal, so the booking may exist. */
-  phase: 'choosing' | 'ready' | 'sending' | 'unanswered';
-  problem: string | undefined;
-  choose: (slot: Slot | undefined) => void;
+export interface ClaimState extends WriteState {
+  selection: OfferedSlot | undefined;
+  /** For Any: how many resources have the chosen time free. */
+  freeCount: number | undefined;
+  canConfirm: boolean;
+  /** The last choice, if it went to someone else or is no longer offered. */
+  missed: OfferedSlot | undefined;
+  choose: (selection: OfferedSlot | undefined) => void;
   confirm: (note: string) => void;
 }
 
 interface ClaimOptions {
-  offer: OfferIds | undefined;
-  free: readonly Slot[] | undefined;
+  offer: Offer | undefined;
+  free: readonly FreeSlot[] | undefined;
   moving: Booking | undefined;
+  consumerId: string | undefined;
   onDone: () => void;
 }
 
 /** The chosen slot, from the tap on it to the server's answer. */
-export function useClaim({ offer, free, moving, onDone }: ClaimOptions): ClaimState {
-  const [selection, setSelection] = useState<Selection>();
-  const [problem, setProblem] = useState<string>();
+export function useClaim({ offer, free, moving, consumerId, onDone }: ClaimOptions): ClaimState {
+  const { role } = useMembership();
+  const [selection, setSelection] = useState<OfferedSlot>();
+  const [loss, setLoss] = useState<{ text: string; missed: OfferedSlot | undefined }>();
 
-  const write = useWrite(sendClaim, {
-    onSuccess: (booking, claim) => {
-      announceOutcome(booking, claim);
-      onDone();
-    },
-    onError: (error) => {
-      const refusal = refusalOf(error);
-      setProblem(refusal ? refusalText(refusal) : `${error.message} ${MAY_BE_SAVED}`);
-      if (refusal && SLOT_IS_LOST.includes(refusal.code)) setSelection(undefined);
-    },
+  const writer = useWriter<Claim, Booking>({
+    name: CLAIM_WRITE,
+    send: sendClaim,
+    wording: claimWording,
+    doneText: (booking) => claimedText(booking, !!moving),
+    onDone,
+    onRefused: (refusal) => SLOT_IS_LOST.includes(refusal.code) && letGo(refusal),
   });
-  const isSending = write.isPending || write.isSuccess;
-  const isUnanswered = write.isError && !refusalOf(write.error);
+  const isBusy = writer.isBusy || writer.isDone;
 
-  // A slot goes either to a booking or to a change of rules, and the last live event tells which.
-  const rulesChanged = useRef(false);
-  useEffect(() => {
-    const note: ServerEvents['stale'] = (stale) => {
-      const topics = stale.map(({ topic }) => topic);
-      if (topics.includes('catalogue') || topics.includes('slots'))
-        rulesChanged.current = topics.includes('catalogue');
-    };
-    live.on('stale', note);
-    return () => void live.off('stale', note);
-  }, []);
+  function letGo(refusal: RefusalBody | undefined): void {
+    writer.reset();
+    const text = refusal ? refusalText(refusal, role) : NO_LONGER_FREE;
+    setLoss({ text, missed: refusal?.yours ? undefined : selection });
+    setSelection(undefined);
+  }
 
-  const isOffered =
-    selection?.resourceId === offer?.resourceId && selection?.capabilityId === offer?.capabilityId;
-  const isListed = free?.some(
+  const listed = free?.find(
     ({ startsAt, endsAt }) => startsAt === selection?.slot.startsAt && endsAt === selection.slot.endsAt,
   );
-  // While a request is out or unanswered, the booking that removed the slot may be this very one.
-  const lost = !isSending && !isUnanswered && (!isOffered || isListed === false) ? selection : undefined;
-  const movingId = moving?.id;
+  // While a request is out or unknown, the booking that removed the slot may be this very one.
+  const gone = !isBusy && (!offer || (free && !listed)) ? selection : undefined;
+  const explain = useLatestCallback(letGo);
   useEffect(() => {
-    if (!lost) return;
+    if (!gone) return;
     let isCurrent = true;
-    const why = rulesChanged.current
-      ? Promise.resolve(NOT_OFFERED)
-      : whyGone(lost.resourceId, lost.slot, movingId);
-    void why.then((text) => {
-      if (!isCurrent) return;
-      setProblem(text);
-      setSelection(undefined);
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [lost, movingId]);
-
-  let phase: ClaimState['phase'] = selection && !lost ? 'ready' : 'choosing';
-  if (isUnanswered) phase = 'unanswered';
-  if (isSending) phase = 'sending';
+    checkSlot(gone).then(
+      // With no refusal it is free again, and the list is behind.
+      ({ refusal }) => isCurrent && (refusal ? explain(refusal) : void fetchAgain('slots')),
+      (error) => isCurrent && explain(refusalOf(error)),
+    );
+    return () => void (isCurrent = false);
+  }, [gone, free, explain]);
 
   return {
-    slot: selection?.slot,
-    phase,
-    problem,
-    choose(slot) {
-      // Choosing the same slot again must not swap an unanswered request's key for a new one.
-      if (isSending || (slot && slot.startsAt === selection?.slot.startsAt)) return;
-      rulesChanged.current = false;
-      write.reset();
+    selection,
+    freeCount: listed?.free,
+    canConfirm: !!selection && !gone,
+    missed: loss?.missed,
+    isBusy,
+    doubt: writer.doubt,
+    problem: [writer.problem, loss?.text].filter(Boolean).join(' ') || undefined,
+    choose(next) {
+      if (isBusy) return;
+      writer.reset();
       // The last booking's toast would cover this one's summary.
       clearToast();
-      setProblem(undefined);
-      setSelection(offer && slot && { ...offer, slot });
+      setLoss(undefined);
+      setSelection(next);
     },
     confirm(note) {
-      // Retry repeats the first request exactly: its key, its note and the version it was based on.
-      const claim = isUnanswered
-        ? write.variables
-        : selection && { ...selection, note, moving, key: randomId() };
-      if (!claim) return;
-      setProblem(undefined);
-      write.run(claim);
+      if (selection) writer.run({ ...selection, note, consumerId, version: moving?.version });
     },
   };
 }

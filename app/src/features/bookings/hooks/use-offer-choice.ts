@@ -1,40 +1,39 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
-import { useState } from 'react';
-import { linkedCapabilities } from '@/features/catalogue/lib/capability-text';
-import type { OfferIds } from '../api/slots.api';
+import { useMemo, useState } from 'react';
+import {
+  capabilityOptions,
+  resourceOptions,
+  type OfferChoice,
+  type ResourceOption,
+} from '../lib/offer-options';
 
-interface Step<Item> {
+export interface Choosing<Item> {
   options: readonly Item[];
+  /** It is kept while it is not among the options, so that a glance at another resource changes nothing. */
+  wantedId: string | undefined;
   chosen: Item | undefined;
   choose: (id: string) => void;
 }
 
-function useStep<Item extends { id: string }>(
+function useChoosing<Item extends { id: string }>(
   options: readonly Item[],
   first: string | undefined,
-): Step<Item> {
-  const [id, choose] = useState(first);
-  const chosen =
-    options.find((option) => option.id === id) ?? (options.length === 1 ? options[0] : undefined);
-  // A single option is chosen already, and stays chosen if a second one appears.
-  if (chosen && chosen.id !== id) choose(chosen.id);
-  return { options, chosen, choose };
+): Choosing<Item> {
+  const [wantedId, choose] = useState(first);
+  const [only] = options.length === 1 ? options : [];
+  if (only && !wantedId) choose(only.id);
+  return { options, wantedId, chosen: options.find(({ id }) => id === wantedId), choose };
 }
 
-/** The first two steps of the Book flow. A reschedule starts on what the booking has now. */
+/** The first two steps of the Book flow. */
 export function useOfferChoice(
   resources: readonly Resource[],
   capabilities: readonly Capability[],
-  moving: Booking | undefined,
-): { resource: Step<Resource>; capability: Step<Capability>; offer: OfferIds | undefined } {
-  const bookable = resources.filter(({ capabilityIds }) => capabilityIds.length > 0);
-  const resource = useStep(bookable, moving?.resource.id);
-  const capability = useStep(
-    linkedCapabilities(capabilities, resource.chosen?.capabilityIds ?? []),
-    moving?.capability.id,
-  );
-  const offer = resource.chosen &&
-    capability.chosen && { resourceId: resource.chosen.id, capabilityId: capability.chosen.id };
-  return { resource, capability, offer };
+  opening: (options: readonly ResourceOption[]) => OfferChoice,
+): { resource: Choosing<ResourceOption>; capability: Choosing<Capability> } {
+  const options = useMemo(() => resourceOptions(resources), [resources]);
+  const [first] = useState(() => opening(options));
+  const resource = useChoosing(options, first.resourceId);
+  const capability = useChoosing(capabilityOptions(capabilities, resource.chosen), first.capabilityId);
+  return { resource, capability };
 }

@@ -1,3 +1,4 @@
+import type { Role } from '@resource-booking/domain/accounts.contract';
 import { DELETED_USER, type Booking } from '@resource-booking/domain/bookings.contract';
 import { minutesOf } from '@resource-booking/domain/calendar';
 import type { Slot } from '@resource-booking/domain/schedule.contract';
@@ -8,6 +9,15 @@ export const bookerName = ({ consumer }: Booking): string => consumer?.displayNa
 
 /** "Court 1, Mon 1 Feb, 10:00–11:00" */
 export const placeText = (booking: Booking): string => `${booking.resource.name}, ${slotText(booking)}`;
+
+/** Who cancelled and why. */
+export function cancellationText(booking: Booking, reader: Role): string | undefined {
+  if (!booking.cancellation) return undefined;
+  const { by, name, reason } = booking.cancellation;
+  const manager = name ? `${name} (manager)` : 'a manager';
+  const consumer = reader === 'consumer' ? 'you' : bookerName(booking);
+  return `Cancelled by ${by === 'manager' ? manager : consumer}${reason ? `: ${reason}` : '.'}`;
+}
 
 export const minutesIn = ({ startsAt, endsAt }: Slot): number =>
   (Date.parse(endsAt) - Date.parse(startsAt)) / millisecondsInMinute;

@@ -1,40 +1,44 @@
-import type { Slot } from '@resource-booking/domain/schedule.contract';
+import type { Role } from '@resource-booking/domain/accounts.contract';
 import type { Booking } from '@resource-booking/domain/bookings.contract';
-import { SLOT_TAKEN_MESSAGE, type RefusalBody } from '@resource-booking/domain/refusal';
-import { overlaps, type Span } from '@resource-booking/domain/slots';
+import { LIMITS } from '@resource-booking/domain/limits';
+import type { RefusalBody } from '@resource-booking/domain/refusal';
+import type { Slot } from '@resource-booking/domain/schedule.contract';
 import { slotText } from '@/core/wording';
-import { useAccount } from '@/store/account.store';
-import { toast } from '@/store/toast.store';
-import { readMyUpcoming, type Claim } from '../api/bookings.api';
+import type { ToastMessage } from '@/store/toast.store';
+import type { WriteWording } from '@/store/writes.store';
+import { placeText } from './booking-text';
 
-const isManager = (): boolean => useAccount.getState().me?.role === 'manager';
+export const NO_LONGER_FREE = 'This slot is no longer free. Choose another.';
 
-const spanOf = (slot: Slot): Span => ({ start: Date.parse(slot.startsAt), end: Date.parse(slot.endsAt) });
+const ALREADY_HELD: Record<Role, string> = {
+  consumer: 'You already have a booking at this time. It is in My bookings.',
+  manager: 'This member already has a booking at this time.',
+};
 
-const ALREADY_YOURS = 'You already have a booking at this time. It is in My bookings.';
-export const NOT_OFFERED = 'This time is no longer offered. Choose another.';
-export const MAY_BE_SAVED = 'This may already be saved. Retry is safe, and never books twice.';
+/** The consumer's own booking, say from another device, is never "just taken". */
+export const refusalText = ({ yours, message }: RefusalBody, role: Role): string =>
+  yours ? ALREADY_HELD[role] : message;
 
-export const refusalText = ({ yours, message }: RefusalBody): string =>
-  yours && !isManager() ? ALREADY_YOURS : message;
+export const capText = (role: Role): string =>
+  `${role === 'consumer' ? 'You already hold' : 'This member already holds'} ${LIMITS.futureBookingsPerConsumer} future bookings, which is the limit. Cancel one to book another.`;
 
-/** Why a slot left the free list. The user's own booking, say from another device, is never "just taken". */
-export async function whyGone(resourceId: string, slot: Slot, movingId: string | undefined): Promise<string> {
-  if (Date.parse(slot.startsAt) <= Date.now()) return 'This time has passed. Choose another.';
-  if (isManager()) return SLOT_TAKEN_MESSAGE;
-  const mine = await readMyUpcoming().catch(() => null);
-  if (!mine) return 'This slot is no longer free. Choose another.';
-  const isOwn = mine.some(
-    (own) => own.id !== movingId && own.resource.id === resourceId && overlaps(spanOf(own), spanOf(slot)),
-  );
-  return isOwn ? ALREADY_YOURS : SLOT_TAKEN_MESSAGE;
+export function claimWording({ slot, moving }: { slot: Slot; moving?: string }): WriteWording {
+  const when = slotText(slot);
+  return moving
+    ? { doing: `Moving the booking to ${when}`, done: `Moved to ${when}`, id: moving }
+    : { doing: `Booking ${when}`, done: `Booked ${when}` };
 }
 
-/** A retry gets the booking as it is now, which someone may have changed since it was made. */
-export function announceOutcome(booking: Booking, claim: Claim): void {
-  const place = `${booking.resource.name}, ${slotText(booking)}`;
-  const isAsClaimed = booking.startsAt === claim.slot.startsAt && booking.resource.id === claim.resourceId;
-  if (booking.status === 'cancelled') toast('It was booked, but has since been cancelled.', 'problem');
-  else if (!isAsClaimed) toast(`Booked, and since moved to ${place}`, 'problem');
-  else toast(`${claim.moving ? 'Moved to' : 'Booked'} ${place}`);
+export const claimedText = (booking: Booking, isMove: boolean): string =>
+  `${isMove ? 'Moved to' : 'Booked'} ${placeText(booking)}`;
+
+/** A claim whose reply was lost is told from the booking as it is now, which someone may have changed. */
+export function settledClaimMessage(booking: Booking, isMove: boolean): ToastMessage {
+  if (booking.status === 'cancelled') {
+    const text = `${placeText(booking)} was booked, but has since been cancelled.`;
+    return { kind: 'problem', text };
+  }
+  if (!isMove && booking.version > 1)
+    return { kind: 'problem', text: `Booked, and since moved to ${placeText(booking)}` };
+  return { kind: 'done', text: claimedText(booking, isMove) };
 }

@@ -1,23 +1,40 @@
+import { minutesOf } from '@resource-booking/domain/calendar';
 import type { Slot } from '@resource-booking/domain/schedule.contract';
+import { minutesInHour } from 'date-fns/constants';
 
-export interface SlotGroup {
+/** The slot that holds a local time, or else the first that starts within the hour. */
+export const slotNear = (slots: readonly Slot[], time: string): Slot | undefined =>
+  slots.findLast(({ localStart, localEnd }) => localStart <= time && time < localEnd) ??
+  slots.find(
+    ({ localStart }) => localStart > time && minutesOf(localStart) - minutesOf(time) < minutesInHour,
+  );
+
+// A place is where a slot is drawn, named by its local start.
+export interface PlaceGroup {
   title: string;
-  slots: Slot[];
+  places: string[];
 }
 
-const PARTS_OF_DAY = ['Night', 'Morning', 'Afternoon', 'Evening'];
+export const NIGHT = 'Night';
+const PARTS_OF_DAY = [NIGHT, 'Morning', 'Afternoon', 'Evening'];
 
-const hourOf = (slot: Slot): string => slot.localStart.slice(0, 2);
+const hourOf = (place: string): string => place.slice(0, 2);
 
-function groupBy(slots: readonly Slot[], titleOf: (slot: Slot) => string): SlotGroup[] {
-  return [...new Set(slots.map(titleOf))].map((title) => ({
-    title,
-    slots: slots.filter((slot) => titleOf(slot) === title),
-  }));
+export const partOfDay = (place: string): string =>
+  PARTS_OF_DAY[Math.floor(Number(hourOf(place)) / 6)] ?? NIGHT;
+
+function groupBy(places: readonly string[], titleOf: (place: string) => string): PlaceGroup[] {
+  const groups: PlaceGroup[] = [];
+  for (const place of places) {
+    const title = titleOf(place);
+    const last = groups.at(-1);
+    if (last?.title === title) last.places.push(place);
+    else groups.push({ title, places: [place] });
+  }
+  return groups;
 }
 
-export const byPartOfDay = (slots: readonly Slot[]): SlotGroup[] =>
-  groupBy(slots, (slot) => PARTS_OF_DAY[Math.floor(Number(hourOf(slot)) / 6)] ?? '');
+export const byPartOfDay = (places: readonly string[]): PlaceGroup[] => groupBy(places, partOfDay);
 
-export const byHour = (slots: readonly Slot[]): SlotGroup[] =>
-  groupBy(slots, (slot) => `From ${hourOf(slot)}:00`);
+export const byHour = (places: readonly string[]): PlaceGroup[] =>
+  groupBy(places, (place) => `From ${hourOf(place)}:00`);

@@ -3,17 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { CardList } from '@/components/content/card-list';
 import { EitherOr } from '@/components/controls/chip';
-import { Dock } from '@/components/pages/page';
-import { Txt } from '@/components/base/txt';
+import { Dock, TabTitle } from '@/components/pages/page';
 import { ZoneNote } from '@/components/content/zone-note';
 import type { ConsumerRoutes } from '@/core/route-types';
 import { useNow, useToday } from '@/hooks/use-now';
 import { useStack } from '@/hooks/use-stack';
 import { useMembership } from '@/store/account.store';
-import { useCapabilities, useResources } from '@/features/catalogue/api/catalogue.api';
-import { OrganisationCard } from '@/features/organisations/components/organisation-card';
 import { useMyBookings } from '../api/bookings.api';
 import { BookingCard } from '../components/booking-card';
+import { NextBookingCard } from '../components/next-booking-card';
+import { useBookAhead } from '../hooks/use-fetch-ahead';
 
 const WHEN = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -28,23 +27,22 @@ export function MyBookingsScreen({ invitation }: { invitation: ReactNode }): Rea
   const now = useNow();
   const today = useToday();
   const lists = { upcoming: useMyBookings('upcoming'), past: useMyBookings('past') };
-  // Fetched ahead, so that Book opens at once and offline.
-  useResources();
-  useCapabilities();
+  useBookAhead();
 
+  const next = lists.upcoming.data?.find(
+    ({ status, endsAt }) => status === 'active' && Date.parse(endsAt) > now,
+  );
   const hasAny = Object.values(lists).some(({ data }) => data?.length);
-  const hint = when === 'past' ? 'Ended and cancelled bookings show here.' : 'Tap Book to see what is free.';
+  const hint =
+    when === 'past' ? 'Bookings show here once their time is over.' : 'Tap Book to see what is free.';
   return (
     <>
       <CardList
         query={lists[when]}
         header={
           <>
-            <OrganisationCard name={organisation.name} role="consumer" />
             {invitation}
-            <Txt as="section" level={1}>
-              My bookings
-            </Txt>
+            <TabTitle title="My bookings" subtitle={organisation.name} />
             <EitherOr
               label="My bookings"
               choices={WHEN}
@@ -54,7 +52,10 @@ export function MyBookingsScreen({ invitation }: { invitation: ReactNode }): Rea
             <ZoneNote />
           </>
         }
-        card={(booking) => <BookingCard booking={booking} now={now} today={today} />}
+        card={(booking) => {
+          const Card = booking.id === next?.id ? NextBookingCard : BookingCard;
+          return <Card booking={booking} now={now} today={today} />;
+        }}
         empty={{
           icon: 'calendar-outline',
           title: hasAny ? `No ${when} bookings` : 'You have no bookings yet',

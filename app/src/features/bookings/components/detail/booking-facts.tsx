@@ -1,18 +1,21 @@
-import { DELETED_USER, type Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { spokenDate } from '@resource-booking/domain/calendar';
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/content/card';
 import { Icon, type IconName } from '@/components/base/icon';
 import { Column, Row } from '@/components/base/layout';
-import { RowGroup } from '@/components/content/row-group';
+import { RowGroup, TileRow } from '@/components/content/row-group';
 import { Txt } from '@/components/base/txt';
 import { ZoneNote } from '@/components/content/zone-note';
+import { Callout } from '@/components/feedback/callout';
 import { SPACE } from '@/constants/theme';
+import type { ManagerRoutes } from '@/core/route-types';
 import { durationText } from '@/core/wording';
+import { useStack } from '@/hooks/use-stack';
 import { useMembership } from '@/store/account.store';
-import { StatusPill } from './status-pill';
+import { bookerName, cancellationText, clockChangeText, minutesIn } from '../../lib/booking-text';
+import { StatusPill } from '../status-pill';
 
 const styles = StyleSheet.create({
   head: { justifyContent: 'space-between' },
@@ -54,7 +57,8 @@ function Fact({ label, value }: { label: string; value: string }): ReactElement 
 
 export function BookingFacts({ booking, now }: { booking: Booking; now: number }): ReactElement {
   const { role } = useMembership();
-  const minutes = (Date.parse(booking.endsAt) - Date.parse(booking.startsAt)) / millisecondsInMinute;
+  const stack = useStack<ManagerRoutes>();
+  const { consumer } = booking;
   return (
     <>
       <Card>
@@ -69,15 +73,22 @@ export function BookingFacts({ booking, now }: { booking: Booking; now: number }
           <ZoneNote />
         </Column>
       </Card>
+      <Callout tone="amber" text={cancellationText(booking, role)} />
       <Row>
         <Tile icon="time-outline" label="Start" value={booking.localStart} />
         <Tile icon="flag-outline" label="End" value={booking.localEnd} />
-        <Tile icon="hourglass-outline" label="Duration" value={durationText(minutes)} />
+        <Tile icon="hourglass-outline" label="Duration" value={durationText(minutesIn(booking))} />
       </Row>
+      <Callout tone="accent" text={clockChangeText(booking)} />
       <RowGroup>
         <Fact label="Capability" value={booking.capability.name} />
         {role === 'manager' && (
-          <Fact label="Booked by" value={booking.consumer?.displayName ?? DELETED_USER} />
+          <TileRow
+            icon="person-outline"
+            title={bookerName(booking)}
+            detail="Consumer"
+            onPress={consumer ? () => stack.navigate('Member', { id: consumer.id }) : undefined}
+          />
         )}
         {booking.note ? <Fact label="Note" value={booking.note} /> : null}
       </RowGroup>

@@ -1,0 +1,43 @@
+import { BOOKING_WINDOW_DAYS } from '@resource-booking/domain/limits';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Txt } from '@/components/base/txt';
+import { Button } from '@/components/controls/button';
+import type { DayChoice } from '../../hooks/use-day-choice';
+import { WHY_NOT_TODAY } from '../../lib/day-text';
+import { DateStrip } from '../date-strip';
+import { Step, type StepProps } from './step';
+
+const styles = StyleSheet.create({ end: { maxWidth: 120 } });
+
+function StripEnd({ counts }: Pick<DayChoice, 'counts'>): ReactElement | null {
+  if (counts.hasNextPage) {
+    const load = (): void => void counts.fetchNextPage();
+    return <Button look="link" label="Later dates" busy={counts.isFetchingNextPage} onPress={load} />;
+  }
+  if (!counts.data) return null;
+  return (
+    <Txt as="small" colour="muted" style={styles.end}>
+      Bookings open {BOOKING_WINDOW_DAYS} days ahead
+    </Txt>
+  );
+}
+
+export function DateStep({
+  today,
+  day,
+  ...step
+}: StepProps & { today: string; day: DayChoice }): ReactElement {
+  const state = day.days.find(({ date }) => date === today)?.state;
+  return (
+    <Step {...step} aside={state && state !== 'free' ? WHY_NOT_TODAY[state] : undefined}>
+      <DateStrip
+        days={day.days}
+        today={today}
+        value={day.date ?? ''}
+        onChange={day.choose}
+        end={<StripEnd counts={day.counts} />}
+      />
+    </Step>
+  );
+}
