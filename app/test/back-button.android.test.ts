@@ -24,6 +24,7 @@ test('lets go of the chosen slot first, and leaves Book second', async () => {
 });
 
 test('asks before a typed note is lost', async () => {
+  await tap('Note');
   await type('Note (optional)', 'Doubles');
   await pressAndroidBack();
   await pressAndroidBack();

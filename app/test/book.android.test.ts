@@ -55,14 +55,15 @@ describe('booking', () => {
     });
     await launchAs(me);
     await tap('Book');
-    expect(screen.queryByRole('radio', { name: /^Match/ })).toBeNull();
+    expect(option('Any')).toBeChecked();
 
     await choose('Court 2');
     await choose(/^Lesson/);
     await choose('Sat 30 Jan, nothing free');
     expect(screen.getByText('No free times this day')).toBeOnTheScreen();
-    await choose('Fri 29 Jan, 2 free');
+    await choose('Fri 29 Jan, today, 2 free');
     await choose('14:30 to 15:00');
+    await tap('Note');
     await type(NOTE, 'Backhand');
     await tap('Confirm');
 
@@ -94,6 +95,7 @@ describe('a slot that someone else takes first', () => {
     await tap('Book');
     await choose(/^Tue 2 Feb/);
     await choose('10:00 to 11:00');
+    await tap('Note');
     await type(NOTE, 'Doubles');
     await club.book(rival, '2027-02-02T10:00:00Z');
     await tap('Confirm');
@@ -122,37 +124,32 @@ describe('a slot that someone else takes first', () => {
   });
 });
 
-describe('Retry after a lost reply', () => {
-  async function expectRetryToSucceed() {
-    expect(screen.queryByText(TAKEN)).toBeNull();
-    await tap('Retry');
+describe('a lost reply is settled, and ends in one booking', () => {
+  function expectOneBooking() {
     expectHomeWith('Booked Court 1, Mon 1 Feb, 10:00–11:00');
     expect(backend.bookings).toHaveLength(1);
     expect(backend.noticesOf(club.manager)).toHaveLength(1);
   }
 
-  test('ends in one booking when the connection broke, once the server answers again', async () => {
+  test('when the connection broke, once the server answers again', async () => {
     await chooseMondayAtTen();
     backend.deliversLiveEvents = false;
     backend.loseNextReply(endpoints.createBooking, 'dropped');
     await tap('Confirm');
-    expect(screen.getByRole('alert', { name: /^You are offline/ })).toBeOnTheScreen();
-    expect(button('Retry')).toBeDisabled();
-
-    await letSecondsPass(2);
-    await expectRetryToSucceed();
+    await letSecondsPass(3);
+    expectOneBooking();
   });
 
-  test("ends in one booking after a timeout, though the booking's own live event came first", async () => {
+  test("after a timeout, though the booking's own live event came first", async () => {
     await chooseMondayAtTen();
     backend.loseNextReply(endpoints.createBooking, 'silent');
     await tap('Confirm');
     expect(timesOnShow()).not.toContain('10:00 to 11:00');
+    expect(screen.queryByText(TAKEN)).toBeNull();
     expect(button('Confirm')).toBeBusy();
 
-    await letSecondsPass(15);
-    expect(screen.getByRole('alert', { name: /took too long/ })).toBeOnTheScreen();
-    await expectRetryToSucceed();
+    await letSecondsPass(18);
+    expectOneBooking();
   });
 });
 

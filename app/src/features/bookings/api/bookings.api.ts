@@ -12,7 +12,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Fetched } from '@/components/feedback/loaded';
-import { callApi, readAllPages, type Call } from '@/core/http-client';
+import { callApi, type Call } from '@/core/http-client';
 import { BY_CURSOR, CLOCK_REFRESH, fetchAgain, queryCache } from '@/core/query-cache';
 import { wordSettled } from '@/core/writes';
 import { useWrites } from '@/store/writes.store';
@@ -25,39 +25,25 @@ type Pages = InfiniteData<Page<Booking>>;
 export const BOOKING_LISTS = ['bookings', 'list'] as const;
 
 const detailKey = (id: string): string[] => ['bookings', 'one', id];
-/** Of the catalogue, a booking shows only names. */
-const NAMES = ['resource', 'capability'] as const;
+/** A renamed resource brings an event of the bookings topic. */
+const ABOUT = ['capability'] as const;
 const flatten = ({ pages }: Pages): Booking[] => pages.flatMap((page) => page.items);
 
 export type BookingFilter = Omit<RequestOf<typeof api.listBookings>['query'], 'cursor' | 'limit'>;
 
-function usePagedList(
-  name: string | BookingFilter,
-  filter: BookingFilter,
-): UseInfiniteQueryResult<Booking[]> {
-  return useInfiniteQuery({
+export const useBookingList = (filter: BookingFilter): UseInfiniteQueryResult<Booking[]> =>
+  useInfiniteQuery({
     ...BY_CURSOR,
     ...CLOCK_REFRESH,
-    queryKey: [...BOOKING_LISTS, name],
+    queryKey: [...BOOKING_LISTS, filter],
     queryFn: ({ pageParam: cursor }) => callApi(api.listBookings, { query: { ...filter, cursor } }),
     select: flatten,
-    meta: { about: filter.outsideHours ? undefined : NAMES },
+    meta: { about: filter.outsideHours ? undefined : ABOUT },
   });
-}
-
-export const useBookingList = (filter: BookingFilter): UseInfiniteQueryResult<Booking[]> =>
-  usePagedList(filter, filter);
 
 /** A cancelled booking stays under upcoming until its time is over, so that it is seen. */
 export const useMyBookings = (when: 'upcoming' | 'past'): UseInfiniteQueryResult<Booking[]> =>
-  usePagedList(when, { when, byTime: 'true' });
-
-export const useDayBookings = (date: string): UseQueryResult<Booking[]> =>
-  useQuery({
-    queryKey: [...BOOKING_LISTS, date],
-    queryFn: () => readAllPages((page) => callApi(api.listBookings, { query: { ...page, date } })),
-    meta: { date },
-  });
+  useBookingList({ when, byTime: 'true' });
 
 /** The newest copy of a booking that any list holds, so that its detail opens at once and offline. */
 function listedCopy(id: string): { booking: Booking; at: number } | undefined {
@@ -75,7 +61,7 @@ export function useBooking(id: string): Fetched<Booking> {
   const query = useQuery({
     queryKey: detailKey(id),
     queryFn: () => callApi(api.readBooking, { params: { id } }),
-    meta: { about: NAMES },
+    meta: { about: ABOUT },
   });
   const listed = listedCopy(id);
   return listed && listed.booking.version > (query.data?.version ?? -1)
@@ -96,7 +82,8 @@ export const useStanding = (consumerId?: string, enabled = true): UseQueryResult
     enabled,
     queryKey: standingKey(consumerId),
     queryFn: () => callApi(api.readStanding, { query: { consumer: consumerId } }),
-    meta: { about: [] },
+    // A stored copy would open Book on a choice that another device has overtaken.
+    meta: { about: [], transient: true },
   });
 
 /** A refusal shows that the lists were out of date, so they are read again either way. */

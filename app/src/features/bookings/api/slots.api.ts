@@ -44,6 +44,8 @@ const WHILE_WATCHED = {
   refetchOnWindowFocus: 'always',
 } as const;
 
+const FREE_TIMES = { about: ['rules', 'capability', 'closures'], transient: true } as const;
+
 const asQuery = ({
   resourceId,
   capabilityId,
@@ -73,7 +75,7 @@ const daysQuery = (
     return last && last < lastDate ? shiftDate(last, 1) : null;
   },
   select: bookableDays,
-  meta: { resourceId: offer?.resourceId, transient: true },
+  meta: { ...FREE_TIMES, resourceId: offer?.resourceId },
 });
 
 /** Each day is a query of its own, so a late reply can never show under another day. */
@@ -81,7 +83,7 @@ const slotsQuery = (offer: Offer | undefined, date: string | undefined): UseQuer
   ...WHILE_WATCHED,
   queryKey: ['slots', 'times', offer, date],
   queryFn: offer && date ? () => callApi(api.listSlots, { query: { ...asQuery(offer), date } }) : skipToken,
-  meta: { resourceId: offer?.resourceId, date, transient: true },
+  meta: { ...FREE_TIMES, resourceId: offer?.resourceId, date },
 });
 
 export const useFreeDays = (offer: Offer | undefined): UseInfiniteQueryResult<DayCount[]> =>

@@ -14,9 +14,7 @@ import { StatusPill } from './status-pill';
 interface BookingCardProps {
   booking: Booking;
   now: number;
-  today?: string;
-  title?: string;
-  person?: string;
+  today: string;
   /** For a manager's list of several people's bookings. */
   namesBooker?: boolean;
 }
@@ -27,13 +25,7 @@ const styles = StyleSheet.create({
 });
 
 /** A booking in a list that spans days. It opens the detail. */
-export function BookingCard({
-  booking,
-  now,
-  today = booking.localDate,
-  person,
-  namesBooker = !!person,
-}: BookingCardProps): ReactElement {
+export function BookingCard({ booking, now, today, namesBooker }: BookingCardProps): ReactElement {
   const stack = useStack<MemberRoutes>();
   const isCancelled = booking.status === 'cancelled';
   const clockChange = clockChangeText(booking);

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { NotLoaded, Spinner } from '@/components/feedback/loaded';
 import { SubPage } from '@/components/pages/page';
-import type { BookStart, ConsumerRoutes, MemberRoutes } from '@/core/route-types';
+import type { BookStart, MemberRoutes } from '@/core/route-types';
 import { useCapabilities, useResources } from '@/features/catalogue/api/catalogue.api';
 import { useMember } from '@/features/organisations/api/member-search.api';
 import { useNow } from '@/hooks/use-now';
@@ -17,7 +17,7 @@ import { MemberStep } from '../components/book/member-step';
 import { bookerName } from '../lib/booking-text';
 
 function BookFlow({ start, moving }: { start: BookStart; moving?: Booking }): ReactElement {
-  const stack = useStack<ConsumerRoutes>();
+  const stack = useStack();
   const { role } = useMembership();
   const resources = useResources();
   const capabilities = useCapabilities();
