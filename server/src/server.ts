@@ -72,7 +72,6 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     push: options.push ?? new LocalPushService(live),
     mailer,
     attempts: settings.rateLimit ? countedAttempts(database.query, now) : uncountedAttempts,
-    publicUrl,
   };
 
   const route = guardRoutes(app, findCaller);

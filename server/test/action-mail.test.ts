@@ -39,7 +39,8 @@ test("a manager's booking, move and cancellation are each mailed once, and a con
     '409 slot_taken',
   );
   await ok(club.manager.patch(`/bookings/${id}`, { startsAt: monday('12:00') }));
-  for (const _ of [1, 2]) await ok(club.manager.request('DELETE', `/bookings/${id}`, { reason: 'Rain' }));
+  for (let time = 0; time < 2; time++)
+    await ok(club.manager.request('DELETE', `/bookings/${id}`, { reason: 'Rain' }));
 
   const told = (deed: string) => [`Łódź <Tenis> ${deed}`, `A manager of Łódź <Tenis> ${deed}.`];
   expect(await newsOf(ada)).toEqual([

@@ -15,6 +15,4 @@ export interface Services {
   background: Background;
   /** Epoch milliseconds. */
   now: () => number;
-  /** The base of mailed links. */
-  publicUrl: () => string;
 }

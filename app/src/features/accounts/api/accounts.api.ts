@@ -11,7 +11,8 @@ export function signOut(): void {
   forgetAccount('left');
 }
 
-export const resendVerification = (call: Call): Promise<void> => call(api.resendVerification, {});
+export const resendVerification = (call: Call): Promise<void> =>
+  call(api.resendVerification, {}).then(refreshMe);
 
 export async function editMe(body: ProfileEdit, call: Call): Promise<void> {
   await call(api.editMe, { body });

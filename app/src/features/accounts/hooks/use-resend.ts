@@ -1,4 +1,5 @@
 import { useWriter, type Writer } from '@/hooks/use-writer';
+import { useAccount } from '@/store/account.store';
 import { resendVerification, useSendsMail } from '../api/accounts.api';
 
 export function useResend(): Writer<void> {
@@ -7,5 +8,7 @@ export function useResend(): Writer<void> {
     name: 'verification email',
     send: (_, call) => resendVerification(call),
     wording: { doing: 'Asking for a new link', done },
+    // The server sends nothing to an address that was verified meanwhile.
+    doneText: () => (useAccount.getState().me?.emailVerified ? 'Your email is verified already' : done),
   });
 }
