@@ -142,16 +142,21 @@ test('a reset link expires after an hour, and an unknown email gets no mail', as
   expect(await mailTo('unknown@example.com')).toEqual([]);
 });
 
-test('a starting server sweeps out expired tokens and keeps the others', async () => {
+test('a starting server sweeps out expired tokens and stale mail, and keeps the others', async () => {
   const idle = await signUp(api);
   clock.now += 91 * DAY;
   const fresh = await signUp(api);
+  await sql(
+    `INSERT INTO mail_queue (user_id, subject, body, rank, queued_at, due_at)
+     SELECT id, '', '', 1, now() - age, 'infinity' FROM (VALUES ($1::uuid, interval '73 h'), ($2, '71 h')) v (id, age)`,
+    [idle.id, fresh.id],
+  );
   const sweeper = await startServer(readSettings({ PORT: '0', LOG_LEVEL: 'silent' }), {
     databaseUrl,
     now: () => clock.now,
   });
   await sweeper.close();
-  for (const table of ['sessions', 'mailed_tokens']) {
+  for (const table of ['sessions', 'mailed_tokens', 'familiar_origins', 'mail_queue']) {
     const left = await sql(`SELECT user_id FROM ${table} WHERE user_id IN ($1, $2)`, [idle.id, fresh.id]);
     expect(left).toEqual([{ user_id: fresh.id }]);
   }
