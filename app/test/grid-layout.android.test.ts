@@ -1,7 +1,7 @@
 import { minutesOf } from '@resource-booking/domain/calendar';
 import { describeSpan } from '@resource-booking/domain/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
-import { axisOf, cellsOf, gridLines } from '@/features/bookings/day/grid-layout';
+import { axisOf, cellsOf, extentOf, gridLines } from '@/features/bookings/day/grid-layout';
 
 const COURT = { id: 'court', name: 'Court 1' };
 
@@ -12,7 +12,7 @@ function slotOn(day: ZonedDay, hours: string) {
 
 function hoursDrawn(zone: string, date: string, open: string, deviceZone = zone) {
   const line = { resource: COURT, open: [slotOn(ZonedDay.of(zone, date), open)], free: [], closed: [] };
-  const { hours } = axisOf(gridLines([line], []), ZonedDay.of(deviceZone, date))!;
+  const { hours } = axisOf(extentOf(gridLines([line], []))!, ZonedDay.of(deviceZone, date));
   return hours.map(({ time, start, end }) => `${time}+${(end - start) / 60_000}`).join(' ');
 }
 
@@ -53,7 +53,7 @@ test("cells never overlap, and a deleted resource's booking keeps a line", () =>
       booking('15:00-16:00', 'active', { id: 'hall', name: 'Hall' }),
     ],
   );
-  const axis = axisOf(lines, day)!;
+  const axis = axisOf(extentOf(lines)!, day);
   const drawn = lines.map((line) =>
     cellsOf(line, axis).map(({ kind, start, end }) => `${kind} ${axis.timeAt(start)}-${axis.timeAt(end)}`),
   );

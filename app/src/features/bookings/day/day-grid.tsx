@@ -1,33 +1,41 @@
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
-import { useMemo, type ReactElement } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/base/layout';
 import { EmptyState, type EmptyStateProps } from '@/components/feedback/empty-state';
 import { NotLoaded, Staleness } from '@/components/feedback/loaded';
 import { SPACE } from '@/constants/theme';
+import { isOutdated } from '@/core/query-cache';
 import { useZone } from '@/hooks/use-now';
 import { useScheduleOf } from './day.api';
 import type { DayViewProps } from './day.types';
 import { GridBoard } from './grid-board';
-import { axisOf, gridLines } from './grid-layout';
+import { axisOf, extentOf, gridLines } from './grid-layout';
 
 const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.l, paddingTop: SPACE.xxs } });
+
+/** Parts that equal the last value's stay the same objects, so that a booking redraws only its own row. */
+function useUnchangedParts<Value>(value: Value): Value {
+  const [last, setLast] = useState({ given: value, shared: value });
+  if (last.given !== value) setLast({ given: value, shared: replaceEqualDeep(last.shared, value) });
+  return last.shared;
+}
 
 /** Resources by time. It shows only when both of its reads are there, or booked time would look free. */
 export function DayGrid({ date, resource, bookings, header, firstStep }: DayViewProps): ReactElement {
   const zone = useZone();
   const schedule = useScheduleOf(date);
-  const lines = useMemo(() => {
+  const fresh = useMemo(() => {
     const chosen = schedule.data?.filter((day) => !resource || day.resource.id === resource.id);
-    return chosen && bookings.data && gridLines(chosen, bookings.data);
+    const all = chosen && bookings.data && gridLines(chosen, bookings.data);
+    return { lines: all, extent: all ? extentOf(all) : undefined };
   }, [schedule.data, bookings.data, resource]);
-  const axis = useMemo(
-    () => (lines ? axisOf(lines, ZonedDay.of(zone, date)) : undefined),
-    [lines, zone, date],
-  );
+  const { lines, extent } = useUnchangedParts(fresh);
+  const axis = useMemo(() => extent && axisOf(extent, ZonedDay.of(zone, date)), [extent, zone, date]);
 
-  const older = schedule.dataUpdatedAt < bookings.dataUpdatedAt ? schedule : bookings;
-  const weakest = [bookings, schedule].find(({ error }) => error) ?? older;
+  const reads = [bookings, schedule].sort((a, b) => a.dataUpdatedAt - b.dataUpdatedAt);
+  const weakest = reads.find(({ error, dataUpdatedAt }) => error || isOutdated(dataUpdatedAt)) ?? reads[0];
   const noHours: EmptyStateProps = {
     icon: 'time-outline',
     title: 'No opening hours this day',
@@ -39,7 +47,7 @@ export function DayGrid({ date, resource, bookings, header, firstStep }: DayView
       header={
         <Column gap="m" style={styles.header}>
           {header}
-          {lines && <Staleness query={weakest} />}
+          {lines && weakest && <Staleness query={weakest} />}
         </Column>
       }
       date={date}

@@ -35,16 +35,22 @@ export function gridLines(schedule: readonly ResourceDay[], bookings: readonly B
   return [...lines.values()];
 }
 
-/** The whole hours that hold every opening and booking, if there is any. */
-export function axisOf(lines: readonly GridLine[], day: ZonedDay): Axis | undefined {
+/** From the first opening or booking to the last. */
+export type Extent = Span & Pick<Slot, 'localStart'>;
+
+export function extentOf(lines: readonly GridLine[]): Extent | undefined {
   const shown: Slot[] = lines.flatMap(({ open, bookings }) => [...open, ...bookings]);
   if (shown.length === 0) return undefined;
-  const first = shown.reduce((a, b) => (b.startsAt < a.startsAt ? b : a));
-  const last = shown.reduce((a, b) => (b.endsAt > a.endsAt ? b : a));
-  const [opens, closes] = [spanOf(first).start, spanOf(last).end];
+  const { startsAt, localStart } = shown.reduce((a, b) => (b.startsAt < a.startsAt ? b : a));
+  const { endsAt } = shown.reduce((a, b) => (b.endsAt > a.endsAt ? b : a));
+  return { ...spanOf({ startsAt, endsAt }), localStart };
+}
+
+/** The whole hours that hold an extent. */
+export function axisOf({ start: opens, end: closes, localStart }: Extent, day: ZonedDay): Axis {
   // Times are counted from one of the server's, because this device's zone data may be older.
   const minuteAt = (instant: number): number =>
-    minutesOf(first.localStart) + day.minuteAt(instant) - day.minuteAt(opens);
+    minutesOf(localStart) + day.minuteAt(instant) - day.minuteAt(opens);
   const timeAt = (instant: number): string => timeOf(minuteAt(instant));
 
   const hours: Axis['hours'] = [];

@@ -74,7 +74,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement 
     const place = scale.place(cell);
     return (
       <Tap
-        key={`${cell.kind} ${cell.start}`}
+        key={cell.start - axis.start}
         aria-label={`${line.resource.name}, ${spoken}`}
         disabled={cell.kind === 'free' && isOffline}
         style={[styles.cell, place]}

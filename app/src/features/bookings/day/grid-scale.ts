@@ -1,11 +1,12 @@
 import type { Span } from '@resource-booking/domain/slots';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { SIZE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useCapabilities } from '@/features/catalogue/api/catalogue.api';
 
 const ROW_HEIGHT = 48;
+const LETTER_WIDTH = 7;
 const NAME_WIDTHS = { narrow: 2 * SIZE.target, wide: 136 };
 /** A target's width is given to the shortest capability, within these minutes. */
 const MINUTES_PER_TARGET = { least: 15, most: 30 };
@@ -15,6 +16,9 @@ const TIGHTEST = 0.7;
 export interface GridScale {
   rowHeight: number;
   nameWidth: number;
+  /** How many letters of a name fit on a line. */
+  nameLetters: number;
+  hourWidth: number;
   /** The part of the time axis that is in view, and all of it. */
   viewWidth: number;
   fullWidth: number;
@@ -36,6 +40,8 @@ export function useGridScale({ start, end }: Span): GridScale {
     return {
       rowHeight: ROW_HEIGHT * textScale,
       nameWidth,
+      nameLetters: Math.floor((nameWidth - SPACE.l) / (LETTER_WIDTH * textScale)),
+      hourWidth: perMs * millisecondsInHour,
       viewWidth,
       fullWidth: Math.round((end - start) * perMs),
       place: (span) => ({ left: (span.start - start) * perMs, width: (span.end - span.start) * perMs }),
