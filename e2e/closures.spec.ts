@@ -5,19 +5,10 @@ import { MONDAY, upcoming, type Club } from './support/club';
 import { expect, test } from './support/fixtures';
 import { dropNextReply } from './support/network';
 import { alert, answer, button, checkbox, field, heading, tab, text, toast, toggle } from './support/screen';
+import { countTaps } from './support/taps';
 
 const closuresOf = (club: Club) => allPages(club.manager.api, '/closures');
 const question = (page: Page) => page.getByRole('dialog');
-
-/** Filling a field counts as one tap. */
-function tapCounter() {
-  const counter = {
-    taps: 0,
-    tap: (target: Locator) => (counter.taps++, target.click()),
-    fill: (target: Locator, value: string) => (counter.taps++, target.fill(value)),
-  };
-  return counter;
-}
 
 test('a court is closed for a week and its 45 bookers told, and all 8 for Easter, each within 10 taps', async ({
   open,
@@ -35,20 +26,24 @@ test('a court is closed for a week and its 45 bookers told, and all 8 for Easter
   await club.book(bookers[1]!, '', { resourceId: courts[7], startsAt: '2027-03-29T10:00:00+02:00' });
   const page = await open(club.manager);
 
+  const taps = await countTaps(page);
+
   async function close(choose: Locator, reason: string, first: string, last: string, inside: RegExp) {
-    const user = tapCounter();
-    await user.tap(tab(page, 'Resources'));
-    await user.tap(button(page, /^Closures/));
-    await user.tap(button(page, 'Add closure'));
-    await user.tap(choose);
-    await user.fill(field(page, 'Reason'), reason);
-    await user.fill(field(page, 'First date'), first);
-    await user.fill(field(page, 'Last date'), last);
-    await user.tap(button(page, 'Save'));
+    const before = await taps();
+    await tab(page, 'Resources').click();
+    await button(page, /^Closures/).click();
+    await button(page, 'Add closure').click();
+    await choose.click();
+    await field(page, 'Reason').fill(reason);
+    await field(page, 'First date').fill(first);
+    await field(page, 'Last date').fill(last);
+    await button(page, 'Save').click();
     await expect(question(page)).toContainText(inside);
-    await user.tap(question(page).getByRole('button', { name: /^Cancel \d+ booking/ }));
+    await question(page)
+      .getByRole('button', { name: /^Cancel \d+ booking/ })
+      .click();
     await expect(button(page, new RegExp(`^${reason}`))).toBeVisible();
-    expect(user.taps).toBeLessThanOrEqual(10);
+    expect((await taps()) - before).toBeLessThanOrEqual(10);
   }
 
   await close(checkbox(page, 'Court 3'), 'Resurfacing', MONDAY, '2027-02-07', /45 bookings fall.*Member 1/);

@@ -1,3 +1,4 @@
+import { expect, test } from '@jest/globals';
 import { minutesOf } from '@resource-booking/domain/calendar';
 import { describeSpan } from '@resource-booking/domain/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
@@ -12,7 +13,7 @@ function slotOn(day: ZonedDay, hours: string) {
 
 function hoursDrawn(zone: string, date: string, open: string, deviceZone = zone) {
   const line = { resource: COURT, open: [slotOn(ZonedDay.of(zone, date), open)], free: [], closed: [] };
-  const { hours } = axisOf(extentOf(gridLines([line], []))!, ZonedDay.of(deviceZone, date));
+  const { hours } = axisOf(extentOf(gridLines([COURT], [line], []))!, ZonedDay.of(deviceZone, date));
   return hours.map(({ time, start, end }) => `${time}+${(end - start) / 60_000}`).join(' ');
 }
 
@@ -45,6 +46,7 @@ test("cells never overlap, and a deleted resource's booking keeps a line", () =>
     reason: '',
   }));
   const lines = gridLines(
+    [COURT],
     [{ resource: COURT, open: [at('08:00-15:00')], free: [at('12:30-15:00')], closed }],
     [
       booking('09:00-10:00'),

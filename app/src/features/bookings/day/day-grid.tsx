@@ -7,6 +7,7 @@ import { EmptyState, type EmptyStateProps } from '@/components/feedback/empty-st
 import { NotLoaded, Staleness } from '@/components/feedback/loaded';
 import { SPACE } from '@/constants/theme';
 import { isOutdated } from '@/core/query-cache';
+import { useResources } from '@/features/catalogue/api/catalogue.api';
 import { useZone } from '@/hooks/use-now';
 import { useScheduleOf } from './day.api';
 import type { DayViewProps } from './day.types';
@@ -22,15 +23,16 @@ function useUnchangedParts<Value>(value: Value): Value {
   return last.shared;
 }
 
-/** Resources by time. It shows only when both of its reads are there, or booked time would look free. */
+/** Resources by time. It shows only when all of its reads are there, or booked time would look free. */
 export function DayGrid({ date, resource, bookings, header, firstStep }: DayViewProps): ReactElement {
   const zone = useZone();
+  const resources = useResources();
   const schedule = useScheduleOf(date);
   const fresh = useMemo(() => {
-    const chosen = schedule.data?.filter((day) => !resource || day.resource.id === resource.id);
-    const all = chosen && bookings.data && gridLines(chosen, bookings.data);
+    const chosen = resource ? [resource] : resources.data;
+    const all = chosen && schedule.data && bookings.data && gridLines(chosen, schedule.data, bookings.data);
     return { lines: all, extent: all ? extentOf(all) : undefined };
-  }, [schedule.data, bookings.data, resource]);
+  }, [resources.data, schedule.data, bookings.data, resource]);
   const { lines, extent } = useUnchangedParts(fresh);
   const axis = useMemo(() => extent && axisOf(extent, ZonedDay.of(zone, date)), [extent, zone, date]);
 
@@ -57,7 +59,7 @@ export function DayGrid({ date, resource, bookings, header, firstStep }: DayView
         lines ? (
           <EmptyState {...(firstStep ?? noHours)} />
         ) : (
-          <NotLoaded query={bookings.data ? schedule : bookings} />
+          <NotLoaded query={[bookings, schedule].find(({ data }) => !data) ?? resources} />
         )
       }
     />

@@ -23,13 +23,20 @@ export interface GridLine extends ResourceDay {
 }
 
 /** Each resource with its active bookings. A deleted resource keeps a line on the days that it was booked. */
-export function gridLines(schedule: readonly ResourceDay[], bookings: readonly Booking[]): GridLine[] {
-  const lines = new Map(schedule.map((day) => [day.resource.id, { ...day, bookings: [] as Booking[] }]));
-  const lineOf = (resource: Named): GridLine => {
-    const line = lines.get(resource.id) ?? { resource, open: [], free: [], closed: [], bookings: [] };
-    lines.set(resource.id, line);
+export function gridLines(
+  resources: readonly Named[],
+  schedule: readonly ResourceDay[],
+  bookings: readonly Booking[],
+): GridLine[] {
+  const days = new Map(schedule.map((day) => [day.resource.id, day]));
+  const lines = new Map<string, GridLine>();
+  const lineOf = ({ id, name }: Named): GridLine => {
+    const { open = [], free = [], closed = [] } = days.get(id) ?? {};
+    const line = lines.get(id) ?? { resource: { id, name }, open, free, closed, bookings: [] };
+    lines.set(id, line);
     return line;
   };
+  resources.forEach(lineOf);
   for (const booking of bookings)
     if (booking.status === 'active') lineOf(booking.resource).bookings.push(booking);
   return [...lines.values()];

@@ -21,8 +21,8 @@ import { callApi, readAllPages, type Call } from '@/core/http-client';
 import { BY_CURSOR, queryCache, TRANSIENT } from '@/core/query-cache';
 import { following, type BasedOn } from '@/features/catalogue/api/catalogue-changes';
 
-// Deleting a resource takes it out of its closures.
-const meta = { about: ['closures', 'resource'] } as const;
+// A deleted resource, which is announced with its rules, drops out of its closures.
+const meta = { about: ['closures', 'rules'] } as const;
 const CURRENT = ['catalogue', 'closures', 'current'];
 
 /** Those that have not ended. They are few, and read whole so that each opens offline. */
