@@ -10,6 +10,10 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/+([a-z-]).test.ts', `<rootDir>/test/*.${platform}.test.ts`],
   testEnvironment: '<rootDir>/test/support/zoned-environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.ts', '<rootDir>/test/support/each-test.ts'],
+  // any-ascii is published only as an ES module.
+  transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
+    (pattern) => pattern.replace('(.pnpm|', '(.pnpm|any-ascii|'),
+  ),
   // Babel on every file would double the time of a first run.
   transform: {
     [FLOW]: '<rootDir>/test/support/flow-transform.js',
