@@ -1,0 +1,87 @@
+import { allPages, ok } from '../server/test/support/api-client';
+import type { Club } from './support/club';
+import { expect, test } from './support/fixtures';
+import { alert, button, checkbox, day, field, slots, tab, text, toast } from './support/screen';
+
+const addBare = (club: Club, names: string[]) =>
+  Promise.all(names.map((name) => ok(club.manager.api.post('/resources', { name }))));
+
+const numbered = (word: string, first: number, last: number) =>
+  Array.from({ length: last - first + 1 }, (_, at) => `${word} ${first + at}`);
+
+test("7 more courts get the first one's hours within 12 taps, picked one by one", async ({ open, club }) => {
+  const { api } = club.manager;
+  const courts = numbered('Court', 2, 8);
+  await addBare(club, [...courts, 'Sauna']);
+  await club.addResource('Hall');
+  await ok(api.post('/rules', { resourceId: club.court.id, capabilityIds: [club.match.id], weekdays: [6, 7], dayStart: '10:00', dayEnd: '16:00' }));
+  const page = await open(club.manager);
+  await page.evaluate(() => {
+    sessionStorage.taps = 0;
+    addEventListener('pointerdown', () => sessionStorage.taps++, true);
+  });
+
+  await tab(page, 'Resources').click();
+  await button(page, /^Court 1/).click();
+  await button(page, /^Availability/).click();
+  await button(page, 'Copy to others').click();
+  await expect(checkbox(page, /^Hall.*Gets 1 rule, and keeps its 1$/)).toBeVisible();
+  for (const name of courts) await checkbox(page, new RegExp(`^${name}`)).click();
+  await expect(text(page, 'Adds 14 rules to 7 resources.')).toBeVisible();
+  await button(page, 'Copy').click();
+  await expect(toast(page)).toContainText('Added 14 rules to 7 resources');
+  expect(await page.evaluate(() => Number(sessionStorage.taps))).toBeLessThanOrEqual(12);
+  expect(await allPages(api, '/rules')).toHaveLength(17);
+
+  await button(page, 'Copy to others').click();
+  await expect(checkbox(page, /^Court 2.*Has these hours already/)).toBeDisabled();
+  await button(page, 'Select all').click();
+  await expect(text(page, 'Adds 3 rules to 2 resources.')).toBeVisible();
+  await field(page, 'Search resources').fill('hall');
+  await button(page, 'Clear all').click();
+  await expect(text(page, 'Adds 2 rules to 1 resource.')).toBeVisible();
+});
+
+test('80 resources are searched, and show their hours or why they cannot be booked', async ({ open, club }) => {
+  await addBare(club, numbered('Desk', 1, 76));
+  await club.addResource('Łódź Room', { dayEnd: '09:30' });
+  await club.addResource('Old Room', { validTo: '2027-01-28' });
+  const { id } = await club.addResource('Zen Room');
+  const page = await open(club.manager, '/app/manage/resources');
+  const search = field(page, 'Search resources');
+  await expect(button(page, /^Court 1.*Mon–Fri 09:00–12:00.*Match/)).toBeVisible();
+
+  await search.fill(' room LODZ');
+  await expect(button(page, /^Łódź Room.*its hours are too short for a slot/)).toBeVisible();
+  await expect(text(page, '1 of 80 resources')).toBeVisible();
+  await search.fill('room');
+  await expect(button(page, /^Old Room.*its rules have ended/)).toBeVisible();
+  await ok(club.manager.api.patch(`/resources/${id}`, { name: 'Blue Room' }));
+  await expect(button(page, /Room/)).toHaveText([/Blue Room/, /Łódź Room/, /Old Room/]);
+  await search.fill('nowhere');
+  await expect(text(page, 'No resource matches')).toBeVisible();
+
+  await button(page, 'Add resource').click();
+  await field(page, 'Name').fill('desk  7');
+  await expect(alert(page, 'Another resource is called “Desk 7” already')).toBeVisible();
+});
+
+test('a rename makes a member who is choosing a slot fetch that resource and nothing else', async ({ open, club }) => {
+  const hall = await club.addResource('Hall');
+  const page = await open(await club.join('Ada'));
+  await button(page, 'Book').click();
+  await day(page, 'Mon 1 Feb').click();
+  await expect(slots(page)).toHaveCount(3);
+  await page.waitForLoadState('networkidle');
+  const rename = async (name: string) => {
+    await ok(club.manager.api.patch(`/resources/${hall.id}`, { name }));
+    await expect(text(page, name)).toBeVisible();
+  };
+
+  // The first one also waits out the reads of opening the screen.
+  await rename('Great Hall');
+  const asked: string[] = [];
+  page.on('request', (request) => request.resourceType() === 'xhr' && asked.push(new URL(request.url()).pathname));
+  await rename('Small Hall');
+  expect(asked).toEqual([`/resources/${hall.id}`]);
+});
