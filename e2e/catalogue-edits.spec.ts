@@ -15,7 +15,8 @@ test('two managers editing one rule lose no weekday or capability', async ({ ope
   const stored = () => ok(api.get(path));
   await ok(api.patch(path, { weekdays: [2, 4] }));
   const page = await open(club.manager, `/app/manage/resource/${club.court.id}/availability`);
-  const ticked = (group: string) => page.getByRole('group', { name: group }).getByRole('checkbox', { checked: true });
+  const ticked = (group: string) =>
+    page.getByRole('group', { name: group }).getByRole('checkbox', { checked: true });
   const openRule = () => button(page, /09:00–/).click();
   const saveOver = async (changes: object) => {
     const listed = page.waitForResponse(/\/rules\?resource|\/rules\?.*&resource/);
@@ -28,7 +29,9 @@ test('two managers editing one rule lose no weekday or capability', async ({ ope
     await openRule();
     await checkbox(page, 'Fri').click();
     await saveOver({ weekdays: [1, 2, 4], capabilityIds: [club.match.id, lesson.id] });
-    await expect(question(page)).toContainText(/Theirs: Lesson, Match.*Theirs: Mon, Tue, Thu.*Yours: Tue, Thu, Fri/);
+    await expect(question(page)).toContainText(
+      /Theirs: Lesson, Match.*Theirs: Mon, Tue, Thu.*Yours: Tue, Thu, Fri/,
+    );
     await answer(page, 'Keep mine').click();
     await expect(heading(page, 'Availability')).toBeVisible();
     expect(await stored()).toMatchObject({ weekdays: [2, 4, 5], capabilityIds: [club.match.id, lesson.id] });
@@ -65,7 +68,10 @@ test('two managers editing one rule lose no weekday or capability', async ({ ope
   });
 });
 
-test('without live events, a later Save overwrites no capability or resource unseen', async ({ open, club }) => {
+test('without live events, a later Save overwrites no capability or resource unseen', async ({
+  open,
+  club,
+}) => {
   const { api } = club.manager;
   const page = await open(club.manager, '/app/manage/capabilities', { prepare: withoutLiveEvents });
   await button(page, /^Match/).click();

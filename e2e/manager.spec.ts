@@ -43,8 +43,20 @@ test('a form shows errors at the field, keeps what was typed, and takes any digi
   await expect(button(page, /Match/)).toBeVisible();
 });
 
-test('the rule editor keeps what a switch hides, names each fault once, and previews only what is so', async ({ open, club }) => {
-  await ok(club.manager.api.post('/closures', { resourceIds: null, reason: 'League', validFrom: MONDAY, validTo: MONDAY, dayStart: '10:00', dayEnd: '11:00' }));
+test('the rule editor keeps what a switch hides, names each fault once, and previews only what is so', async ({
+  open,
+  club,
+}) => {
+  await ok(
+    club.manager.api.post('/closures', {
+      resourceIds: null,
+      reason: 'League',
+      validFrom: MONDAY,
+      validTo: MONDAY,
+      dayStart: '10:00',
+      dayEnd: '11:00',
+    }),
+  );
   const page = await open(club.manager, `/app/manage/resource/${club.court.id}/availability`);
   await button(page, 'Add rule').click();
   await field(page, 'End').fill('12:00');
@@ -65,7 +77,10 @@ test('the rule editor keeps what a switch hides, names each fault once, and prev
   await test.step('an End of 00:00 points to the switch, which gives the end back', async () => {
     await field(page, 'End').fill('00:00');
     await button(page, 'Save').click();
-    await expect(page.getByRole('alert')).toHaveText([/choose "Until midnight"/, 'Not saved. Check the end.']);
+    await expect(page.getByRole('alert')).toHaveText([
+      /choose "Until midnight"/,
+      'Not saved. Check the end time.',
+    ]);
     await field(page, 'End').fill('12:00');
     await toggle(page, 'Until midnight').click();
     await toggle(page, 'Until midnight').click();

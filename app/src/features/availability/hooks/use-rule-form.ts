@@ -18,8 +18,8 @@ interface RuleFormState extends EditForm<RuleInput, RuleInput> {
 const FIELD_NAMES: Record<string, string> = {
   capabilityIds: 'the capabilities',
   weekdays: 'the weekdays',
-  dayStart: 'the start',
-  dayEnd: 'the end',
+  dayStart: 'the start time',
+  dayEnd: 'the end time',
   validFrom: 'the first date',
   validTo: 'the last date',
 };

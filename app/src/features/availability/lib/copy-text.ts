@@ -7,7 +7,7 @@ const amountText = ({ rulesAdded, resourcesChanged }: CopyResult): string =>
 /** What a copy would do to one resource. */
 export function targetText(adds: number, holds: number): string {
   if (adds === 0) return 'Has these hours already';
-  return `Gets ${countOf(adds, 'rule')}${holds > 0 ? `, and keeps its ${holds}` : ''}`;
+  return `Gets ${countOf(adds, 'rule')}${holds > 0 ? `, beside ${holds} of its own` : ''}`;
 }
 
 export function additionText(addition: CopyResult): string {

@@ -8,12 +8,12 @@ interface NamesakeWarningProps {
   kind: 'resource' | 'capability';
   all: readonly Named[] | undefined;
   ownId: string | undefined;
-  form: { draft: { name: string } } & Pick<SubmitForm<never, never>, 'isBusy' | 'isDone'>;
+  form: { draft: { name: string } } & Pick<SubmitForm<never, never>, 'isDirty' | 'isBusy' | 'isDone'>;
 }
 
 /** Warns of a name that is in use. It can still be saved. */
 export function NamesakeWarning({ kind, all, ownId, form }: NamesakeWarningProps): ReactElement | null {
-  const fold = useSearchFold();
+  const fold = useSearchFold(form.isDirty);
   const others = useMemo(
     () => new Map(all?.filter(({ id }) => id !== ownId).map(({ name }) => [fold(name), name])),
     [all, ownId, fold],

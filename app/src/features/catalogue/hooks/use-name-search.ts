@@ -9,19 +9,21 @@ interface NameSearch<Item> {
   matches: readonly Item[];
 }
 
-/** Narrows a list to the names that hold every typed word. */
-export function useNameSearch<Item extends Named>(items: readonly Item[] | undefined): NameSearch<Item> {
-  const fold = useSearchFold();
+const NONE: never[] = [];
+
+/** "court 1" finds "Court 12" and "1st court", but not "Court 21". */
+const holds = (name: string, wanted: string): boolean =>
+  name.includes(wanted) || wanted.split(' ').every((word) => ` ${name}`.includes(` ${word}`));
+
+/** Narrows a list to the names that hold the typed text, or a word starting with each typed word. */
+export function useNameSearch<Item extends Named>(items: readonly Item[] = NONE): NameSearch<Item> {
   const [text, setText] = useState('');
-  const wanted = fold(text);
-  const isSearching = wanted !== '';
-  const names = useMemo(
-    () => (isSearching ? items?.map(({ name }) => fold(name)) : undefined),
-    [items, isSearching, fold],
-  );
+  const isSearching = text.trim() !== '';
+  const fold = useSearchFold(isSearching);
+  const folded = useMemo(() => items.map((item) => ({ item, name: fold(item.name) })), [items, fold]);
   const matches = useMemo(() => {
-    const words = wanted.split(' ');
-    return (names ? items?.filter((_, at) => words.every((word) => names[at]?.includes(word))) : items) ?? [];
-  }, [items, names, wanted]);
+    const wanted = fold(text);
+    return folded.filter(({ name }) => holds(name, wanted)).map(({ item }) => item);
+  }, [folded, fold, text]);
   return { box: { value: text, onChangeText: setText }, isSearching, matches };
 }
