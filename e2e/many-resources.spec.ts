@@ -2,6 +2,7 @@ import { allPages, ok } from '../server/test/support/api-client';
 import type { Club } from './support/club';
 import { expect, test } from './support/fixtures';
 import { alert, button, checkbox, day, field, slots, tab, text, toast } from './support/screen';
+import { countTaps } from './support/taps';
 
 const addBare = (club: Club, names: string[]) =>
   Promise.all(names.map((name) => ok(club.manager.api.post('/resources', { name }))));
@@ -24,10 +25,7 @@ test("7 more courts get the first one's hours within 12 taps, picked one by one"
     }),
   );
   const page = await open(club.manager);
-  await page.evaluate(() => {
-    sessionStorage.taps = 0;
-    addEventListener('pointerdown', () => sessionStorage.taps++, true);
-  });
+  const taps = await countTaps(page);
 
   await tab(page, 'Resources').click();
   await button(page, /^Court 1/).click();
@@ -38,7 +36,7 @@ test("7 more courts get the first one's hours within 12 taps, picked one by one"
   await expect(text(page, 'Adds 14 rules to 7 resources.')).toBeVisible();
   await button(page, 'Copy').click();
   await expect(toast(page)).toContainText('Added 14 rules to 7 resources');
-  expect(await page.evaluate(() => Number(sessionStorage.taps))).toBeLessThanOrEqual(12);
+  expect(await taps()).toBeLessThanOrEqual(12);
   expect(await allPages(api, '/rules')).toHaveLength(17);
 
   await button(page, 'Copy to others').click();
@@ -90,7 +88,6 @@ test('a rename makes a member who is choosing a slot fetch that resource and not
   await button(page, 'Book').click();
   await day(page, 'Mon 1 Feb').click();
   await expect(slots(page)).toHaveCount(3);
-  await page.waitForLoadState('networkidle');
   const rename = async (name: string) => {
     await ok(club.manager.api.patch(`/resources/${hall.id}`, { name }));
     await expect(text(page, name)).toBeVisible();

@@ -81,8 +81,8 @@ test('events say what changed, and a new name reaches only the bookings that car
   const other = await club.addCourt('Court 2');
   const [holder, bystander] = await Promise.all([club.addConsumer(), club.addConsumer()]);
   await ok(club.book(holder, monday('10:00')));
-  await ok(club.book(bystander, monday('10:00'), { resourceId: other.id }));
-  const [held, heard] = await Promise.all([listen(holder), listen(bystander)]);
+  await ok(club.book(bystander, '2027-02-02T10:00:00Z', { resourceId: other.id }));
+  const [held, heard, managing] = await Promise.all([listen(holder), listen(bystander), listen(manager)]);
   const catalogue = (about: string, resourceId?: string) => ({ topic: 'catalogue', about, resourceId });
 
   await ok(manager.patch(`/resources/${court.id}`, { name: 'Centre Court' }));
@@ -94,6 +94,8 @@ test('events say what changed, and a new name reaches only the bookings that car
   await expect
     .poll(() => undated(held.stale))
     .toEqual(expect.arrayContaining([...news, { topic: 'bookings' }]));
+  await expect.poll(() => undated(managing.stale)).toEqual(news);
+  expect(managing.stale).toContainEqual({ topic: 'bookings', date: MONDAY });
 });
 
 describe('copying availability', () => {

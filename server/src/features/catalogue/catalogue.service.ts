@@ -1,12 +1,13 @@
 import { LIMITS } from '@resource-booking/domain/limits';
 import type { Stale } from '@resource-booking/domain/live.contract';
 import { Refusal } from '@resource-booking/domain/refusal';
+import { localDateAt } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { rooms } from '#server/core/live/rooms';
 import { memberLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';
-import { selectUpcomingHolders, type Used } from './usage.queries';
+import { selectRecentUses, type Used } from './usage.queries';
 
 /** What a change says of itself. It is sent once the change has committed. */
 export interface CatalogueNews {
@@ -14,7 +15,7 @@ export interface CatalogueNews {
   /** Without an id, the rules of several resources. */
   rules(resourceId?: string): void;
   capabilities(): void;
-  /** Bookings carry the name, so the managers and those who hold an upcoming one fetch theirs again. */
+  /** Bookings carry the name, so their holders fetch them again, and the managers the days that have one. */
   renamed(used: Used): Promise<void>;
 }
 
@@ -32,9 +33,10 @@ export async function changeCatalogue<Result>(
       rules: (resourceId) => events.push([members, { topic: 'catalogue', about: 'rules', resourceId }]),
       capabilities: () => events.push([members, { topic: 'catalogue', about: 'capability' }]),
       async renamed(used) {
-        const holders = await selectUpcomingHolders(query, used, now());
-        for (const room of [rooms.managers(manager.orgId), ...holders.map(rooms.user)])
-          events.push([room, { topic: 'bookings' }]);
+        const { consumerIds, starts } = await selectRecentUses(query, used, now());
+        for (const id of consumerIds) events.push([rooms.user(id), { topic: 'bookings' }]);
+        for (const date of new Set(starts.map((start) => localDateAt(manager.timeZone, start.getTime()))))
+          events.push([rooms.managers(manager.orgId), { topic: 'bookings', date }]);
       },
     }),
   );

@@ -1,4 +1,5 @@
 import type { Query } from '#server/core/database';
+import { found } from '#server/core/rows';
 
 /** Which capability or resource the bookings use. */
 export interface Used {
@@ -12,11 +13,16 @@ export const countFutureUses = (query: Query, { kind, id }: Used, now: number): 
     [id, new Date(now)],
   ).then(([row]) => row?.count ?? 0);
 
-export const selectUpcomingHolders = (query: Query, { kind, id }: Used, now: number): Promise<string[]> =>
-  query<{ id: string }>(
-    // No booking lasts more than a day, so the index on its start serves this.
-    `SELECT DISTINCT consumer_id AS id FROM bookings
-      WHERE ${kind}_id = $1 AND starts_at > $2::timestamptz - interval '24 hours' AND ends_at > $2
-        AND consumer_id IS NOT NULL`,
+interface RecentUses {
+  consumerIds: string[];
+  starts: Date[];
+}
+
+/** Who holds its bookings from yesterday on, and when they start. */
+export const selectRecentUses = (query: Query, { kind, id }: Used, now: number): Promise<RecentUses> =>
+  query<RecentUses>(
+    `SELECT coalesce(array_agg(DISTINCT consumer_id) FILTER (WHERE consumer_id IS NOT NULL), '{}') AS "consumerIds",
+            coalesce(array_agg(DISTINCT starts_at), '{}') AS starts
+       FROM bookings WHERE ${kind}_id = $1 AND starts_at > $2::timestamptz - interval '24 hours'`,
     [id, new Date(now)],
-  ).then((rows) => rows.map((row) => row.id));
+  ).then(found(kind));

@@ -12,7 +12,12 @@ import { scheduleEndpoints, type RulePreview } from '@resource-booking/domain/sc
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, readAllPages, type Call } from '@/core/http-client';
 import { CLOCK_REFRESH, queryCache, TRANSIENT } from '@/core/query-cache';
-import { following, patchByResource, type BasedOn } from '@/features/catalogue/api/catalogue-changes';
+import {
+  following,
+  KEPT_CURRENT,
+  patchByResource,
+  type BasedOn,
+} from '@/features/catalogue/api/catalogue-changes';
 
 const ALL_RULES = ['catalogue', 'all-rules'];
 
@@ -37,6 +42,7 @@ async function patchAllRules(resourceId: string): Promise<void> {
 
 export const useRulesByResource = (): UseQueryResult<Map<string, Rule[]>> =>
   useQuery({
+    ...KEPT_CURRENT,
     queryKey: ALL_RULES,
     queryFn: () => readRules(),
     select: byResource<Rule>,

@@ -1,9 +1,16 @@
 import type { Stale } from '@resource-booking/domain/live.contract';
+import { live } from '@/core/live-connection';
 import { followEvent } from '@/core/live-events';
 import { catalogueChanged } from '@/core/query-cache';
 
 /** The record that an edit starts from. A new one has none. */
 export type BasedOn = { id: string; version: number } | undefined;
+
+/** The options of a long list. While live events keep it current, each screen that opens need not read it again. */
+export const KEPT_CURRENT = {
+  staleTime: (): number => (live.connected ? 60_000 : 0),
+  refetchOnWindowFocus: 'always',
+} as const;
 
 /** Past this, one read of the whole list is cheaper. */
 const MOST_PATCHED = 5;

@@ -9,7 +9,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, readAllPages, type Call } from '@/core/http-client';
 import { queryCache } from '@/core/query-cache';
 import { withInOrder } from '../lib/name-order';
-import { following, patchByResource, type BasedOn } from './catalogue-changes';
+import { following, KEPT_CURRENT, patchByResource, type BasedOn } from './catalogue-changes';
 
 const RESOURCES = ['catalogue', 'resources'];
 
@@ -23,6 +23,7 @@ const putInList = (resource: Resource): void =>
 
 export const useResources = (): UseQueryResult<Resource[]> =>
   useQuery({
+    ...KEPT_CURRENT,
     queryKey: RESOURCES,
     queryFn: () => readAllPages((query) => callApi(api.listResources, { query })),
     meta: { about: ['resource', 'rules'], patch: patchByResource((id) => readResource(id).then(putInList)) },
