@@ -1,7 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import type { Resource } from '@resource-booking/domain/catalogue.contract';
 import { endpoints } from '@resource-booking/domain/endpoints';
-import { added, wholeList } from './records';
+import type { Named } from '@resource-booking/domain/schedule.contract';
+import { added, byId, wholeList, type Club } from './records';
 import { route } from './router';
+
+function describeResource(club: Club, resource: Named): Resource {
+  const rules = club.rules.filter(({ resourceId }) => resourceId === resource.id);
+  return {
+    ...resource,
+    version: 1,
+    capabilityIds: [...new Set(rules.flatMap((rule) => rule.capabilityIds))],
+  };
+}
 
 export const catalogueRoutes = [
   route(endpoints.listCapabilities, ({ caller }) => wholeList(caller.club.capabilities)),
@@ -9,20 +20,12 @@ export const catalogueRoutes = [
     added(caller.club.capabilities, { startMinute: null, ...body, id: randomUUID(), version: 1 }),
   ),
   route(endpoints.listResources, ({ caller: { club } }) =>
-    wholeList(
-      club.resources.map((resource) => {
-        const rules = club.rules.filter(({ resourceId }) => resourceId === resource.id);
-        return {
-          ...resource,
-          version: 1,
-          capabilityIds: [...new Set(rules.flatMap((rule) => rule.capabilityIds))],
-        };
-      }),
-    ),
+    wholeList(club.resources.map((resource) => describeResource(club, resource))),
   ),
-  route(endpoints.createResource, ({ caller, body }) => ({
-    ...added(caller.club.resources, { ...body, id: randomUUID() }),
-    version: 1,
-    capabilityIds: [],
-  })),
+  route(endpoints.readResource, ({ caller: { club }, params }) =>
+    describeResource(club, byId(club.resources, params.id, 'resource')),
+  ),
+  route(endpoints.createResource, ({ caller: { club }, body }) =>
+    describeResource(club, added(club.resources, { ...body, id: randomUUID() })),
+  ),
 ];

@@ -16,6 +16,7 @@ import {
   following,
   KEPT_CURRENT,
   patchByResource,
+  unlessDeleted,
   type BasedOn,
 } from '@/features/catalogue/api/catalogue-changes';
 
@@ -34,7 +35,7 @@ export const useRules = (resourceId: string): UseQueryResult<Rule[]> =>
   });
 
 async function patchAllRules(resourceId: string): Promise<void> {
-  const fresh = await readRules(resourceId);
+  const fresh = (await readRules(resourceId).catch(unlessDeleted)) ?? [];
   queryCache.setQueryData<Rule[]>(ALL_RULES, (rules) =>
     rules?.filter((rule) => rule.resourceId !== resourceId).concat(fresh),
   );

@@ -1,4 +1,5 @@
 import type { Stale } from '@resource-booking/domain/live.contract';
+import { refusalOf } from '@/core/call-failure';
 import { live } from '@/core/live-connection';
 import { followEvent } from '@/core/live-events';
 import { catalogueChanged } from '@/core/query-cache';
@@ -28,6 +29,12 @@ export async function following<Reply>(
     catalogueChanged();
     throw error;
   }
+}
+
+/** For `catch`: a record that has been deleted reads as nothing. */
+export function unlessDeleted(error: unknown): undefined {
+  if (refusalOf(error)?.code !== 'not_found') throw error;
+  return undefined;
 }
 
 /** A query's `patch` that reads again only the resources which the events name, if they name a few. */

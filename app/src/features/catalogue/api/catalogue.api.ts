@@ -9,7 +9,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, readAllPages, type Call } from '@/core/http-client';
 import { queryCache } from '@/core/query-cache';
 import { withInOrder } from '../lib/name-order';
-import { following, KEPT_CURRENT, patchByResource, type BasedOn } from './catalogue-changes';
+import { following, KEPT_CURRENT, patchByResource, unlessDeleted, type BasedOn } from './catalogue-changes';
 
 const RESOURCES = ['catalogue', 'resources'];
 
@@ -21,12 +21,18 @@ export const readCapability = (id: string): Promise<Capability> =>
 const putInList = (resource: Resource): void =>
   void queryCache.setQueryData<Resource[]>(RESOURCES, (list) => list && withInOrder(list, resource));
 
+async function patchResources(id: string): Promise<void> {
+  const resource = await readResource(id).catch(unlessDeleted);
+  if (resource) putInList(resource);
+  else queryCache.setQueryData<Resource[]>(RESOURCES, (list) => list?.filter((other) => other.id !== id));
+}
+
 export const useResources = (): UseQueryResult<Resource[]> =>
   useQuery({
     ...KEPT_CURRENT,
     queryKey: RESOURCES,
     queryFn: () => readAllPages((query) => callApi(api.listResources, { query })),
-    meta: { about: ['resource', 'rules'], patch: patchByResource((id) => readResource(id).then(putInList)) },
+    meta: { about: ['resource', 'rules'], patch: patchByResource(patchResources) },
   });
 
 export const useCapabilities = (): UseQueryResult<Capability[]> =>
