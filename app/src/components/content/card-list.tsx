@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { EmptyState, type EmptyStateProps } from '@/components/feedback/empty-state';
 import { Column } from '@/components/base/layout';
+import { LongList } from './long-list';
 import { NotLoaded, Spinner, Staleness, type Fetched } from '@/components/feedback/loaded';
 
 type Paged = Partial<Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage'>> & {
@@ -46,14 +46,11 @@ export function CardList<Item extends { id: string }>({
   }, [wantsMore, fetchNextPage]);
 
   return (
-    <FlashList
+    <LongList
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={!flush && styles.item}>{card(item)}</View>}
       contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      // A new first row must come into view, not slide in above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column gap="m" style={styles.header}>
           {header}

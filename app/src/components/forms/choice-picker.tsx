@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useSearchFold } from '@/hooks/use-search-fold';
+import { LongList } from '@/components/content/long-list';
 import { Chip, type Choice } from '@/components/controls/chip';
 import { PickerOpener } from './field';
 import { Icon } from '@/components/base/icon';
@@ -12,7 +12,7 @@ import { Tap } from '@/components/base/tap';
 import { SearchBox } from './text-box';
 import { Txt } from '@/components/base/txt';
 
-export const MOST_CHIPS = 8;
+const MOST_CHIPS = 8;
 const MOST_CHIPS_ON_A_LINE = 12;
 // How much stays in view before the chosen chip.
 const LEAD_IN = 96;
@@ -53,11 +53,9 @@ export function SearchSheet({
       <Column fill gap="s" style={styles.list}>
         <SearchBox label={`Search: ${label}`} value={search} onChangeText={setSearch} />
         {matches.length === 0 && <Txt colour="muted">Nothing matches. Try fewer letters.</Txt>}
-        <FlashList
+        <LongList
           data={matches}
           keyExtractor={(choice) => choice.value}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <Tap
               role="radio"
