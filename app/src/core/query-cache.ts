@@ -38,8 +38,6 @@ export const queryCache = new QueryClient({
   }),
   defaultOptions: {
     queries: { gcTime: Infinity, retry: false },
-    // A write fails when offline. It is never queued.
-    mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 

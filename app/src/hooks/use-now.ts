@@ -1,20 +1,23 @@
 import { localDateAt } from '@resource-booking/domain/zoned-day';
 import { knownZone } from '@resource-booking/domain/organisations.contract';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { deviceZone } from '@/core/device-zone';
 import { useMembership } from '@/store/account.store';
-import { useClock } from '@/store/clock.store';
+import { serverNow, useClock } from '@/store/clock.store';
 
 const TICK_MS = 15_000;
 
 /** The server's time, kept current so that a booking locks and a day turns while its screen is open. */
 export function useNow(): number {
-  const [now, setNow] = useState(() => Date.now());
+  const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
+    const tick = (): void => setNow(serverNow());
+    const timer = setInterval(tick, TICK_MS);
+    const stops = [useClock.subscribe(tick), focusManager.subscribe(tick), () => clearInterval(timer)];
+    return () => stops.forEach((stop) => stop());
   }, []);
-  return now + useClock((clock) => clock.aheadMs);
+  return now;
 }
 
 /** The organisation's zone, or the device's if it is too old to know that one. */

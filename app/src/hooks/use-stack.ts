@@ -1,17 +1,8 @@
 import { useNavigation, type ParamListBase } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { toast } from '@/store/toast.store';
 
 export const useStack = <Routes extends ParamListBase>(): NativeStackNavigationProp<Routes> =>
   useNavigation<NativeStackNavigationProp<Routes>>();
-
-export function useFinish(done: string): () => void {
-  const leave = useLeave();
-  return () => {
-    toast(done);
-    leave();
-  };
-}
 
 /** Closes this screen once its work is done, unless the user has left it meanwhile. */
 export function useLeave(): () => void {

@@ -73,7 +73,7 @@ function Age({ since }: { since: number }): ReactElement | null {
   const isOutdated = useIsOutdated(since);
   if (!since) return null;
   if (isOutdated)
-    return <Callout tone="amber" text={`Out of date. Last updated ${age}, and it may have changed since.`} />;
+    return <Callout tone="amber" text={`Out of date: this may have changed. Last updated ${age}.`} />;
   return (
     <Txt as="small" colour="muted">
       Last updated {age}

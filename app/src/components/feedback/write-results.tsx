@@ -5,6 +5,8 @@ import { dismissResult, useFormsInFront, useWrites, type OpenWrite } from '@/sto
 import { Strip } from './strip';
 
 const SLOW_MS = 1000;
+// Older results wait behind these, so that the screen stays usable.
+const MOST_RESULTS = 2;
 
 function Unfinished({ write }: { write: OpenWrite }): ReactElement | null {
   const [isSlow, setSlow] = useState(false);
@@ -29,7 +31,7 @@ export function WriteResults(): ReactElement {
         .map((write) => (
           <Unfinished key={write.key} write={write} />
         ))}
-      {results.map(({ key, kind, text }) => (
+      {results.slice(-MOST_RESULTS).map(({ key, kind, text }) => (
         <Strip
           key={key}
           text={text}

@@ -7,21 +7,24 @@ import { ConflictSheet } from './conflict-sheet';
 import { DiscardGuard } from './discard-guard';
 import { Dock, ScrollBody } from '@/components/pages/page';
 
-type Submission = Pick<Submitting, 'submit' | 'isDirty' | 'problem'> &
-  Partial<Submitting> & { isSaving?: boolean; conflict?: Conflict };
-
 /** A form's failure and its main button. */
-export function SubmitBlock({ form, label }: { form: Submission; label: string }): ReactElement {
+export function SubmitBlock({ form, label }: { form: Submitting; label: string }): ReactElement {
   return (
     <>
       <WriteStatus write={form} />
-      <Button writes label={label} busy={form.isBusy ?? form.isSaving} onPress={form.submit} />
+      <Button writes label={label} busy={form.isBusy} onPress={form.submit} />
     </>
   );
 }
 
 /** The body of an edit screen: fields that scroll, Save in view, and a question before losing changes. */
-export function EditorBody({ form, children }: { form: Submission; children: ReactNode }): ReactElement {
+export function EditorBody({
+  form,
+  children,
+}: {
+  form: Submitting & { conflict?: Conflict };
+  children: ReactNode;
+}): ReactElement {
   return (
     <>
       <ScrollBody>{children}</ScrollBody>

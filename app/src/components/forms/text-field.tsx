@@ -3,8 +3,6 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 import { LabelledField, type FieldProps } from './field';
 import { TextBox, type TextBoxProps } from './text-box';
 
-export { SearchBox, TextBox } from './text-box';
-
 export interface FormTextProps<Typed extends FieldValues, Parsed>
   extends TextBoxProps, Pick<FieldProps, 'hint'> {
   control: Control<Typed, unknown, Parsed>;

@@ -101,7 +101,6 @@ export function Sheet(props: SheetProps): ReactElement {
 interface QuestionProps extends Pick<SheetProps, 'title' | 'onClose'> {
   text?: string;
   children?: ReactNode;
-  problem?: string;
   /** The write that the strong answer sends. While it is out or unknown, neither answer is offered. */
   write?: WriteState;
   /** What the quiet answer does, if more than closing. */
@@ -115,7 +114,6 @@ export function QuestionSheet({
   title,
   text,
   children,
-  problem,
   write,
   onNo,
   no,
@@ -127,7 +125,7 @@ export function QuestionSheet({
     <Sheet title={title} onClose={onClose}>
       {text && <Txt colour="soft">{text}</Txt>}
       {children}
-      <WriteStatus write={write ?? { problem }} />
+      {write && <WriteStatus write={write} />}
       <Row wrap>
         <Button
           label={no}
