@@ -78,3 +78,10 @@ export const DATABASE_DOWN = {
 /** As when the user comes back to the app, which makes it ask the server at once. */
 export const returnToApp = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+/** The next matching call reaches the server only on `release`. */
+export async function holdNextRequest(page: Page, method: string, url: RegExp) {
+  const released = gate();
+  await onNextCall(page, method, url, (route) => released.opened.then(() => route.continue()));
+  return { release: released.open };
+}
