@@ -149,6 +149,7 @@ test('the last manager cannot leave, and nobody removes the creator or themselve
   expect(outcome(await other.delete(`/orgs/members/${other.id}`))).toBe('422 own_account');
 
   await ok(creator.post('/orgs/leave'));
+  expect(await allPages(other, `/bookings?when=past&consumer=${creator.id}`)).toEqual([]);
   expect(outcome(await other.post('/orgs/leave'))).toBe('422 last_manager');
   await ok(rejoin(creator));
   expect(outcome(await other.delete(`/orgs/members/${creator.id}`))).toBe('204');

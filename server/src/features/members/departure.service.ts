@@ -1,6 +1,5 @@
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
-import { rooms } from '#server/core/live/rooms';
 import type { Services } from '#server/core/services';
 import {
   announceChanges,
@@ -57,5 +56,4 @@ export async function announceDeparture(
 ): Promise<void> {
   await announceMembership(services, userId, orgId);
   announceChanges(services, orgId, changes);
-  services.live.announce(rooms.managers(orgId), { topic: 'bookings' });
 }

@@ -19,18 +19,11 @@ const describing = (chosen: string): string =>
       WHERE p.id = chosen.id LIMIT 1
    ) described ORDER BY "displayName", id`;
 
-const matching = (among: string, role: string): string =>
-  describing(
-    `SELECT id FROM ${among} AND (strpos(search_name, $3) > 0 OR strpos(email, $4) > 0)
-        AND ($5::member_role IS NULL OR ${role} = $5) AND (display_name, id) > ($6, $7)
-      ORDER BY display_name, id LIMIT $8`,
-  );
-
-const PRESENT = matching('profiles WHERE org_id = $1', 'role');
-const REMOVED = matching(
-  'memberships m JOIN profiles ON id = user_id WHERE m.org_id = $1 AND removed',
-  'last_role',
-);
+const PRESENT = 'profiles WHERE org_id = $1';
+const REMOVED = `(SELECT id, display_name, search_name, email, last_role AS role
+                    FROM memberships m JOIN profiles ON id = user_id WHERE m.org_id = $1 AND removed) gone WHERE true`;
+// Spelled out, so that the managers' own index serves.
+const OF_ROLE = { manager: `AND role = 'manager'`, consumer: `AND role = 'consumer'` };
 const BY_ID = describing('SELECT $3::uuid AS id');
 
 export async function selectMembers(
@@ -39,15 +32,17 @@ export async function selectMembers(
   { q, role, removed, cursor, limit }: MemberListQuery,
   now: number,
 ): Promise<Page<MemberProfile>> {
-  const rows = await query<MemberProfile>(removed === 'true' ? REMOVED : PRESENT, [
-    orgId,
-    new Date(now),
-    foldForSearch(q),
-    q.toLowerCase(),
-    role,
-    ...readNameCursor(cursor),
-    limit + 1,
-  ]);
+  // The first page does without the cursor's comparison, which costs more than the search.
+  const after = cursor === undefined ? [] : readNameCursor(cursor);
+  const rows = await query<MemberProfile>(
+    describing(
+      `SELECT id FROM ${removed === 'true' ? REMOVED : PRESENT} ${role ? OF_ROLE[role] : ''}
+          AND (strpos(search_name, $3) > 0 OR strpos(email, $4) > 0)
+          ${after.length > 0 ? 'AND (display_name, id) > ($6, $7)' : ''}
+        ORDER BY display_name, id LIMIT $5`,
+    ),
+    [orgId, new Date(now), foldForSearch(q), q.toLowerCase(), limit + 1, ...after],
+  );
   return toPage(rows, limit, ({ displayName, id }) => [displayName, id]);
 }
 

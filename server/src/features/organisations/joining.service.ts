@@ -41,7 +41,8 @@ export async function requireUnattached(query: Query, userId: string): Promise<v
 /** Tells the managers, and moves the user's open screens and live connections to where they now belong. */
 export async function announceMembership({ live }: Services, userId: string, orgId: string): Promise<void> {
   await live.recheck(rooms.user(userId), { topic: 'me' });
-  for (const topic of ['organisation', 'members'] as const) live.announce(rooms.managers(orgId), { topic });
+  for (const topic of ['organisation', 'members', 'bookings'] as const)
+    live.announce(rooms.managers(orgId), { topic });
 }
 
 function unjoinable({ code }: JoinRequest): Refusal {

@@ -2,10 +2,12 @@ import type { MemberProfile } from '@resource-booking/domain/members.contract';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/base/icon';
 import { Column, Row } from '@/components/base/layout';
+import { Tap } from '@/components/base/tap';
 import { Txt } from '@/components/base/txt';
 import { Avatar } from '@/components/content/avatar';
 import { Card } from '@/components/content/card';
 import { Pill } from '@/components/content/pill';
+import { Button } from '@/components/controls/button';
 import type { ManagerRoutes } from '@/core/route-types';
 import { ROLE_NAMES } from '@/core/wording';
 import { VerifiedPill } from '@/features/organisations/components/verified-pill';
@@ -16,25 +18,49 @@ function StandingPill({ member: { status, role } }: { member: MemberProfile }): 
   return status === 'removed' ? <Pill text="Removed" tone="red" /> : <Pill text="Has left" tone="muted" />;
 }
 
-/** A row of the members list. It opens the member's page. */
-export function MemberCard({ member }: { member: MemberProfile }): ReactElement {
+/** A row of the members list. It opens the member's page, and someone who was removed can be allowed from it. */
+export function MemberCard({
+  member,
+  onAllow,
+}: {
+  member: MemberProfile;
+  onAllow: () => void;
+}): ReactElement {
   const stack = useStack<ManagerRoutes>();
   const { id, displayName, email, role, status } = member;
-  return (
-    <Card onPress={() => stack.navigate('Member', { id })}>
-      <Row gap="m">
-        <Avatar name={displayName} tone={status === 'member' ? 'accent' : 'muted'} />
-        <Column fill>
+  const isRemoved = status === 'removed';
+  const open = (): void => stack.navigate('Member', { id });
+  const summary = (
+    <Row gap="m">
+      <Avatar name={displayName} tone={isRemoved ? 'muted' : 'accent'} />
+      <Column fill>
+        <Row>
           <Txt as="cardTitle" numberOfLines={1}>
             {displayName}
           </Txt>
-          <Txt as="small" colour="muted" numberOfLines={1}>
-            {email}
-          </Txt>
-        </Column>
-        {status === 'member' && role === 'manager' && <StandingPill member={member} />}
-        <Icon name="chevron-forward" colour="muted" size={18} />
-      </Row>
+          {!isRemoved && role === 'manager' && <StandingPill member={member} />}
+        </Row>
+        <Txt as="small" colour="muted" numberOfLines={1}>
+          {email}
+        </Txt>
+      </Column>
+      <Icon name="chevron-forward" colour="muted" size={18} />
+    </Row>
+  );
+  if (!isRemoved) return <Card onPress={open}>{summary}</Card>;
+  return (
+    <Card>
+      <Column gap="m">
+        <Tap onPress={open}>{summary}</Tap>
+        <Button
+          compact
+          writes
+          look="quiet"
+          label="Allow again"
+          spoken={`Allow again: ${displayName}`}
+          onPress={onAllow}
+        />
+      </Column>
     </Card>
   );
 }

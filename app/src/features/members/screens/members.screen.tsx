@@ -1,8 +1,6 @@
 import type { MemberProfile } from '@resource-booking/domain/members.contract';
 import { useState, type ReactElement } from 'react';
-import { Column } from '@/components/base/layout';
 import { CardList } from '@/components/content/card-list';
-import { Button } from '@/components/controls/button';
 import { EitherOr } from '@/components/controls/chip';
 import type { EmptyStateProps } from '@/components/feedback/empty-state';
 import { SearchBox } from '@/components/forms/text-box';
@@ -49,20 +47,7 @@ export function MembersScreen(): ReactElement {
             <EitherOr label="Which members" choices={LISTS} value={list} onChange={setList} />
           </>
         }
-        card={(member) => (
-          <Column>
-            <MemberCard member={member} />
-            {member.status === 'removed' && (
-              <Button
-                writes
-                look="link"
-                label="Allow again"
-                spoken={`Allow again: ${member.displayName}`}
-                onPress={() => setAllowing(member)}
-              />
-            )}
-          </Column>
-        )}
+        card={(member) => <MemberCard member={member} onAllow={() => setAllowing(member)} />}
         empty={q ? NOBODY_FOUND : NOBODY_REMOVED}
       />
       {allowing && <AllowSheet member={allowing} onClose={() => setAllowing(null)} />}

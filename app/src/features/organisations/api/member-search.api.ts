@@ -29,5 +29,6 @@ export const useMember = (id: string | undefined): UseQueryResult<MemberProfile>
   useQuery({
     queryKey: ['bookings', 'member', id],
     queryFn: () => callApi(api.readMember, { params: { id: id as string } }),
+    meta: { about: [] },
     enabled: id !== undefined,
   });
