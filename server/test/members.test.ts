@@ -47,6 +47,8 @@ test('members are listed by name in pages, and found by name or email as people 
     王伟: ['王伟'],
     ольга: ['Ольга'],
     '%': [],
+    j_hn: [],
+    '\\': [],
   }))
     expect(await find({ q }), q).toEqual(found);
 });

@@ -112,7 +112,9 @@ test('two accounts that have swapped organisations are deleted together, with th
   }
   // With one lock held, both wait. Had each begun with its own organisation, they would now deadlock.
   const rename = () => clubs[0].manager.patch('/orgs', { name: 'Renamed' });
-  expect(await race(rename, ...users.map((user) => () => user.delete('/me')))).toBe('200, 204, 204');
+  expect(await race(rename, ...users.toReversed().map((user) => () => user.delete('/me')))).toBe(
+    '200, 204, 204',
+  );
   expect(await dump()).not.toContain('swapped');
 });
 
