@@ -9,9 +9,9 @@ export type BasedOn = { id: string; version: number } | undefined;
 
 /** The options of a long list. While live events keep it current, each screen that opens need not read it again. */
 export const KEPT_CURRENT = {
-  staleTime: (): number => (live.connected ? 60_000 : 0),
-  refetchOnWindowFocus: 'always',
-} as const;
+  refetchOnMount: ({ state }: { state: { isInvalidated: boolean } }): boolean =>
+    state.isInvalidated || !live.connected,
+};
 
 /** Past this, one read of the whole list is cheaper. */
 const MOST_PATCHED = 5;

@@ -37,6 +37,7 @@ export const useResources = (): UseQueryResult<Resource[]> =>
 
 export const useCapabilities = (): UseQueryResult<Capability[]> =>
   useQuery({
+    ...KEPT_CURRENT,
     queryKey: ['catalogue', 'capabilities'],
     queryFn: () => readAllPages((query) => callApi(api.listCapabilities, { query })),
     meta: { about: ['capability'] },
