@@ -21,6 +21,8 @@ const useStyles = paletteStyles((palette) => ({
   row: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1, borderColor: palette.line },
   open: { position: 'absolute', top: 0, bottom: 0, backgroundColor: palette.card },
   cell: { position: 'absolute', top: 0, bottom: 0, minWidth: 0, padding: 2 },
+  // Offline, a free cell cannot be tapped but must still be read.
+  legible: { opacity: 1 },
   face: { flex: 1, flexDirection: 'row', alignItems: 'center', overflow: 'hidden', borderRadius: SPACE.s },
   words: { flex: 1, paddingHorizontal: SPACE.xs },
   booked: { backgroundColor: palette.accent },
@@ -77,7 +79,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement 
         key={cell.start - axis.start}
         aria-label={`${line.resource.name}, ${spoken}`}
         disabled={cell.kind === 'free' && isOffline}
-        style={[styles.cell, place]}
+        style={[styles.cell, place, isOffline && cell.kind === 'free' && styles.legible]}
         onPress={open}
       >
         <View aria-hidden style={[styles.face, styles[cell.kind]]}>
