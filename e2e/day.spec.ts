@@ -23,14 +23,7 @@ test('among 62 bookings, one screen shows who is on which court at 18:00', async
   await expect(text(page, '62 bookings')).toBeVisible();
   const atSix = button(page, /18:00–19:00/);
   async function expectAllEightInView(shown: (court: number) => RegExp) {
-    // The list recycles its rows, so their order is that on the screen.
-    const fromTheTop = () =>
-      atSix.evaluateAll((all) =>
-        all
-          .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-          .map((one) => one.textContent),
-      );
-    await expect.poll(fromTheTop).toEqual(courts.map((_, at) => expect.stringMatching(shown(at + 1))));
+    await expect(atSix).toHaveText(courts.map((_, at) => shown(at + 1)));
     for (const booking of await atSix.all()) await expect(booking).toBeInViewport({ ratio: 1 });
   }
 
@@ -40,6 +33,7 @@ test('among 62 bookings, one screen shows who is on which court at 18:00', async
     await expect(async () => {
       await page.mouse.wheel(0, 500);
       await heading(page, '18:00').evaluate((title) => title.scrollIntoView(), null, { timeout: 200 });
+      await expect(heading(page, '19:00')).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
     const shown = (court: number) => new RegExp(`^Court ${court}.*In progressPlayer ${court}$`);
     await expectAllEightInView(shown);
@@ -147,5 +141,16 @@ test('the week stays current day by day and reads offline, and the grid takes 80
     await button(page, 'Back').click();
     await expect(bookingCards(page)).toHaveText([/^Court 1.*11:00–12:00.*Ada/]);
     await expect(button(page, 'Resource: Court 1')).toBeVisible();
+  });
+
+  await test.step('the bookings outside the hours are listed by day, and follow the rules', async () => {
+    const openOn = (weekdays: number[]) =>
+      ok(club.manager.api.patch(`/rules/${club.court.ruleId}`, { weekdays }));
+    await openOn([1]);
+    await page.goto(`/app/manage/upcoming?resource=${club.court.id}&outsideHours=true`);
+    await expect(heading(page, 'Fri 5 Feb')).toBeVisible();
+    await expect(bookingCards(page)).toHaveText([/^Court 1.*11:00–12:00.*Ada/]);
+    await openOn([1, 5]);
+    await expect(heading(page, 'None outside the hours')).toBeVisible();
   });
 });
