@@ -117,6 +117,7 @@ test('5. Concurrent booking: both confirm, and one gets the 409', async ({ open,
   for (const page of pages) {
     await onNextCall(page, 'POST', /\/bookings$/, (route) => together.opened.then(() => route.continue()));
     await slot(page, '10:00').click();
+    await button(page, 'Note').click();
     await field(page, 'Note (optional)').fill('Doubles');
   }
   const replies = pages.map((page) =>
@@ -156,6 +157,7 @@ test('5. Concurrent booking: the other is told live, before confirming', async (
   const [winner, loser] = [await open(ada, '/app/book'), await open(ben, '/app/book')];
   await slot(winner, '10:00').click();
   await slot(loser, '10:00').click();
+  await button(loser, 'Note').click();
   await field(loser, 'Note (optional)').fill('Doubles');
   await button(winner, 'Confirm').click();
 
