@@ -1,5 +1,5 @@
 import { allPages, ok } from '../server/test/support/api-client';
-import type { Club } from './support/club';
+import { MONDAY, type Club } from './support/club';
 import { expect, test } from './support/fixtures';
 import { alert, button, checkbox, day, field, slots, tab, text, toast } from './support/screen';
 import { countTaps } from './support/taps';
@@ -83,7 +83,10 @@ test('a rename makes a member who is choosing a slot fetch that resource and not
   open,
   club,
 }) => {
-  const hall = await club.addResource('Hall');
+  // With one free day, Book has no others to fetch ahead.
+  const oneDay = { validFrom: MONDAY, validTo: MONDAY };
+  await ok(club.manager.api.patch(`/rules/${club.court.ruleId}`, oneDay));
+  const hall = await club.addResource('Hall', oneDay);
   const page = await open(await club.join('Ada'));
   await button(page, 'Book').click();
   await day(page, 'Mon 1 Feb').click();

@@ -23,9 +23,10 @@ interface CopyFormProps {
   fromResourceId: string;
   resources: readonly Resource[];
   rules: ReadonlyMap<string, Rule[]>;
+  staleness: ReactElement;
 }
 
-export function CopyForm({ fromResourceId, resources, rules }: CopyFormProps): ReactElement {
+export function CopyForm({ fromResourceId, resources, rules, staleness }: CopyFormProps): ReactElement {
   const today = useToday();
   const capabilities = useCapabilities().data;
   const [ticked, setTicked] = useState<readonly string[]>([]);
@@ -75,6 +76,7 @@ export function CopyForm({ fromResourceId, resources, rules }: CopyFormProps): R
           onChange={setTicked}
           header={
             <Section title="What is copied">
+              {staleness}
               <RowGroup>
                 {copied.map((rule) => (
                   <Column key={rule.id}>
