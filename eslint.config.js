@@ -57,14 +57,20 @@ const layers = [
   },
 ];
 
+// TypeScript checks globals itself, and eslint-plugin-import would serialise the whole list for every import.
+const expoWithoutGlobals = expo.map((part) => ({
+  ...part,
+  languageOptions: { ...part.languageOptions, globals: {} },
+}));
+
 const tests = ['**/test/**', '**/__tests__/**', '**/__mocks__/**', '**/*.test.*', '**/jest.*', 'e2e/**'];
 
 export default defineConfig(
   includeIgnoreFile(join(root, '.gitignore')),
   js.configs.recommended,
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
-  { files: ['app/**'], extends: [expo] },
-  { ignores: ['app/src/**'], languageOptions: { globals: globals.node } },
+  { files: ['app/**'], extends: [expoWithoutGlobals] },
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   {
     extends: [importPlugin.flatConfigs.typescript],
     // Following imports into packages takes minutes, and tsc checks those already.
