@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Callout } from '@/components/feedback/callout';
@@ -15,10 +15,11 @@ const TURN_ON = {
   onPress: () => void askForPush(),
 } as const;
 
-/** A browser's one invitation, since it may not ask unprompted. */
-export function PushInvitation(): ReactElement | null {
+/** A browser's one invitation, since it may not ask unprompted. `children` show when it has nothing to ask. */
+export function PushInvitation({ children }: { children?: ReactNode }): ReactNode {
   const { permission, wasAsked } = usePushPermission();
-  if (!systemNotices.asksOnTap || permission !== 'undetermined' || wasAsked) return null;
+  if (permission === null) return null;
+  if (!systemNotices.asksOnTap || permission !== 'undetermined' || wasAsked) return children;
   return (
     <Callout tone="accent" text="Get a notification when a booking changes?">
       <Button look="link" label="Not now" onPress={() => void stopAsking()} />
