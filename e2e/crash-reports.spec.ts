@@ -53,7 +53,9 @@ test('crashes and failed calls reach Sentry, with nothing personal in their byte
   expect(uncaught.splice(0)).toMatchObject([{ message: quoted }]);
 
   const manager = await open(club.manager, `/app/manage/bookings?date=${MONDAY}`);
-  await manager.route(`**/bookings/${id}`, (route) => route.fulfill({ json: { id, version: 2 } }));
+  await manager.route(`**/bookings/${id}`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { id, version: 2 } }),
+  );
   await bookingCards(manager).click();
   await expect(heading(manager, 'Something went wrong.')).toBeVisible();
   await expect.poll(sentry.received).toContain('TypeError');

@@ -28,7 +28,7 @@ test.describe.configure({ mode: 'default' });
 const INSTALLED = { serviceWorkers: 'allow' } as const;
 
 const installed = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller);
-const versionOf = (page: Page) => page.locator('script[type=module]').getAttribute('src');
+const versionOf = (page: Page) => page.locator('script[defer]').last().getAttribute('src');
 
 const leaveView = (page: Page) =>
   page.evaluate(() => {
@@ -58,7 +58,9 @@ test('it can be installed, stores no API reply, and opens offline from cold', as
   await page.reload();
   await expect(bookingCards(page)).toHaveCount(1);
   await page.waitForFunction(() => localStorage.lists?.includes('10:00'));
-  expect((await storedPaths(page)).filter((path) => !path.startsWith('/assets/'))).toEqual(['/']);
+  const stored = await storedPaths(page);
+  expect(stored.filter((path) => !path.startsWith('/assets/'))).toEqual(['/']);
+  expect(stored.join()).not.toMatch(/manager|search/);
   expect(await page.evaluate(async () => (await fetch('/health')).headers.get('content-type'))).toMatch(
     /json/,
   );
@@ -129,10 +131,12 @@ test('an update waits for a draft, and a tab whose code is gone can recover', as
   await field(editing, 'Name').fill('Centre Court');
   await installed(editing);
   const first = await versionOf(editing);
+  expect((await storedPaths(editing)).join()).toContain('/assets/manager.');
   // This one has no service worker, and will need the manager's screens.
   const old = await open(null, '/app/sign-in');
   await field(old, 'Email').fill(club.manager.email);
 
+  await rm(webDir, { recursive: true });
   await bundleWeb(webDir, { EXPO_PUBLIC_API_URL: site.url });
   await editing.evaluate(() => {
     document.dispatchEvent(new Event('visibilitychange'));

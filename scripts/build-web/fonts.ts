@@ -6,6 +6,7 @@ import subsetFont from 'subset-font';
 import { fingerprint } from '../fingerprint';
 import { inProject } from '../tools';
 import { ICON_FONT } from './icons';
+import type { WebFile } from './page';
 
 type Range = [first: number, last: number];
 
@@ -28,7 +29,11 @@ const LATIN: Range[] = [
   [0x20, 0x36f],
   [0x1e00, 0x1eff],
 ];
-const WHOLE: Range[] = [[0x20, 0xdfff]];
+const ALL_ALPHABETS: Range[] = [
+  [0x20, 0x22ff],
+  [0x2c60, 0x2c7f],
+  [0xa720, 0xa7ff],
+];
 
 // The features that a browser applies unasked, and the even-width digits of times.
 const SUBSETTING = {
@@ -37,10 +42,7 @@ const SUBSETTING = {
   noHinting: true,
 } as const;
 
-export interface WebFont {
-  /** Where the build puts it. */
-  path: string;
-  content: Buffer;
+export interface WebFont extends WebFile {
   rule: string;
   /** Whether every screen needs it. */
   isEssential: boolean;
@@ -80,7 +82,7 @@ export function webFonts(iconCodePoints: number[]): Promise<WebFont[]> {
   const icons = iconCodePoints.map((point): Range => [point, point]);
   return Promise.all([
     ...TEXT_FONTS.flatMap((font) =>
-      [WHOLE, LATIN, WESTERN].map((ranges) => sliceOf(font, ranges, ranges === WESTERN)),
+      [ALL_ALPHABETS, LATIN, WESTERN].map((ranges) => sliceOf(font, ranges, ranges === WESTERN)),
     ),
     sliceOf(ICON_FONT, icons, true),
   ]);

@@ -3,7 +3,7 @@ import { copyFile, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promis
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { loadEnv } from 'vite';
+import { parseProjectEnv } from '@expo/env';
 import { filesIn, fingerprint } from '../fingerprint';
 import { inProject } from '../tools';
 import { bundleWeb } from './bundle';
@@ -26,8 +26,11 @@ async function precompress(file: string, inLastBuild: string): Promise<void> {
 /** Builds the app into dist/web, unless that was built from the same sources and settings. */
 export async function buildWeb(): Promise<void> {
   // As for the phone builds, these come from the environment and from app/.env files.
-  const settings = loadEnv('production', !process.env.EXPO_NO_DOTENV && inProject('app'), 'EXPO_PUBLIC_');
-  const wanted = fingerprint(JSON.stringify(Object.entries(settings).sort()), [
+  const settings = Object.entries({
+    ...parseProjectEnv(inProject('app'), { mode: 'production' }).env,
+    ...process.env,
+  }).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const wanted = fingerprint(JSON.stringify(settings.sort()), [
     ...[inProject('app'), inProject('domain'), import.meta.dirname].flatMap((at) => filesIn(at, NOT_BUNDLED)),
     inProject('package-lock.json'),
   ]);
@@ -37,7 +40,7 @@ export async function buildWeb(): Promise<void> {
   // Built aside, so that a failed or interrupted build leaves the last one in place.
   const draft = inProject('.cache', `web-${process.pid}`);
   try {
-    await bundleWeb(draft, settings);
+    await bundleWeb(draft, Object.fromEntries(settings));
     await Promise.all(
       filesIn(draft)
         .filter((file) => COMPRESSIBLE.test(file))

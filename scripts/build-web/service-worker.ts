@@ -1,30 +1,20 @@
-import { readFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
-import { build } from 'esbuild';
-import { filesIn, fingerprint } from '../fingerprint';
+import { build } from 'rolldown';
+import { fingerprint } from '../fingerprint';
 import { inProject } from '../tools';
-import type { WebFont } from './fonts';
+import type { WebFile } from './page';
 
-/** The chunk that folds other scripts for search. It is a third as large as the app, and few need it. */
-export const SEARCH_TABLES = 'search-tables';
-
-/** Writes the service worker, which stores the page, its code, its logo and the fonts of every screen. */
-export async function writeServiceWorker(outDir: string, fonts: WebFont[]): Promise<void> {
-  const assets = filesIn(join(outDir, 'assets'))
-    .map((file) => relative(outDir, file))
-    .filter((path) => /\.js$|\/mark-/.test(path) && !path.includes(SEARCH_TABLES))
-    .concat(fonts.filter((font) => font.isEssential).map((font) => font.path));
+/** The service worker, which stores the page and these assets on the device. */
+export async function serviceWorker(page: WebFile, assets: string[]): Promise<WebFile> {
   const files = [
-    // The page names the other files, by their hashes.
-    { url: '/', revision: fingerprint(await readFile(join(outDir, 'index.html'), 'utf8'), []) },
+    { url: '/', revision: fingerprint(page.content.toString(), []) },
+    // An asset's name holds its revision.
     ...assets.map((path) => ({ url: `/${path}`, revision: null })),
   ];
-  await build({
-    entryPoints: [inProject('app', 'src', 'delivery', 'service-worker.ts')],
-    outdir: outDir,
-    bundle: true,
-    minify: true,
-    target: 'es2020',
-    define: { APP_FILES: JSON.stringify(files) },
+  const { output } = await build({
+    input: inProject('app', 'src', 'delivery', 'service-worker.ts'),
+    write: false,
+    transform: { define: { APP_FILES: JSON.stringify(files), 'process.env.NODE_ENV': '"production"' } },
+    output: { format: 'iife', minify: true },
   });
+  return { path: 'service-worker.js', content: output[0].code };
 }

@@ -1,5 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { queryCache } from '@/core/query-cache';
+import { useAccount } from '@/store/account.store';
 
 const SETTLE_MS = 500;
 const TEXT_FIELDS = 'textarea, input:not([type=checkbox], [type=date])';
@@ -41,7 +42,7 @@ function restartWhenUnnoticed(isAtHome: () => boolean): void {
   restartIfSafe();
 }
 
-/** Stores the app on the device, and takes its updates. `isAtHome` says that no screen is open over the first. */
+/** Stores the app on a member's device, and takes its updates. `isAtHome` says that no screen is open over the first. */
 export function keepInstalled(isAtHome: () => boolean): void {
   // Browsers have no service workers on plain HTTP.
   if (!('serviceWorker' in navigator)) return;
@@ -52,14 +53,19 @@ export function keepInstalled(isAtHome: () => boolean): void {
     if (++versionsSeen === 2) restartWhenUnnoticed(isAtHome);
   });
 
-  // Offline this fails, and the next turn tries again.
-  const install = (): void =>
-    void serviceWorker
-      .register('/service-worker.js')
+  function install(): void {
+    const role = useAccount.getState().me?.role;
+    if (!role) return;
+    serviceWorker
+      .register(`/service-worker.js?role=${role}`)
       .then((registration) => registration.update())
+      // Offline, the next turn tries again.
       .catch(() => undefined);
+  }
+
   void firstScreenShown.then(() => {
     install();
+    useAccount.subscribe(({ me }, before) => me?.role === before.me?.role || install());
     setInterval(install, millisecondsInHour);
     document.addEventListener('visibilitychange', () => document.hidden || install());
   });

@@ -4,7 +4,7 @@ import { NotLoaded, Spinner, type Fetched } from '@/components/feedback/loaded';
 import { useIsOffline } from '@/store/reach.store';
 import { loadAhead, restartApp } from './installed-app';
 
-const NOT_LOADED = new Error('This part of the app did not arrive. The app may have been updated.');
+const NOT_LOADED = 'This part of the app did not arrive. The app may have been updated.';
 
 export interface Lazy<Value> {
   /** Never rejects: a failure shows in `use`. */
@@ -27,12 +27,12 @@ export function lazyValue<Value>(importValue: () => Promise<Value>): Lazy<Value>
     useOutcome.setState({ isFetching: true });
     const outcome = await importValue().then(
       (data) => ({ data, error: null }),
-      () => ({ error: NOT_LOADED }),
+      () => ({ error: new Error(NOT_LOADED) }),
     );
     useOutcome.setState({ ...outcome, isFetching: false });
   }
 
-  // An update removes the old files, and a browser may remember a failed download until the page reloads.
+  // An update removes the old files, and only a reload finds the new ones.
   async function refetch(): Promise<void> {
     await load();
     if (useOutcome.getState().error) restartApp();

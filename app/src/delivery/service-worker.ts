@@ -13,7 +13,9 @@ declare const APP_FILES: PrecacheEntry[];
 void self.skipWaiting();
 clientsClaim();
 
-precacheAndRoute(APP_FILES);
+// The page names its user's role in this script's address. A consumer never needs the manager's screens.
+const isManager = new URLSearchParams(self.location.search).get('role') === 'manager';
+precacheAndRoute(APP_FILES.filter(({ url }) => isManager || !url.startsWith('/assets/manager.')));
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/'), {
     allowlist: [new RegExp(`^${WEB_PATHS.base}($|[/?])`)],

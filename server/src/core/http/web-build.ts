@@ -3,11 +3,8 @@ import { WEB_PATHS } from '@resource-booking/domain/web-paths';
 import type { FastifyInstance } from 'fastify';
 import { setPageHeaders } from './security-headers';
 
-const PUBLIC_PAGE = {
-  config: { access: 'public', rateLimit: false },
-  schema: { hide: true },
-  onRequest: setPageHeaders,
-} as const;
+const PUBLIC_FILE = { config: { access: 'public', rateLimit: false }, schema: { hide: true } } as const;
+const PUBLIC_PAGE = { ...PUBLIC_FILE, onRequest: setPageHeaders };
 
 export async function serveWebBuild(app: FastifyInstance, webDir: string): Promise<void> {
   await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true });
@@ -19,7 +16,7 @@ export async function serveWebBuild(app: FastifyInstance, webDir: string): Promi
     app.get(`/${file}`, PUBLIC_PAGE, (_, reply) => reply.sendFile(file));
   }
   // The names of these files hold a hash of their content.
-  app.get<{ Params: { '*': string } }>('/assets/*', PUBLIC_PAGE, ({ params }, reply) =>
+  app.get<{ Params: { '*': string } }>('/assets/*', PUBLIC_FILE, ({ params }, reply) =>
     reply.sendFile(`assets/${params['*']}`, { maxAge: '1y', immutable: true }),
   );
 }
