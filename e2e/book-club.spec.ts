@@ -74,7 +74,7 @@ test('any of 8 courts on a busy Thursday evening takes 5 taps, and the same agai
 
     await take(5, '20:00');
     await expect(alert(page, 'This slot was just taken')).toBeVisible();
-    await button(page, 'Take Court 2 at 20:00').click();
+    await button(page, 'Switch to Court 2 at 20:00').click();
     await button(page, 'Confirm').click();
     await expect(toast(page)).toContainText('Booked Court 2, Thu 4 Feb, 20:00–21:00');
   });

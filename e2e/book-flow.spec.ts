@@ -66,11 +66,11 @@ test("a fast change of day never shows another day's slots", async ({ open, club
   await club.book(await club.join('Ben'), '09:00', { startsAt: '2027-02-03T09:00:00+01:00' });
   let tuesday;
   const page = await open(await club.join('Ada'), '/app/book', {
-    prepare: async (page) => (tuesday = await holdNextReply(page, 'GET', /\/slots\?.*date=2027-02-09/)),
+    prepare: async (page) => (tuesday = await holdNextReply(page, 'GET', /\/slots\?.*date=2027-02-16/)),
   });
   await expect(slots(page)).toHaveCount(3);
 
-  await day(page, 'Tue 9 Feb').click();
+  await day(page, 'Tue 16 Feb').click();
   await tuesday.answered;
   await expect(slots(page)).toHaveCount(0);
   await day(page, 'Wed 3 Feb').click();

@@ -13,6 +13,7 @@ import {
 } from '@tanstack/react-query';
 import type { Fetched } from '@/components/feedback/loaded';
 import { callApi, type Call } from '@/core/http-client';
+import { live } from '@/core/live-connection';
 import { BY_CURSOR, CLOCK_REFRESH, fetchAgain, queryCache } from '@/core/query-cache';
 import { wordSettled } from '@/core/writes';
 import { useWrites } from '@/store/writes.store';
@@ -80,6 +81,7 @@ export const useStanding = (consumerId?: string, enabled = true): UseQueryResult
   useQuery({
     ...CLOCK_REFRESH,
     enabled,
+    refetchOnMount: ({ state }) => state.isInvalidated || !live.connected || !!consumerId,
     queryKey: standingKey(consumerId),
     queryFn: () => callApi(api.readStanding, { query: { consumer: consumerId } }),
     // A stored copy would open Book on a choice that another device has overtaken.

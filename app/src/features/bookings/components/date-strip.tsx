@@ -103,7 +103,7 @@ export function DateStrip({ days, today, value, onChange, end }: DateStripProps)
 
   // It follows a day that was set elsewhere, but not a tap: a strip that moves under a thumb is mis-tapped.
   const strip = useRef<ScrollView>(null);
-  const tapped = useRef<string>(undefined);
+  const tapped = useRef(firstInView === 0 ? value : undefined);
   useLayoutEffect(() => {
     if (tapped.current === value) return;
     tapped.current = undefined;

@@ -16,7 +16,7 @@ import { useDaysAhead } from './use-fetch-ahead';
 import { useLiveSlots } from './use-live-slots';
 import { useOfferChoice, type Choosing } from './use-offer-choice';
 
-const DAYS_AHEAD = 4;
+const DAYS_AHEAD = 6;
 
 export interface BookFlowOptions {
   resources: readonly Resource[];

@@ -53,12 +53,13 @@ export function ClaimSummary({ flow }: { flow: BookFlow }): ReactElement {
   const isAny = resource.wantedId === ANY_RESOURCE;
   const anyText = freeCount && freeCount > 1 ? `Any of ${freeCount} free` : 'Any resource';
   const what = [isAny ? anyText : resource.chosen?.name, capability.chosen?.name].filter(Boolean).join(' · ');
+  const missing = (!resource.chosen && 'resource') || (!capability.chosen && 'capability') || 'time';
   const clockChange = selection && clockChangeText(selection.slot);
   return (
     <Row>
       <Column fill>
         <Txt as="time" colour={selection ? 'ink' : 'muted'}>
-          {selection ? slotText(selection.slot) : `Choose a ${capability.chosen ? 'time' : 'capability'}`}
+          {selection ? slotText(selection.slot) : `Choose a ${missing}`}
         </Txt>
         <Txt as="small" colour="muted">
           {what}

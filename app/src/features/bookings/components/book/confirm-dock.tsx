@@ -34,7 +34,7 @@ function ClaimStatus({ flow: { claim, resource, chooseSlot } }: { flow: BookFlow
     <Callout text={claim.problem}>
       <Button
         look="link"
-        label={`Take ${other.name} at ${missed.slot.localStart}`}
+        label={`Switch to ${other.name} at ${missed.slot.localStart}`}
         onPress={() => chooseSlot(missed.slot, other.id)}
       />
     </Callout>

@@ -1,25 +1,27 @@
 import { ANY_RESOURCE, type DaySlots, type Slot } from '@resource-booking/domain/schedule.contract';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/base/layout';
 import { ZoneNote } from '@/components/content/zone-note';
 import { Callout } from '@/components/feedback/callout';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { Loaded, NotLoaded } from '@/components/feedback/loaded';
+import { NotLoaded, Staleness } from '@/components/feedback/loaded';
 import { useNow } from '@/hooks/use-now';
 import type { BookFlow } from '../../hooks/use-book-flow';
 import { closedText, WHY_NO_TIMES } from '../../lib/day-text';
 import { partOfDay } from '../../lib/slot-groups';
 import { SlotGrid } from './slot-grid';
 
-// The page keeps its length while a day loads, so that it does not scroll under the thumb.
-const styles = StyleSheet.create({ times: { minHeight: 240 } });
+const styles = StyleSheet.create({
+  // The page keeps some length while a day loads, so that it does not scroll under the thumb.
+  times: { minHeight: 240 },
+  hidden: { display: 'none' },
+});
 
 function NoTimes({ flow: { resource, day }, slots }: { flow: BookFlow; slots: DaySlots }): ReactElement {
   const why = WHY_NO_TIMES[slots.state === 'free' ? 'over' : slots.state];
-  const next = day.days.some(({ free }) => free)
-    ? 'Choose another day.'
-    : 'Nothing is free on the other days either.';
+  const isHopeless = !day.counts.hasNextPage && day.counts.data?.every(({ free }) => free === 0);
+  const next = isHopeless ? 'Nothing is free on the other days either.' : 'Choose another day.';
   const hasOthers = resource.options.length > 1 && resource.wantedId !== ANY_RESOURCE;
   return (
     <>
@@ -50,30 +52,38 @@ export function TimeStep({ flow, held }: { flow: BookFlow; held: Slot | undefine
   const anchor = chosen ?? held;
   if (anchor && !part) setPart(partOfDay(anchor.localStart));
 
-  function times(daySlots: DaySlots): ReactElement {
-    const free = daySlots.items.filter(({ startsAt }) => Date.parse(startsAt) > now);
-    if (free.length === 0) return <NoTimes flow={flow} slots={daySlots} />;
-    return (
-      <SlotGrid
-        listKey={JSON.stringify([offer, capability.chosen, day.date])}
-        slots={free}
-        closed={daySlots.closed}
-        chosen={chosen}
-        held={held}
-        part={part}
-        onPart={setPart}
-        onChoose={chooseSlot}
-      />
-    );
-  }
+  // While a day loads, the last one's cells are hidden and not thrown away: most of them will serve again.
+  const loaded = slots.data && {
+    listKey: JSON.stringify([offer, capability.chosen, day.date]),
+    times: slots.data,
+  };
+  const [last, setLast] = useState(loaded);
+  if (loaded && loaded.times !== last?.times) setLast(loaded);
+  const drawn = loaded ?? last;
+  const free = drawn?.times.items.filter(({ startsAt }) => Date.parse(startsAt) > now) ?? [];
 
   return (
     <Column gap="s" style={styles.times}>
       <ZoneNote />
-      {day.date ? (
-        <Loaded query={slots}>{times}</Loaded>
+      {loaded ? (
+        <Staleness query={slots} />
       ) : (
-        <NotLoaded query={{ ...day.counts, data: undefined }} />
+        <NotLoaded query={day.date ? slots : { ...day.counts, data: undefined }} />
+      )}
+      {loaded && free.length === 0 && <NoTimes flow={flow} slots={loaded.times} />}
+      {drawn && free.length > 0 && (
+        <View aria-hidden={!loaded} style={!loaded && styles.hidden}>
+          <SlotGrid
+            listKey={drawn.listKey}
+            slots={free}
+            closed={drawn.times.closed}
+            chosen={chosen}
+            held={held}
+            part={part}
+            onPart={setPart}
+            onChoose={chooseSlot}
+          />
+        </View>
       )}
     </Column>
   );
