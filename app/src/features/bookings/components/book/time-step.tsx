@@ -13,9 +13,8 @@ import { partOfDay } from '../../lib/slot-groups';
 import { SlotGrid } from './slot-grid';
 
 const styles = StyleSheet.create({
-  // The page keeps some length while a day loads, so that it does not scroll under the thumb.
-  times: { minHeight: 240 },
-  hidden: { display: 'none' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  over: { position: 'absolute', left: 0, right: 0 },
 });
 
 function NoTimes({ flow: { resource, day }, slots }: { flow: BookFlow; slots: DaySlots }): ReactElement {
@@ -52,27 +51,31 @@ export function TimeStep({ flow, held }: { flow: BookFlow; held: Slot | undefine
   const anchor = chosen ?? held;
   if (anchor && !part) setPart(partOfDay(anchor.localStart));
 
-  // While a day loads, the last one's cells are hidden and not thrown away: most of them will serve again.
+  // While a day loads, the last one's cells are hidden and not thrown away: most will serve again, and
+  // the page keeps its length, so it does not scroll under the thumb.
   const loaded = slots.data && {
     listKey: JSON.stringify([offer, capability.chosen, day.date]),
     times: slots.data,
   };
   const [last, setLast] = useState(loaded);
   if (loaded && loaded.times !== last?.times) setLast(loaded);
-  const drawn = loaded ?? last;
+  const waiting = day.date ? slots : { ...day.counts, data: undefined };
+  const drawn = loaded ?? (waiting.isFetching ? last : undefined);
   const free = drawn?.times.items.filter(({ startsAt }) => Date.parse(startsAt) > now) ?? [];
 
   return (
-    <Column gap="s" style={styles.times}>
+    <Column gap="s">
       <ZoneNote />
       {loaded ? (
         <Staleness query={slots} />
       ) : (
-        <NotLoaded query={day.date ? slots : { ...day.counts, data: undefined }} />
+        <View style={free.length > 0 && styles.over}>
+          <NotLoaded query={waiting} />
+        </View>
       )}
       {loaded && free.length === 0 && <NoTimes flow={flow} slots={loaded.times} />}
       {drawn && free.length > 0 && (
-        <View aria-hidden={!loaded} style={!loaded && styles.hidden}>
+        <View aria-hidden={!loaded} style={!loaded && styles.hidden} {...{ inert: !loaded }}>
           <SlotGrid
             listKey={drawn.listKey}
             slots={free}
