@@ -167,9 +167,9 @@ test('closed, full and over are told apart, and a closure gives its reason', asy
     await day(page, 'Thu 4 Feb').click();
     await expect(slots(page)).toHaveCount(3);
     await day(page, 'Wed 3 Feb').click();
+    const thursday = await holdNextReply(page, 'GET', new RegExp(`/slots\\?.*date=${THURSDAY}`));
     await club.book(ben, '10:00', { startsAt: onThursday('10:00') });
     await expect(day(page, 'Thu 4 Feb')).toHaveAccessibleName(/2 free/);
-    const thursday = await holdNextReply(page, 'GET', new RegExp(`/slots\\?.*date=${THURSDAY}`));
     await day(page, 'Thu 4 Feb').click();
     await thursday.answered;
     await expect(slots(page)).toHaveCount(0);

@@ -129,7 +129,7 @@ test('without live events, a slot that changed is refused for its true reason', 
     await expect(text(page, 'may have gone through')).toBeVisible();
     await expect(answer(page, 'Keep it')).toBeDisabled();
     await answer(page, 'Close').click();
-    await expect(text(page, 'May have changed')).toBeVisible();
+    await expect(text(page, /^May have changed$/)).toBeVisible();
     await expect(text(page, 'Confirmed')).toBeHidden();
 
     await page.unroute(/\/bookings[/?]/);

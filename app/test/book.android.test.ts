@@ -61,7 +61,7 @@ describe('booking', () => {
     await choose(/^Lesson/);
     await choose('Sat 30 Jan, nothing free');
     expect(screen.getByText('No free times this day')).toBeOnTheScreen();
-    await choose('Fri 29 Jan, today, 2 free');
+    await choose('Fri 29 Jan, 2 free');
     await choose('14:30 to 15:00');
     await tap('Note');
     await type(NOTE, 'Backhand');

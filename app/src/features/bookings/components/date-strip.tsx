@@ -33,6 +33,8 @@ interface DateStripProps {
   today: string;
   value: string;
   onChange: (date: string) => void;
+  /** Gives the index of the first day in view, as the strip scrolls. */
+  onScroll?: (index: number) => void;
   /** Follows the last day. */
   end?: ReactNode;
 }
@@ -94,7 +96,7 @@ const DayCell = memo(function DayCell(props: DayCellProps): ReactElement {
   );
 });
 
-export function DateStrip({ days, today, value, onChange, end }: DateStripProps): ReactElement {
+export function DateStrip({ days, today, value, onChange, onScroll, end }: DateStripProps): ReactElement {
   const styles = useStyles();
   const width = CELL_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
   const pitch = width + SPACE.s;
@@ -124,6 +126,8 @@ export function DateStrip({ days, today, value, onChange, end }: DateStripProps)
       ref={strip}
       horizontal
       contentOffset={openingOffset}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => onScroll?.(Math.max(0, Math.floor(nativeEvent.contentOffset.x / pitch)))}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.content}

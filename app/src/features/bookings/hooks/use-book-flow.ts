@@ -12,11 +12,8 @@ import { slotNear } from '../lib/slot-groups';
 import { useAndroidBack } from './use-android-back';
 import { useClaim, type ClaimState } from './use-claim';
 import { useDayChoice, type DayChoice } from './use-day-choice';
-import { useDaysAhead } from './use-fetch-ahead';
 import { useLiveSlots } from './use-live-slots';
 import { useOfferChoice, type Choosing } from './use-offer-choice';
-
-const DAYS_AHEAD = 6;
 
 export interface BookFlowOptions {
   resources: readonly Resource[];
@@ -58,11 +55,6 @@ export function useBookFlow(options: BookFlowOptions): BookFlow {
   const claim = useClaim({ offer, free, moving, consumerId: start.consumerId, onDone });
 
   useLiveSlots(resourceId);
-  const later = day.days.filter(({ date, free: count }) => day.date && date > day.date && count);
-  useDaysAhead(
-    free && offer,
-    later.slice(0, DAYS_AHEAD).map(({ date }) => date),
-  );
   useAndroidBack(claim.selection && !claim.isBusy ? () => claim.choose(undefined) : undefined);
 
   const chooseSlot = useLatestCallback((slot: Slot, elsewhere?: string) => {

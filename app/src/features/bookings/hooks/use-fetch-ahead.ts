@@ -29,7 +29,7 @@ export function useBookAhead(): void {
   );
 }
 
-/** Fetches these days' times once the user has rested on a day. */
+/** Fetches these days' times once the strip has come to rest. */
 export function useDaysAhead(offer: Offer | undefined, dates: readonly string[]): void {
   const wanted = dates.join();
   useEffect(() => {

@@ -18,7 +18,7 @@ export function BookSteps(options: BookFlowOptions): ReactElement {
   const { capabilities, standing, moving } = options;
   const { role } = useMembership();
   const flow = useBookFlow(options);
-  const { resource, capability, day, claim } = flow;
+  const { resource, capability, claim } = flow;
 
   if (resource.options.length === 0 && !claim.selection && !claim.problem) {
     return (
@@ -68,7 +68,7 @@ export function BookSteps(options: BookFlowOptions): ReactElement {
           value={capability.chosen?.id}
           onChange={capability.choose}
         />
-        <DateStep index={2} reached={reached} today={flow.today} day={day} />
+        <DateStep index={2} reached={reached} flow={flow} />
         <Step index={3} reached={reached}>
           <TimeStep flow={flow} held={isHeldOffer ? moving : undefined} />
         </Step>
