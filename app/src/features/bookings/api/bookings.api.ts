@@ -8,6 +8,7 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -32,19 +33,29 @@ const flatten = ({ pages }: Pages): Booking[] => pages.flatMap((page) => page.it
 
 export type BookingFilter = Omit<RequestOf<typeof api.listBookings>['query'], 'cursor' | 'limit'>;
 
+const listQuery = (
+  filter: BookingFilter,
+): UseInfiniteQueryOptions<Page<Booking>, Error, Booking[], unknown[], string | undefined> => ({
+  ...BY_CURSOR,
+  ...CLOCK_REFRESH,
+  queryKey: [...BOOKING_LISTS, filter],
+  queryFn: ({ pageParam: cursor }) => callApi(api.listBookings, { query: { ...filter, cursor } }),
+  select: flatten,
+  meta: { about: filter.outsideHours ? undefined : ABOUT },
+});
+
 export const useBookingList = (filter: BookingFilter): UseInfiniteQueryResult<Booking[]> =>
-  useInfiniteQuery({
-    ...BY_CURSOR,
-    ...CLOCK_REFRESH,
-    queryKey: [...BOOKING_LISTS, filter],
-    queryFn: ({ pageParam: cursor }) => callApi(api.listBookings, { query: { ...filter, cursor } }),
-    select: flatten,
-    meta: { about: filter.outsideHours ? undefined : ABOUT },
-  });
+  useInfiniteQuery(listQuery(filter));
 
 /** A cancelled booking stays under upcoming until its time is over, so that it is seen. */
+const mine = (when: 'upcoming' | 'past'): BookingFilter => ({ when, byTime: 'true' });
+
 export const useMyBookings = (when: 'upcoming' | 'past'): UseInfiniteQueryResult<Booking[]> =>
-  useBookingList({ when, byTime: 'true' });
+  useBookingList(mine(when));
+
+/** Asks for the home's list before its screen is drawn, unless a copy is stored. */
+export const fetchHomeAhead = (): void =>
+  void queryCache.prefetchInfiniteQuery({ ...listQuery(mine('upcoming')), staleTime: 'static' });
 
 /** The newest copy of a booking that any list holds, so that its detail opens at once and offline. */
 function listedCopy(id: string): { booking: Booking; at: number } | undefined {

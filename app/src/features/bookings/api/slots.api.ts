@@ -103,9 +103,9 @@ export const fetchSlotsAhead = (offer: Offer, date: string): Promise<void> =>
 
 /** Fetches what Book opens on: the days, and the times of the first free one. */
 export async function fetchOfferAhead(offer: Offer): Promise<void> {
-  const { queryKey, ...options } = daysQuery(offer);
-  await queryCache.prefetchInfiniteQuery({ ...options, queryKey });
-  const counted = queryCache.getQueryData<InfiniteData<CountedDays>>(queryKey);
+  const days = daysQuery(offer);
+  await queryCache.prefetchInfiniteQuery(days);
+  const counted = queryCache.getQueryData<InfiniteData<CountedDays>>(days.queryKey);
   const firstFree = counted && bookableDays(counted).find(({ free }) => free > 0);
   if (firstFree) await fetchSlotsAhead(offer, firstFree.date);
 }
