@@ -1,8 +1,16 @@
 import type { Capability } from './catalogue.contract';
 import { BOOKING_WINDOW_DAYS } from './limits';
-import type { PlannedClosure, PlannedResource, Schedule } from './plan';
+import type { Plan, PlannedClosure, PlannedResource, Schedule } from './plan';
 import type { ClosedTime } from './schedule.contract';
-import { coveredSpan, describeSpan, generateSlots, overlaps, type RuleWindow, type Span } from './slots';
+import {
+  coveredSpan,
+  describeSpan,
+  generateSlots,
+  joinSpans,
+  overlaps,
+  type RuleWindow,
+  type Span,
+} from './slots';
 import { ZonedDay } from './zoned-day';
 
 export interface ClosedSpan extends Span {
@@ -16,14 +24,21 @@ export interface ResourceOffer {
   future: readonly Span[];
   open: readonly Span[];
   free: readonly Span[];
-  closed: readonly ClosedSpan[];
 }
 
-export const closedSpans = ({ closures }: PlannedResource, day: ZonedDay): ClosedSpan[] =>
+export const closedSpans = (closures: readonly PlannedClosure[], day: ZonedDay): ClosedSpan[] =>
   closures.flatMap((closure) => {
     const span = coveredSpan(closure, day);
-    return span ? { ...span, closure } : [];
+    return span ? { start: span.start, end: span.end, closure } : [];
   });
+
+/** What closes one resource on a day, in order. A closure that lies within another is left out. */
+export function closedOn(plan: Plan, resource: PlannedResource, day: ZonedDay): ClosedSpan[] {
+  let closedUntil = -Infinity;
+  return closedSpans([...plan.closures, ...resource.closures], day)
+    .sort((a, b) => a.start - b.start || b.end - a.end)
+    .filter(({ end }) => end > closedUntil && (closedUntil = end));
+}
 
 export const describeClosed = (day: ZonedDay, closed: ClosedSpan): ClosedTime => ({
   ...describeSpan(day, closed),
@@ -31,8 +46,16 @@ export const describeClosed = (day: ZonedDay, closed: ClosedSpan): ClosedTime =>
   reason: closed.closure.reason,
 });
 
-const clearOf = (slots: readonly Span[], taken: readonly Span[]): readonly Span[] =>
-  taken.length === 0 ? slots : slots.filter((slot) => !taken.some((span) => overlaps(slot, span)));
+/** `slots` are in order, so one pass over both lists does. */
+function clearOf(slots: readonly Span[], spans: readonly Span[]): readonly Span[] {
+  if (spans.length === 0) return slots;
+  const taken = joinSpans(spans);
+  let next = 0;
+  return slots.filter(({ start, end }) => {
+    while ((taken[next]?.end ?? Infinity) <= start) next++;
+    return (taken[next]?.start ?? Infinity) >= end;
+  });
+}
 
 /** What each resource that has this capability offers on a day. None does beyond the booking window. */
 export function offersOn(
@@ -43,7 +66,8 @@ export function offersOn(
 ): ResourceOffer[] {
   if (day.number - ZonedDay.at(schedule.timeZone, now).number > BOOKING_WINDOW_DAYS) return [];
   const wholeDay = { start: day.start, end: day.end };
-  const byRules = new Map<readonly RuleWindow[], Pick<ResourceOffer, 'generated' | 'future'>>();
+  const byRules = new Map<readonly RuleWindow[], Pick<ResourceOffer, 'generated' | 'future' | 'open'>>();
+  const closedForAll = closedSpans(schedule.closures, day);
   const offers: ResourceOffer[] = [];
 
   for (const resource of schedule.resources) {
@@ -52,14 +76,14 @@ export function offersOn(
     let slots = byRules.get(rules);
     if (!slots) {
       const generated = generateSlots(rules, capability, day);
-      slots = { generated, future: generated.filter(({ start }) => start > now) };
+      const future = generated.filter(({ start }) => start > now);
+      slots = { generated, future, open: clearOf(future, closedForAll) };
       byRules.set(rules, slots);
     }
     const { generated, future } = slots;
-    const closed = closedSpans(resource, day);
-    const open = clearOf(future, closed);
+    const open = clearOf(slots.open, closedSpans(resource.closures, day));
     const booked = schedule.booked.get(resource.id)?.filter((span) => overlaps(span, wholeDay)) ?? [];
-    offers.push({ resource, generated, future, open, free: clearOf(open, booked), closed });
+    offers.push({ resource, generated, future, open, free: clearOf(open, booked) });
   }
   return offers;
 }

@@ -1,6 +1,13 @@
 import type { Booking } from './bookings.contract';
 import type { Capability } from './catalogue.contract';
-import { closedSpans, describeClosed, offersOn, type ClosedSpan, type ResourceOffer } from './day-offer';
+import {
+  closedOn,
+  closedSpans,
+  describeClosed,
+  offersOn,
+  type ClosedSpan,
+  type ResourceOffer,
+} from './day-offer';
 import type { Plan, PlannedResource, Schedule } from './plan';
 import type { DayCount, DaySlots, DayState, ResourceDay } from './schedule.contract';
 import { coveredSpan, describeSpan, joinSpans, overlaps, spanOf, type Span } from './slots';
@@ -8,12 +15,15 @@ import { ZonedDay } from './zoned-day';
 
 /** Each time that some resource has free, with how many have. */
 function freeTimes(offers: readonly ResourceOffer[]): Map<number, Span & { free: number }> {
+  // Resources with the same hours and nothing in the way share one list.
+  const lists = new Map<readonly Span[], number>();
+  for (const { free } of offers) lists.set(free, (lists.get(free) ?? 0) + 1);
   const times = new Map<number, Span & { free: number }>();
-  for (const { free } of offers) {
-    for (const { start, end } of free) {
+  for (const [slots, resources] of lists) {
+    for (const { start, end } of slots) {
       const time = times.get(start);
-      if (time) time.free++;
-      else times.set(start, { start, end, free: 1 });
+      if (time) time.free += resources;
+      else times.set(start, { start, end, free: resources });
     }
   }
   return times;
@@ -27,19 +37,21 @@ function stateOf(offers: readonly ResourceOffer[]): DayState {
 }
 
 /** One closed court among many takes no time off the list, so it is not news. */
-function closuresFelt(offers: readonly ResourceOffer[]): ClosedSpan[] {
-  if (offers.every(({ closed }) => closed.length === 0)) return [];
+function closuresFelt(plan: Plan, offers: readonly ResourceOffer[], day: ZonedDay): ClosedSpan[] {
+  const struck = offers.filter(({ future, open }) => open.length < future.length);
+  if (struck.length === 0) return [];
   const stillOpen = new Set<number>();
-  for (const { open } of offers) for (const { start } of open) stillOpen.add(start);
-  const felt = new Map<string, ClosedSpan>();
-  for (const { future, closed } of offers) {
-    const lost = future.filter(({ start }) => !stillOpen.has(start));
-    for (const span of closed) {
-      if (!felt.has(span.closure.id) && lost.some((slot) => overlaps(slot, span)))
-        felt.set(span.closure.id, span);
-    }
-  }
-  return [...felt.values()].sort((a, b) => a.start - b.start);
+  for (const slots of new Set(offers.map(({ open }) => open)))
+    for (const { start } of slots) stillOpen.add(start);
+  const lost = joinSpans(
+    [...new Set(struck.map(({ future }) => future))].flatMap((slots) =>
+      joinSpans(slots.filter(({ start }) => !stillOpen.has(start))),
+    ),
+  );
+  const closures = new Set([...plan.closures, ...struck.flatMap(({ resource }) => resource.closures)]);
+  return closedSpans([...closures], day)
+    .filter((span) => lost.some((stretch) => overlaps(stretch, span)))
+    .sort((a, b) => a.start - b.start);
 }
 
 export function listFreeSlots(
@@ -55,7 +67,7 @@ export function listFreeSlots(
       .map((time) => (counted ? { ...describeSpan(day, time), free: time.free } : describeSpan(day, time))),
     next: null,
     state: stateOf(offers),
-    closed: closuresFelt(offers).map((span) => describeClosed(day, span)),
+    closed: closuresFelt(schedule, offers, day).map((span) => describeClosed(day, span)),
   };
 }
 
@@ -92,13 +104,13 @@ export function describeResourceDay(
 ): ResourceDay {
   const day = ZonedDay.of(schedule.timeZone, date);
   const alone = { ...schedule, resources: [resource] };
-  const free = schedule.capabilities.flatMap((capability) =>
-    offersOn(alone, capability, day, now).flatMap((offer) => joinSpans(offer.free)),
-  );
+  const free = schedule.capabilities
+    .filter(({ id }) => resource.rules.has(id))
+    .flatMap((capability) => offersOn(alone, capability, day, now).flatMap((offer) => joinSpans(offer.free)));
   return {
     resource: { id: resource.id, name: resource.name },
     open: openHours(resource, day).map((span) => describeSpan(day, span)),
     free: joinSpans(free).map((span) => describeSpan(day, span)),
-    closed: closedSpans(resource, day).map((span) => describeClosed(day, span)),
+    closed: closedOn(schedule, resource, day).map((span) => describeClosed(day, span)),
   };
 }

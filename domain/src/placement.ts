@@ -1,7 +1,7 @@
 import type { Booking, SlotCheck } from './bookings.contract';
-import { offersOn, type ResourceOffer } from './day-offer';
+import { closedOn, offersOn, type ResourceOffer } from './day-offer';
 import { BOOKING_WINDOW_DAYS } from './limits';
-import { capabilityIn, type Schedule } from './plan';
+import { capabilityIn, type Plan, type Schedule } from './plan';
 import { Refusal, slotTaken } from './refusal';
 import type { Named, Slot } from './schedule.contract';
 import { describeSpan, lastBookableDate, overlaps, type Span } from './slots';
@@ -27,10 +27,10 @@ export interface OfferedSlot extends Omit<Placement, 'resource'> {
 const notOffered = (why: string): Refusal =>
   new Refusal(422, 'slot_not_offered', `${why} Choose another slot.`);
 
-function whyNotOffered(offers: readonly ResourceOffer[], start: number): string {
-  for (const { future, closed } of offers) {
+function whyNotOffered(plan: Plan, offers: readonly ResourceOffer[], day: ZonedDay, start: number): string {
+  for (const { resource, future } of offers) {
     const slot = future.find((span) => span.start === start);
-    const reason = slot && closed.find((span) => overlaps(span, slot))?.closure.reason;
+    const reason = slot && closedOn(plan, resource, day).find((span) => overlaps(span, slot))?.closure.reason;
     if (reason) return `This time is closed (${reason}).`;
   }
   return 'This time is not offered.';
@@ -49,7 +49,7 @@ export function requireOffered(schedule: Schedule, wanted: WantedSlot, now: numb
   const offers = offersOn(schedule, capability, day, now);
   const offering = offers.filter(({ open }) => open.some(isWanted));
   const span = offering[0]?.open.find(isWanted);
-  if (!span) throw notOffered(whyNotOffered(offers, start));
+  if (!span) throw notOffered(whyNotOffered(schedule, offers, day, start));
   if (wanted.endsAt && Date.parse(wanted.endsAt) !== span.end)
     throw notOffered(`${capability.name} now lasts ${capability.durationMin} minutes.`);
 

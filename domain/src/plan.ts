@@ -12,6 +12,7 @@ export interface PlannedClosure extends WallWindow {
 export interface PlannedResource extends Named {
   /** By capability. Resources with the same hours share one list, so its slots are generated once. */
   rules: ReadonlyMap<string, readonly RuleWindow[]>;
+  /** Those that name it. */
   closures: readonly PlannedClosure[];
 }
 
@@ -20,6 +21,8 @@ export interface Plan {
   timeZone: string;
   capabilities: readonly Capability[];
   resources: readonly PlannedResource[];
+  /** Those that close every resource. */
+  closures: readonly PlannedClosure[];
 }
 
 export interface BookedSpan extends Span {
@@ -54,7 +57,7 @@ export function buildPlan({ timeZone, capabilities, resources, rules, closures }
     }
   }
   for (const { resourceIds, ...closure } of closures) {
-    for (const id of resourceIds ?? planned.keys()) planned.get(id)?.closures.push(closure);
+    for (const id of resourceIds ?? []) planned.get(id)?.closures.push(closure);
   }
 
   const distinct = new Map<string, RuleWindow[]>();
@@ -66,7 +69,12 @@ export function buildPlan({ timeZone, capabilities, resources, rules, closures }
       else distinct.set(key, windows);
     }
   }
-  return { timeZone, capabilities, resources: [...planned.values()] };
+  return {
+    timeZone,
+    capabilities,
+    resources: [...planned.values()],
+    closures: closures.filter(({ resourceIds }) => !resourceIds),
+  };
 }
 
 export function capabilityIn({ capabilities }: Plan, id: string): Capability {

@@ -48,6 +48,9 @@ export function requireSameRequest(first: string | null, repeat: string): void {
 export const withdrawn = (): Refusal =>
   new Refusal(422, 'withdrawn', 'This request was given up, so nothing was changed. Send it with a new key.');
 
+export const alreadyDone = (): Refusal =>
+  new Refusal(422, 'already_done', 'The request with this key has been carried out already.');
+
 /** Decides an edit that says which version it was based on. */
 export function requireUnchanged(
   record: { version: number },

@@ -1,7 +1,7 @@
 import { minutesInDay } from 'date-fns/constants';
 import type { RuleInput } from './availability.contract';
 import { datesFrom, shiftDate, spokenDate } from './calendar';
-import { closedSpans, describeClosed, offersOn } from './day-offer';
+import { closedOn, describeClosed, offersOn } from './day-offer';
 import { PREVIEW_DAYS } from './limits';
 import { buildPlan, type PlanRecords } from './plan';
 import type { RulePreview } from './schedule.contract';
@@ -39,7 +39,7 @@ export function previewSlots(
   const days = datesFrom(today, PREVIEW_DAYS).map((date) => ZonedDay.of(schedule.timeZone, date));
   const closed = days.flatMap((day) =>
     schedule.resources.flatMap((resource) =>
-      closedSpans(resource, day).map((span) => describeClosed(day, span)),
+      closedOn(schedule, resource, day).map((span) => describeClosed(day, span)),
     ),
   );
 

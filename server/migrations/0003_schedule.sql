@@ -41,8 +41,11 @@ CREATE TABLE write_keys (
   -- For a create: what was asked, and the record that it made.
   request text,
   record_id uuid,
+  -- Null for a create, whose key is kept as long as the account.
+  swept_after timestamptz,
   PRIMARY KEY (user_id, key)
 );
+CREATE INDEX write_keys_to_sweep ON write_keys (swept_after) WHERE swept_after IS NOT NULL;
 INSERT INTO write_keys (user_id, key, request, record_id)
   SELECT consumer_id, idempotency_key, requested_slot, id FROM bookings
    WHERE consumer_id IS NOT NULL AND idempotency_key IS NOT NULL;

@@ -119,7 +119,7 @@ const TABLE: [
     (w) => ({ body: { code: w.organisation.code } }),
   ],
   ['POST /orgs/join', unattachedOnly(404), (w) => ({ body: { orgId: w.organisation.id } })],
-  ['DELETE /orgs/join', signedIn(204)],
+  ['DELETE /orgs/join', [401, 204, 204, 422, 422, 422, 422, 422]],
   ['GET /orgs/managers', anyManager(200)],
   ['POST /orgs/managers/{id}/confirm', ourManager(204), (w) => w.waiting],
   ['POST /orgs/managers/{id}/confirm', anyManager(404), (w) => w.consumer],

@@ -14,6 +14,8 @@ test("while one club is locked its writes are refused in time, and never take an
   const [locked, other] = [await openClub(api), await openClub(api)];
   const members = await Promise.all(Array.from({ length: 12 }, () => locked.addConsumer()));
   const newcomers = await Promise.all(Array.from({ length: 10 }, () => signUp(api)));
+  const leavers = await Promise.all(Array.from({ length: 8 }, () => locked.addConsumer()));
+  for (const leaver of leavers) await ok(leaver.post('/orgs/leave'));
   const neighbour = await other.addConsumer();
   const holder = await pool.connect();
   onTestFinished(() => holder.release(true));
@@ -22,6 +24,7 @@ test("while one club is locked its writes are refused in time, and never take an
   let answered = 0;
   const waiters = [
     ...members.map((user, index) => locked.book(user, hour(index), index % 2 ? { resourceId: 'any' } : {})),
+    ...leavers.map((user) => user.delete('/me')),
     ...newcomers.map((user) => user.post('/orgs/join', { code: locked.organisation.code })),
   ].map((call) => call.finally(() => answered++));
   const waiting = () =>

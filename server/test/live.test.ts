@@ -1,11 +1,12 @@
 import { LIMITS } from '@resource-booking/domain/limits';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Peers } from '#server/core/live/peers';
-import { allPages, ok, outcome } from './support/api-client';
+import { allPages, ok, outcome, type Answer } from './support/api-client';
 import { hour, MONDAY, monday } from './support/clock';
 import { openClub, signInAgain } from './support/club';
 import { databaseProxy } from './support/database-proxy';
 import { listen } from './support/live-client';
+import { raceInOrder } from './support/race';
 import { testServer } from './support/test-server';
 
 const direct = await testServer();
@@ -55,6 +56,23 @@ test.each([
     expect(await allPages(consumer, '/bookings')).toEqual([booked.body]);
   },
 );
+
+test('a booking whose answer is lost is never said not to have happened, even if the club is then locked', async () => {
+  const club = await openClub(api);
+  const consumer = await club.addConsumer();
+  proxy.loseAnswerWith('INSERT 0 1');
+  const holder = await direct.pool.connect();
+  onTestFinished(() => holder.release(true));
+  let booked: Promise<Answer>;
+  const lock = () => holder.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [club.organisation.id]);
+  await raceInOrder(
+    direct.pool,
+    () => (booked = club.book(consumer, monday('10:00'))),
+    () => lock().then(() => booked),
+  );
+  expect(outcome(await booked!)).toBe('503 unavailable');
+  expect(await allPages(consumer, '/bookings')).toHaveLength(1);
+});
 
 test('a sign-out whose commit gets no answer still closes its live connection', async () => {
   const { manager } = await openClub(api);

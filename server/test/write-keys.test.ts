@@ -63,3 +63,19 @@ test('settling waits for a request that is still running', async () => {
   const [{ id }] = await allPages(consumer, '/bookings');
   expect([result, settled]).toEqual(['201, 200', { landed: true, id }]);
 });
+
+test('a write that arrives twice under one key is carried out once', async () => {
+  const { manager } = await openClub(api);
+  const regenerate = () => manager.post('/orgs/code', undefined, keyed('twice'));
+  const { code } = await ok(regenerate());
+  expect(outcome(await regenerate())).toBe('422 already_done');
+  expect(await ok(manager.get('/orgs'))).toMatchObject({ code });
+});
+
+test('withdrawing after being confirmed does not count as done', async () => {
+  const manager = await (await openClub(api)).addManager();
+  expect(outcome(await manager.request('DELETE', '/orgs/join', undefined, keyed('late')))).toBe(
+    '422 already_joined',
+  );
+  expect(await ok(settle(manager, 'late'))).toMatchObject({ landed: false });
+});

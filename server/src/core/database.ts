@@ -6,6 +6,8 @@ import { openPool } from './pool';
 const POOL_SIZE = 8;
 const LOCK_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 8_000;
+/** For a statement that may have years of history, or a season's bookings, to go through. */
+export const LONG_STATEMENT_MS = 600_000;
 /** How much longer than PostgreSQL's own timeout the driver waits, for a database that has gone silent. */
 const SILENCE_MS = 2_000;
 const INQUIRY_MS = 4_000;

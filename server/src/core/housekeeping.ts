@@ -18,7 +18,8 @@ export async function removeExpired(
   await database.query(sweep('mailed_tokens', 'expires_at'), [new Date(at)]);
   await database.query(sweep('attempts', 'resets_at'), [new Date(at)]);
   await database.query(sweep('familiar_origins', 'last_used_at'), [new Date(at - SESSION_IDLE_MS)]);
-  // The queue runs on the real clock.
+  // These two run on the real clock.
+  await database.query(sweep('write_keys', 'swept_after'), [new Date()]);
   const unsent = await database.query(`${sweep('mail_queue', 'queued_at')} RETURNING id`, [
     new Date(Date.now() - MAIL_DAYS * millisecondsInDay),
   ]);

@@ -1,6 +1,7 @@
 // A write's Idempotency-Key is stored in its transaction, under the lock on its user's row.
-import { requireSameRequest, withdrawn } from '@resource-booking/domain/refusal';
+import { requireSameRequest } from '@resource-booking/domain/refusal';
 import type { Settled } from '@resource-booking/domain/writes.contract';
+import { SESSION_IDLE_MS } from './caller';
 import type { Query } from './database';
 import { digestOf } from './tokens';
 
@@ -11,7 +12,7 @@ interface Keyed {
 
 type KnownKey = Settled & { request: string | null };
 
-async function readKey(query: Query, { userId, writeKey }: Keyed): Promise<KnownKey | undefined> {
+export async function readKey(query: Query, { userId, writeKey }: Keyed): Promise<KnownKey | undefined> {
   if (!writeKey) return undefined;
   const [known] = await query<KnownKey>(
     'SELECT landed, record_id AS id, request FROM write_keys WHERE user_id = $1 AND key = $2',
@@ -20,11 +21,10 @@ async function readKey(query: Query, { userId, writeKey }: Keyed): Promise<Known
   return known;
 }
 
-export async function requireNotWithdrawn(query: Query, keyed: Keyed): Promise<void> {
-  if ((await readKey(query, keyed))?.landed === false) throw withdrawn();
-}
-
-/** The first outcome of a key stands. A write that deleted its own account records nothing. */
+/**
+ * The first outcome of a key stands, for as long as a device that was left offline can still ask.
+ * A write that deleted its own account records nothing.
+ */
 export async function recordKey(
   query: Query,
   { userId, writeKey }: Keyed,
@@ -32,16 +32,11 @@ export async function recordKey(
 ): Promise<void> {
   if (!writeKey) return;
   await query(
-    `INSERT INTO write_keys (user_id, key, landed, request, record_id)
-     SELECT id, $2, $3, $4, $5 FROM profiles WHERE id = $1 ON CONFLICT DO NOTHING`,
-    [userId, writeKey, landed, request, id],
+    `INSERT INTO write_keys (user_id, key, landed, request, record_id, swept_after)
+     SELECT id, $2, $3, $4, $5, CASE WHEN $5::uuid IS NULL THEN now() + $6 * interval '1 ms' END
+       FROM profiles WHERE id = $1 ON CONFLICT DO NOTHING`,
+    [userId, writeKey, landed, request, id, SESSION_IDLE_MS],
   );
-}
-
-/** Says whether the write with this key has landed. If it has not, it no longer can. */
-export async function settleKey(query: Query, keyed: Keyed): Promise<Settled> {
-  const [, known] = await Promise.all([recordKey(query, keyed, { landed: false }), readKey(query, keyed)]);
-  return { landed: known?.landed ?? false, id: known?.id ?? null };
 }
 
 /** The record that this key created before, if any. The key must have asked for the same. */

@@ -27,6 +27,7 @@ export class Live {
   private flushedAt = -Infinity;
   private delivering = Promise.resolve();
   private peers?: Peers;
+  private isClosed = false;
 
   constructor(http: HttpServer, query: Query, findCaller: FindCaller) {
     this.io = new Server(http, {
@@ -60,6 +61,7 @@ export class Live {
 
   /** Resolves to whether a socket in the room, on any process, confirmed it. */
   push(room: string, message: PushMessage): Promise<boolean> {
+    if (this.isClosed) return Promise.resolve(false);
     return new Promise((resolve) => {
       const id = ++this.pushCount;
       const timeout = setTimeout(() => settle(false), RECEIPT_TIMEOUT_MS);
@@ -79,6 +81,7 @@ export class Live {
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     await this.flush();
     for (const settle of this.awaitedReceipts.values()) settle(false);
     await this.peers?.close();

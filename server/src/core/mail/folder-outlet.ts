@@ -15,13 +15,11 @@ export function folderOutlet(folder: string): Outlet {
     await writeFile(join(folder, name), `${headers}\n\n${text}\n`.replace(/\r?\n/g, '\r\n'), { mode: 0o600 });
   }
 
-  return {
-    lines: 1,
-    open: () => ({ send, close: () => undefined }),
-    async forget(userId) {
-      if (!existsSync(folder)) return;
-      const theirs = (await readdir(folder)).filter((name) => name.includes(userId));
-      await Promise.all(theirs.map((name) => rm(join(folder, name), { force: true })));
-    },
-  };
+  return { lines: 1, open: () => ({ send, close: () => undefined }) };
+}
+
+export async function removeMailFiles(folder: string, userId: string): Promise<void> {
+  if (!existsSync(folder)) return;
+  const theirs = (await readdir(folder)).filter((name) => name.includes(userId));
+  await Promise.all(theirs.map((name) => rm(join(folder, name), { force: true })));
 }

@@ -6,7 +6,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import { DatabaseUnavailable, type Query } from '#server/core/database';
 import { mailFolder, type Settings } from '#server/core/settings';
 import { newToken } from '#server/core/tokens';
-import { folderOutlet } from './folder-outlet';
+import { folderOutlet, removeMailFiles } from './folder-outlet';
 import {
   claimLetter,
   hasAccount,
@@ -64,9 +64,9 @@ export class Mailer {
     if (!this.sends) await round;
   }
 
-  /** Removes the user's local mail files. */
+  /** Removes the user's local mail files, which may date from before there was a mail server. */
   forget(userId: string): Promise<void> {
-    return this.outlet.forget(userId);
+    return removeMailFiles(mailFolder(this.settings), userId);
   }
 
   async stop(): Promise<void> {

@@ -19,6 +19,4 @@ export interface Outlet {
   /** How many lines a process may have open. */
   lines: number;
   open(): Line;
-  /** Removes what it has kept of the user's mail. */
-  forget(userId: string): Promise<void>;
 }

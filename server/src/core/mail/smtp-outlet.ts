@@ -37,7 +37,6 @@ export const smtpOutlet = (url: string): Outlet => ({
       close: () => transport.close(),
     };
   },
-  forget: async () => undefined,
 });
 
 /** A refusal by policy (5.7.x) is not that: it ends once the settings are put right. */

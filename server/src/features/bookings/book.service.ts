@@ -52,13 +52,6 @@ async function bookAtOnce(
   });
 }
 
-/** Neither a refusal from an outdated plan nor a lost connection is the last word. */
-function unlessFinal(error: unknown): undefined {
-  if ((error instanceof Refusal && error.status < 500) || error instanceof DatabaseUnavailable)
-    return undefined;
-  throw error;
-}
-
 function bookUnderLocks({ database, now }: Services, { id, actor, asked }: Order): Promise<Outcome> {
   const { orgId, timeZone } = actor;
   const consumerId = consumerFor(actor, asked.consumerId);
@@ -91,6 +84,24 @@ function bookUnderLocks({ database, now }: Services, { id, actor, asked }: Order
   });
 }
 
+const isDecision = (error: unknown): boolean => error instanceof Refusal && error.status < 500;
+
+async function bookEitherWay(services: Services, order: Order): Promise<Outcome> {
+  try {
+    const outcome = await bookAtOnce(services, order);
+    if (outcome) return outcome;
+  } catch (error) {
+    // The statement may have been stored, so "busy, and nothing was done" would not be the truth.
+    if (error instanceof DatabaseUnavailable)
+      return bookUnderLocks(services, order).catch((again: unknown) =>
+        Promise.reject(isDecision(again) ? again : error),
+      );
+    // A refusal may come from an outdated plan.
+    if (!isDecision(error)) throw error;
+  }
+  return bookUnderLocks(services, order);
+}
+
 export async function book(
   services: Services,
   caller: Member,
@@ -100,9 +111,7 @@ export async function book(
   // With a key of its own, a request that brings none cannot book twice either.
   const order = { id, actor: { ...caller, writeKey: caller.writeKey ?? id }, asked };
   const isUsual = caller.role === 'consumer' && !asked.consumerId && asked.resourceId !== ANY_RESOURCE;
-  const { booking, changes } =
-    (isUsual && (await bookAtOnce(services, order).catch(unlessFinal))) ||
-    (await bookUnderLocks(services, order));
+  const { booking, changes } = await (isUsual ? bookEitherWay : bookUnderLocks)(services, order);
   announceChanges(services, caller.orgId, changes);
   return { item: booking, repeated: changes === NO_CHANGES };
 }

@@ -53,13 +53,18 @@ export async function cancelBookings(
   return recordChanges(query, actor, { kind: 'cancelled', bookings, removedId: scope.removedId }, now);
 }
 
+const MOST_DATED_EVENTS = 100;
+
 export function announceChanges(
   services: Services,
   orgId: string,
   { touched, notices }: BookingChanges,
 ): void {
   const { live } = services;
-  for (const { resource, consumer, localDate: date } of touched) {
+  // Events about many bookings name no date, which leaves one for each resource and each consumer.
+  const isMany = touched.length > MOST_DATED_EVENTS;
+  for (const { resource, consumer, localDate } of touched) {
+    const date = isMany ? undefined : localDate;
     for (const watched of [resource.id, ANY_RESOURCE])
       live.announce(rooms.watchers(orgId, watched), { topic: 'slots', resourceId: resource.id, date });
     if (consumer) live.announce(rooms.user(consumer.id), { topic: 'bookings', date });

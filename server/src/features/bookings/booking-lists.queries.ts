@@ -27,6 +27,9 @@ export type Selection = Partial<Record<keyof typeof CONDITIONS, string | Date>>;
 
 const bookingKey = z.tuple([cursorInstant, idField]);
 
+export const readBookingCursor = (cursor: string | undefined, edge = '-infinity'): [string, string] =>
+  readCursor(cursor, bookingKey, [edge, NIL_ID]);
+
 export const toBookingPage = (bookings: Booking[], limit: number): Page<Booking> =>
   toPage(bookings, limit, ({ startsAt, id }) => [startsAt, id]);
 
@@ -50,12 +53,7 @@ export async function selectBookings(
     `SELECT ${BOOKING} FROM bookings b
       WHERE org_id ${inOrganisation} $4 ${conditions.join(' ')} AND (starts_at, id) ${beyond} ($1, $2)
       ORDER BY starts_at ${order}, id ${order} LIMIT $3`,
-    [
-      ...readCursor(cursor, bookingKey, [edge, NIL_ID]),
-      limit + 1,
-      orgId,
-      ...names.map((name) => selection[name]),
-    ],
+    [...readBookingCursor(cursor, edge), limit + 1, orgId, ...names.map((name) => selection[name])],
   );
   return toBookingPage(bookings, limit);
 }

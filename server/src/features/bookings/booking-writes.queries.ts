@@ -1,7 +1,7 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import { LIMITS } from '@resource-booking/domain/limits';
 import type { Member } from '#server/core/caller';
-import type { Query } from '#server/core/database';
+import { LONG_STATEMENT_MS, type Query } from '#server/core/database';
 import { insertNotices, type WrittenNotice } from '#server/features/notifications/notice-writes.queries';
 import { BOOKING, queryBookings } from './bookings.queries';
 
@@ -90,5 +90,6 @@ export function markCancelled(
             updated_at = $2, version = version + 1
       WHERE ${where} AND org_id IS NOT DISTINCT FROM $6 RETURNING ${BOOKING}`,
     [value, new Date(now), userId, role, scope.reason, orgId],
+    LONG_STATEMENT_MS,
   );
 }

@@ -32,8 +32,9 @@ export async function queryBookings(
   timeZone: string,
   text: string,
   values: unknown[],
+  timeoutMs?: number,
 ): Promise<Booking[]> {
-  return (await query<BookingRow>(text, values)).map((row) => ({
+  return (await query<BookingRow>(text, values, timeoutMs)).map((row) => ({
     id: row.id,
     status: row.status,
     note: row.note,

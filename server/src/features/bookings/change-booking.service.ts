@@ -22,7 +22,7 @@ async function change(
   rows: { bookingId: string; resourceId?: string },
   work: (query: Query, before: Booking) => Promise<Outcome | undefined>,
 ): Promise<Booking> {
-  const locks = { ...memberLocks(actor, 'shared'), ...rows };
+  const locks = { ...memberLocks(actor, 'shared'), ...rows, repeatable: true };
   const { booking, changes } = await withLocks(services.database, locks, async (query) => {
     const before = await readBooking(query, actor, rows.bookingId);
     return (await work(query, before)) ?? { booking: before, changes: NO_CHANGES };

@@ -1,12 +1,9 @@
 import type { Booking } from '@resource-booking/domain/bookings.contract';
 import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import { idField } from '@resource-booking/domain/fields';
 import type { Span } from '@resource-booking/domain/slots';
-import { z } from 'zod';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
-import { cursorInstant, NIL_ID, readCursor } from '#server/core/paging';
-import { toBookingPage } from '#server/features/bookings/booking-lists.queries';
+import { readBookingCursor, toBookingPage } from '#server/features/bookings/booking-lists.queries';
 import { BOOKING, queryBookings } from '#server/features/bookings/bookings.queries';
 
 export interface ClosedTimes {
@@ -43,7 +40,7 @@ export async function listBookingsInside(
   closed: ClosedTimes,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Booking>> {
-  const after = readCursor(cursor, z.tuple([cursorInstant, idField]), ['-infinity', NIL_ID]);
+  const after = readBookingCursor(cursor);
   const bookings = await queryBookings(
     query,
     timeZone,

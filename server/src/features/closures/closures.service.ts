@@ -48,9 +48,14 @@ async function requireRoom(
   now: number,
 ): Promise<void> {
   const today = localDateAt(timeZone, now);
-  const counts = ({ validTo }: ClosureInput): boolean => (validTo ?? today) >= today;
-  if (!counts(closure) || (before && counts(before))) return;
-  requireWithin('closuresPerOrganisation', (await countNotEnded(query, orgId, today)) + 1);
+  const hasEnded = ({ validTo }: ClosureInput): boolean => (validTo ?? today) < today;
+  const hasSameDates = before?.validFrom === closure.validFrom && before.validTo === closure.validTo;
+  if (hasSameDates || (before && !hasEnded(before) && !hasEnded(closure))) return;
+  // One that is entered in hindsight counts with those of its own time.
+  const since = hasEnded(closure) ? closure.validFrom : today;
+  const others =
+    (await countNotEnded(query, orgId, since)) - (before && (before.validTo ?? since) >= since ? 1 : 0);
+  requireWithin('closuresPerOrganisation', others + 1);
 }
 
 /** Runs while no booking does. `work` stores a closure through `save`, which also deals with its bookings. */

@@ -1,8 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import type { Query } from '#server/core/database';
-
-/** Years of history may go in one statement. */
-export const LONG_STATEMENT_MS = 10 * millisecondsInMinute;
+import { LONG_STATEMENT_MS, type Query } from '#server/core/database';
 
 /**
  * Sends these members, or those who wait, back to Role choice. Their inbox and the records that their

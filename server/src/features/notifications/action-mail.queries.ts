@@ -6,11 +6,11 @@ export interface Reader {
 }
 
 const READERS = `SELECT p.id AS "userId", o.name AS "organisationName" FROM organisations o, profiles p
-                  WHERE o.id = $1 AND p.email_verified AND p.action_emails`;
+                  WHERE o.id = $1 AND p.org_id = $1 AND p.role = 'consumer' AND p.email_verified AND p.action_emails`;
 
-/** Those of these users who get action mail. A removed one may have left the organisation already. */
+/** Those of these users who get action mail. Whoever has left gets none. */
 export const findReaders = (query: Query, orgId: string, userIds: string[]): Promise<Reader[]> =>
   query<Reader>(`${READERS} AND p.id = ANY($2)`, [orgId, userIds]);
 
 export const findConsumerReaders = (query: Query, orgId: string): Promise<Reader[]> =>
-  query<Reader>(`${READERS} AND p.org_id = $1 AND p.role = 'consumer'`, [orgId]);
+  query<Reader>(READERS, [orgId]);

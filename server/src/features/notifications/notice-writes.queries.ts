@@ -1,7 +1,7 @@
 import type { Role } from '@resource-booking/domain/accounts.contract';
 import type { NoticeKind } from '@resource-booking/domain/notifications.contract';
 import type { Member } from '#server/core/caller';
-import type { Query } from '#server/core/database';
+import { LONG_STATEMENT_MS, type Query } from '#server/core/database';
 
 export interface News {
   bookingId: string;
@@ -22,7 +22,10 @@ const WRITTEN = `id, user_id AS "userId", booking_id AS "bookingId", kind, body,
   ARRAY(SELECT token FROM device_tokens WHERE user_id = n.user_id) AS "deviceTokens"`;
 
 /** The other party, by the actor's role. */
-const RECIPIENTS = { consumer: `p.role = 'manager'`, manager: 'p.id = news.consumer_id' };
+const RECIPIENTS = {
+  consumer: `p.role = 'manager'`,
+  manager: `p.id = news.consumer_id AND p.role = 'consumer'`,
+};
 
 /** Notifies of each row of `news`, which has org_id, booking_id, consumer_id, actor_id, kind, body and at. */
 export const insertNotices = (actorRole: Role): string =>
@@ -53,6 +56,7 @@ export const writeNotices = (
       news.map(({ consumerId }) => consumerId),
       news.map(({ body }) => body),
     ],
+    news.length > 1 ? LONG_STATEMENT_MS : undefined,
   );
 
 export const readCreatedNotices = (query: Query, bookingId: string): Promise<WrittenNotice[]> =>

@@ -19,18 +19,29 @@ function receiptWriter({ database, now }: Services): (id: string) => Promise<unk
   };
 }
 
-/** Call it after the commit. It does not wait for any device. */
-export function deliverNotices(services: Services, notices: WrittenNotice[]): void {
-  const { live, push, background } = services;
+/** A device that is away keeps its push waiting for seconds, so a large change goes out in waves. */
+const WAVE = 500;
+
+async function pushToDevices(services: Services, notices: WrittenNotice[]): Promise<void> {
+  const { push, background } = services;
   const storeReceipt = receiptWriter(services);
+  let wave: Promise<unknown>[] = [];
   for (const { id, userId, kind, body, bookingId, deviceTokens } of notices) {
-    live.announce(rooms.user(userId), { topic: 'notifications' });
     for (const token of deviceTokens) {
-      const sending = push.send(userId, NOTICE_TITLES[kind], body, bookingId, token, id);
-      background.run(
-        'push',
-        sending.then((received) => received && storeReceipt(id)),
-      );
+      const sending = push
+        .send(userId, NOTICE_TITLES[kind], body, bookingId, token, id)
+        .then((received) => received && storeReceipt(id));
+      background.run('push', sending);
+      if (wave.push(sending) < WAVE) continue;
+      await Promise.allSettled(wave);
+      wave = [];
     }
   }
+}
+
+/** Call it after the commit. It does not wait for any device. */
+export function deliverNotices(services: Services, notices: WrittenNotice[]): void {
+  for (const userId of new Set(notices.map((notice) => notice.userId)))
+    services.live.announce(rooms.user(userId), { topic: 'notifications' });
+  services.background.run('push', pushToDevices(services, notices));
 }

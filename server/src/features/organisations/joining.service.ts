@@ -10,6 +10,7 @@ import { rooms } from '#server/core/live/rooms';
 import { accountLocks, memberLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';
 import { organisationOf, readMe } from '#server/features/accounts/accounts.queries';
+import { announcePerson } from '#server/features/accounts/profile.events';
 import {
   countManagers,
   countWaiting,
@@ -41,8 +42,7 @@ export async function requireUnattached(query: Query, userId: string): Promise<v
 /** Tells the managers, and moves the user's open screens and live connections to where they now belong. */
 export async function announceMembership({ live }: Services, userId: string, orgId: string): Promise<void> {
   await live.recheck(rooms.user(userId), { topic: 'me' });
-  for (const topic of ['organisation', 'members', 'bookings'] as const)
-    live.announce(rooms.managers(orgId), { topic });
+  announcePerson(live, orgId);
 }
 
 function unjoinable({ code }: JoinRequest): Refusal {
@@ -103,7 +103,8 @@ export async function withdraw(services: Services, caller: Caller): Promise<void
   const { userId } = caller;
   const waitedFor = await withLocks(services.database, accountLocks(caller), async (query) => {
     const orgId = await organisationOf(query, userId);
-    return orgId && (await stopWaiting(query, userId, orgId, null)) ? orgId : null;
+    if (orgId && !(await stopWaiting(query, userId, orgId, null))) await requireUnattached(query, userId);
+    return orgId;
   });
   if (waitedFor) await announceMembership(services, userId, waitedFor);
 }

@@ -1,5 +1,4 @@
-import type { Query } from '#server/core/database';
-import { LONG_STATEMENT_MS } from '#server/features/members/departure.queries';
+import { LONG_STATEMENT_MS, type Query } from '#server/core/database';
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 

@@ -5,6 +5,7 @@ import { rooms } from '#server/core/live/rooms';
 import { accountLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';
 import { readMe } from '#server/features/accounts/accounts.queries';
+import { announcePerson } from '#server/features/accounts/profile.events';
 import { announceChanges, type BookingChanges } from '#server/features/bookings/booking-changes';
 import { detach } from '#server/features/members/departure.queries';
 import { endMembership, isLastManager } from '#server/features/members/departure.service';
@@ -59,9 +60,10 @@ async function announceRemoval(services: Services, orgIds: string[], farewell?: 
     );
   }
   // The name is gone from every list that showed it.
-  for (const orgId of orgIds)
-    for (const topic of ['organisation', 'members', 'bookings', 'notifications'] as const)
-      live.announce(rooms.managers(orgId), { topic });
+  for (const orgId of orgIds) {
+    announcePerson(live, orgId);
+    live.announce(rooms.managers(orgId), { topic: 'notifications' });
+  }
 }
 
 export async function removeAccount(

@@ -14,6 +14,9 @@ import { readBookedOfResources } from './booked.queries';
 import { listResourceNames, readPlanRecords } from './plan.queries';
 import { dayBefore, requirePlanRecords } from './schedule.service';
 
+/** A page ends early past this many, which keeps it under a megabyte or two. */
+const SPANS_PER_PAGE = 4_000;
+
 export async function readDaySchedule(
   { database: { query }, now }: Services,
   { orgId, timeZone }: Member,
@@ -32,8 +35,13 @@ export async function readDaySchedule(
   const plan = await inTurn(orgId, () => buildPlan(records));
   const schedule = { ...plan, booked: new Map(held.flatMap(({ booked }) => [...booked])) };
   const items: ResourceDay[] = [];
-  for (const resource of plan.resources)
-    items.push(await inTurn(orgId, () => describeResourceDay(schedule, resource, date, now())));
+  let spans = 0;
+  for (const resource of plan.resources) {
+    const row = await inTurn(orgId, () => describeResourceDay(schedule, resource, date, now()));
+    items.push(row);
+    spans += row.open.length + row.free.length + row.closed.length;
+    if (spans > SPANS_PER_PAGE) return { items, next: cursorOf([resource.name, resource.id]) };
+  }
   return { items, next };
 }
 

@@ -65,7 +65,8 @@ export async function planFor(
   });
   const plan = { ...buildPlan(records), stamp: records.stamp };
   const { resources, rules, closures } = records;
-  const size = 2 + 2 * resources.length + rules.length + closures.length * Math.ceil(resources.length / 50);
+  const named = closures.reduce((sum, { resourceIds }) => sum + (resourceIds?.length ?? 0), 0);
+  const size = 2 + 2 * resources.length + rules.length + closures.length + Math.ceil(named / 10);
   plans.set(key, plan, { size });
   return plan;
 }
@@ -83,7 +84,7 @@ export function scheduleReader(query: Query): ScheduleReader {
 
   return async (question, now) => {
     const { stamp, booked } = await readBooked(question);
-    const { timeZone, capabilities, resources } = await planFor(query, question, now, stamp);
-    return { timeZone, capabilities, resources, booked };
+    const { timeZone, capabilities, resources, closures } = await planFor(query, question, now, stamp);
+    return { timeZone, capabilities, resources, closures, booked };
   };
 }
