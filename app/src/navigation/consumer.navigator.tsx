@@ -15,10 +15,9 @@ function ConsumerHome(): ReactElement {
     <HomeFrame eyebrow="Hello," name={useMe().displayName}>
       <MyBookingsScreen
         invitation={
-          <>
-            <PushInvitation />
+          <PushInvitation>
             <EmailHint />
-          </>
+          </PushInvitation>
         }
       />
     </HomeFrame>

@@ -1,10 +1,10 @@
 import type { Named } from '@resource-booking/domain/schedule.contract';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Icon } from '@/components/base/icon';
 import { Column, Row } from '@/components/base/layout';
 import { Tap } from '@/components/base/tap';
 import { Txt } from '@/components/base/txt';
+import { LongList } from '@/components/content/long-list';
 import { Button } from '@/components/controls/button';
 import { SearchBox } from '@/components/forms/text-box';
 import { SPACE } from '@/constants/theme';
@@ -39,12 +39,10 @@ export function ResourceChecklist({
   const toggleAll = (): void =>
     onChange(hasAll ? value.filter((id) => !shown.has(id)) : [...new Set([...value, ...shown])]);
   return (
-    <FlashList
+    <LongList
       data={matches}
       keyExtractor={({ id }) => id}
       contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column gap="m" style={styles.tools}>
           {header}
