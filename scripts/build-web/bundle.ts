@@ -52,11 +52,7 @@ export async function bundleWeb(outDir: string, settings: Record<string, string 
     },
     resolve: {
       extensions: [...EXTENSIONS, '.mjs', '.json'],
-      alias: {
-        'react-native': 'react-native-web',
-        // Its published CommonJS requires the whole of react-native-web.
-        '@shopify/flash-list': inProject('node_modules', '@shopify/flash-list/src'),
-      },
+      alias: { 'react-native': 'react-native-web' },
     },
     transform: {
       target: ['chrome91', 'firefox90', 'safari15'],

@@ -7,7 +7,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryCache } from '@/core/query-cache';
 import { startUp } from '@/core/start-up';
 import { useTypefaces } from '@/delivery/typefaces';
+import { fetchHomeAhead } from '@/features/bookings/api/bookings.api';
 import { SchemeContext } from '@/hooks/use-palette';
+import { stageOf, useAccount } from '@/store/account.store';
 import { AppFrame } from './app-frame';
 
 void preventAutoHideAsync();
@@ -22,7 +24,12 @@ export function AppRoot(): ReactElement | null {
   const scheme = useSyncExternalStore(watchScheme, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
   const hasTypefaces = useTypefaces();
   const [hasStarted, setStarted] = useState(false);
-  useEffect(() => void startUp().then(() => setStarted(true)), []);
+  useEffect(() => {
+    void startUp().then(() => {
+      if (stageOf(useAccount.getState()) === 'Consumer') fetchHomeAhead();
+      setStarted(true);
+    });
+  }, []);
 
   const isReady = hasStarted && hasTypefaces;
   useEffect(() => {
