@@ -144,13 +144,19 @@ test('an update waits for a draft, and a tab whose code is gone can recover', as
   });
   await leaveView(editing);
   await expect(field(editing, 'Name')).toHaveValue('Centre Court');
+  // An open screen holds it back with no text typed, and so does typed text on a first screen.
+  await field(editing, 'Name').clear();
+  await leaveView(editing);
   await button(editing, 'Back').click();
-  await button(editing, 'Discard').click();
-  await expect(heading(editing, 'Bookings')).toBeVisible();
+  await button(editing, 'Settings').click();
+  await button(editing, 'Sign out').click();
+  await field(editing, 'Email').fill('maya@');
+  await leaveView(editing);
+  await field(editing, 'Email').clear();
   expect(await versionOf(editing)).toBe(first);
 
   await Promise.all([editing.waitForEvent('load'), leaveView(editing)]);
-  await expect(heading(editing, 'Bookings')).toBeVisible();
+  await expect(button(editing, 'Sign in')).toBeVisible();
   expect(await versionOf(editing)).not.toBe(first);
   await expect.poll(() => storedPaths(editing)).not.toContain(first);
 

@@ -178,3 +178,47 @@ describe('the background check', () => {
     expect(shownTimes()).toEqual(['09:00', '11:00']);
   });
 });
+
+describe('without permission', () => {
+  beforeEach(async () => {
+    tray.answer = 'denied';
+    await launchAs(club.manager);
+  });
+
+  test('nothing is raised, but the list works, and a mark made offline arrives', async () => {
+    await consumerBooks();
+    expect([backend.devices, tray.shown]).toEqual([[], []]);
+
+    await tap('Notifications, 1 unread');
+    await settle(() => useReach.setState({ hasNetwork: false }));
+    await tap(BODY);
+    await tap('Back');
+    expect(screen.queryByLabelText('Unread')).toBeNull();
+    expect(useOutbox.getState().waiting).toHaveLength(1);
+
+    await settle(() => useReach.setState({ hasNetwork: true }));
+    expect(screen.queryByLabelText('Unread')).toBeNull();
+    expect(backend.noticesOf(club.manager)).toMatchObject([{ read: true, pushed: false }]);
+  });
+
+  test('each user of the phone is asked once', async () => {
+    await returnToApp();
+    expect(tray.timesAsked).toBe(1);
+    await signOut();
+    await signIn(consumer);
+    expect(button('Book')).toBeOnTheScreen();
+    expect(tray.timesAsked).toBe(2);
+  });
+
+  test("Settings shows a hint until pushes are allowed in the system's settings", async () => {
+    await tap('Settings');
+    expect(screen.getByText(HINT)).toBeOnTheScreen();
+    await tap('Open system settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+
+    tray.permission = 'granted';
+    await returnToApp();
+    expect(screen.queryByText(HINT)).toBeNull();
+    expect(backend.devices).toHaveLength(1);
+  });
+});
