@@ -14,9 +14,9 @@ const HARMFUL =
 /** Taps twice on one spot, and gives the name of whatever control the second tap reached. */
 async function tapTwice(page: Page, control: Locator, between: () => Promise<unknown>) {
   await control.tap({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
   const { x, y, width, height } = (await control.boundingBox())!;
   const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
   await tap();
   await between();
   await page.clock.runFor(200);

@@ -1,7 +1,7 @@
 import { ok } from '../server/test/support/api-client';
 import { foundClub, upcoming } from './support/club';
 import { expect, test } from './support/fixtures';
-import { holdNextRequest } from './support/network';
+import { holdNextRequest, onNextCall } from './support/network';
 import {
   alert,
   answer,
@@ -12,6 +12,7 @@ import {
   slot,
   storedOnDevice,
   text,
+  toggle,
 } from './support/screen';
 
 test('a write that ends after its form was left is told, until that is dismissed', async ({ open, club }) => {
@@ -35,9 +36,24 @@ test('a write that ends after its form was left is told, until that is dismissed
   await expect(result).toBeHidden();
   expect(await upcoming(ada)).toEqual([]);
 
+  await test.step('a request that the browser sends twice is done, and not refused', async () => {
+    await onNextCall(page, 'PATCH', /\/me$/, (route) => route.fetch().then(() => route.continue()));
+    await button(page, 'Settings').click();
+    await toggle(page, 'Email me about changes').click();
+    await expect(text(page, 'Emails turned off')).toBeVisible();
+  });
+
+  await test.step('a full disk is named', async () => {
+    const json = { code: 'disk_full', message: 'Full' };
+    await onNextCall(page, 'PATCH', /\/me$/, (route) => route.fulfill({ status: 503, json }));
+    await toggle(page, 'Email me about changes').click();
+    await expect(
+      alert(page, "Turning emails on did not go through. The server's disk is full"),
+    ).toBeVisible();
+  });
+
   await test.step('a slow deletion offers no "Keep it"', async () => {
     const deletion = await holdNextRequest(page, 'DELETE', /\/me/);
-    await button(page, 'Settings').click();
     await button(page, 'Delete account').click();
     await answer(page, 'Delete').click();
     await expect(answer(page, 'Keep it')).toBeDisabled();

@@ -4,6 +4,7 @@ const MESSAGES = {
   unreachable: 'The server cannot be reached. Check your connection.',
   database: 'The server has a problem with its database.',
   intercepted: 'Something else answers in place of the server. This Wi-Fi may want you to sign in.',
+  diskFull: "The server's disk is full. Tell whoever runs it.",
   timeout: 'The server took too long to answer.',
   fault: 'The server had a problem. Try again.',
   abandoned: 'This request is no longer needed.',

@@ -41,12 +41,13 @@ export const sendAs = (
 export const callApi: Call = async (endpoint, request) => {
   const { token } = useAccount.getState();
   const { status, data, failure } = await sendAs(token, endpoint, request);
-  // A reply for a user who has left must not reach the next. An empty one may still confirm their leaving.
+  // A reply for a user who has left must not reach the next. A 204 or 401 still tells how their leaving went.
   const current = useAccount.getState().token;
-  if (current !== token && (current || status !== 204)) throw new CallFailure('abandoned');
+  if (current !== token && (current || (status !== 204 && status !== 401)))
+    throw new CallFailure('abandoned');
   if (!failure) return data as ReplyOf<typeof endpoint>;
   reportFailedCall(`${endpoint.method} ${endpoint.path}`, status ?? failure.kind);
-  if (token && failure.refusal?.code === 'signed_out') forgetAccount('expired');
+  if (current && failure.refusal?.code === 'signed_out') forgetAccount('expired');
   throw failure;
 };
 

@@ -50,7 +50,7 @@ function followReach(): void {
     if (reach.outage && reach.hasNetwork && !before.hasNetwork) void probeServer();
     if (isOffline(reach) === isOffline(before)) return;
     // A fetch that hangs would hold up the one that recovery starts.
-    if (isOffline(reach) && reach.outage) void queryCache.cancelQueries({ fetchStatus: 'fetching' });
+    if (isOffline(reach)) void queryCache.cancelQueries({ fetchStatus: 'fetching' });
     onlineManager.setOnline(!isOffline(reach));
     if (isOffline(reach)) return;
     // The old connection may be dead without knowing it, and has missed events.

@@ -12,9 +12,6 @@ const PROBE_TIMEOUT_MS = 8000;
 // These come from a proxy whose server is away.
 const GATEWAY_STATUSES = [502, 503, 504];
 
-// The server's own failures after which a write has certainly not happened.
-const NOTHING_DONE = ['busy', 'disk_full'];
-
 const http = create({
   baseURL: SERVER_ADDRESS,
   validateStatus: null,
@@ -37,7 +34,8 @@ function failureOf({ status, headers, data }: AxiosResponse): CallFailure | unde
     return new CallFailure(status === 511 ? 'intercepted' : 'fault');
   }
   if (code === 'unavailable') return new CallFailure('database');
-  return new CallFailure(status < 500 || NOTHING_DONE.includes(code) ? data : 'fault');
+  if (code === 'disk_full') return new CallFailure('diskFull');
+  return new CallFailure(status < 500 || code === 'busy' ? data : 'fault');
 }
 
 async function send(request: AxiosRequestConfig, timeout: number): Promise<Exchange> {
@@ -68,11 +66,11 @@ function noteOutage(outage: Outage | null): void {
 const outageOf = ({ kind }: CallFailure): Outage | undefined =>
   kind === 'unreachable' || kind === 'database' || kind === 'intercepted' ? kind : undefined;
 
-/** Asks whether the server is of use. A refusal is an answer too. */
+/** Asks whether the server is of use. One that refuses, or whose disk is full, can still be read. */
 export async function probeServer(): Promise<void> {
   const askedAt = performance.now();
   const { failure } = await send({ url: '/health' }, PROBE_TIMEOUT_MS);
-  if (!failure || failure.refusal) noteOutage(null);
+  if (!failure || failure.refusal || failure.kind === 'diskFull') noteOutage(null);
   else if (heardAt < askedAt) noteOutage(outageOf(failure) ?? 'unreachable');
 }
 

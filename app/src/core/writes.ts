@@ -4,7 +4,7 @@ import { writeEndpoints, type Settled } from '@resource-booking/domain/writes.co
 import { forgetAccount, useAccount } from '@/store/account.store';
 import type { ToastMessage } from '@/store/toast.store';
 import { closeWrite, noteWrite, useWrites, type OpenWrite, type WriteWording } from '@/store/writes.store';
-import { refusalOf } from './call-failure';
+import { CallFailure, refusalOf } from './call-failure';
 import { callApi, type Call } from './http-client';
 import { fetchAgain } from './query-cache';
 import { refreshMe } from './refresh-me';
@@ -15,7 +15,7 @@ export type Ending<Reply> =
   /** It happened, but its reply never came. `id` is the record that it created. */
   | { as: 'found'; id: string | null; message: ToastMessage }
   | { as: 'refused'; refusal: RefusalBody }
-  | { as: 'lost' }
+  | { as: 'lost'; cause?: string }
   /** Its user is gone from this device. */
   | { as: 'abandoned' };
 
@@ -27,8 +27,8 @@ export function wordSettled(name: string, describe: Describe): void {
   describers.set(name, describe);
 }
 
-export const unknownText = ({ doing }: WriteWording): string =>
-  `${doing} may have gone through. You will be told as soon as the server answers.`;
+export const unknownText = ({ doing, cause }: OpenWrite): string =>
+  `${doing} may have gone through. ${cause ?? 'You will be told as soon as the server answers.'}`;
 
 export const failedText = ({ doing }: WriteWording, why = 'Nothing was changed.'): string =>
   `${doing} did not go through. ${why}`;
@@ -40,12 +40,12 @@ export function resultOf(write: WriteWording, ending: Ending<unknown>): ToastMes
   if (ending.as === 'done') return { kind: 'done', text: write.done };
   return {
     kind: 'problem',
-    text: failedText(write, ending.as === 'refused' ? ending.refusal.message : undefined),
+    text: failedText(write, ending.as === 'refused' ? ending.refusal.message : ending.cause),
   };
 }
 
 async function askUntilAnswered(key: string, token: string | null): Promise<Settled | undefined> {
-  const isSameUser = (): boolean => useAccount.getState().token === token;
+  const isSameUser = (): boolean => !!token && useAccount.getState().token === token;
   if (isSameUser()) await whenOnline();
   while (isSameUser()) {
     const settled = await callApi(writeEndpoints.settleWrite, { body: { key } }).catch(() => undefined);
@@ -60,11 +60,12 @@ async function settle(write: OpenWrite, token: string | null): Promise<Ending<ne
   const settled = await askUntilAnswered(write.key, token);
   const message: ToastMessage = { kind: 'done', text: write.done };
   if (!settled) {
-    if (!write.endsAccount || useAccount.getState().departure !== 'expired') return { as: 'abandoned' };
+    const { token: nextToken, departure } = useAccount.getState();
+    if (!write.endsAccount || nextToken || departure === 'left') return { as: 'abandoned' };
     forgetAccount('left');
     return { as: 'found', id: null, message };
   }
-  if (!settled.landed) return { as: 'lost' };
+  if (!settled.landed) return { as: 'lost', cause: write.cause };
   const id = settled.id ?? write.id;
   void fetchAgain();
   const [described] = await Promise.all([
@@ -94,7 +95,10 @@ export async function sendWrite<Reply>(
   } catch (error) {
     const refusal = refusalOf(error);
     if (refusal?.code === 'signed_out') return { as: 'abandoned' };
-    return refusal ? { as: 'refused', refusal } : settle(write, token);
+    // A browser may resend a request by itself, and is then told of the first.
+    if (refusal && refusal.code !== 'already_done') return { as: 'refused', refusal };
+    const isDiskFull = error instanceof CallFailure && error.kind === 'diskFull';
+    return settle({ ...write, cause: isDiskFull ? error.message : undefined }, token);
   }
 }
 
@@ -104,7 +108,12 @@ export function resumeWrites(): void {
   for (const write of useWrites.getState().open)
     void settle(write, token).then((ending) => closeWrite(write.key, resultOf(write, ending)));
   useAccount.subscribe((account, before) => {
-    if (account.token !== before.token) useWrites.setState({ open: [], results: [] });
+    const mayBeDeleted = account.departure === 'expired';
+    if (account.token !== before.token)
+      useWrites.setState(({ open }) => ({
+        open: open.filter(({ endsAccount }) => endsAccount && mayBeDeleted),
+        results: [],
+      }));
     else if (before.me?.organisation && before.me.organisation.id !== account.me?.organisation?.id)
       useWrites.setState({ results: [] });
   });

@@ -130,7 +130,7 @@ export function useWriter<Input = void, Reply = unknown>(
       if (isSeen && text) toast(text);
       closeWrite(write.key, isSeen ? undefined : { kind: 'done', text: text ?? wording.done });
     } else closeWrite(write.key, isInFront() && ending.as !== 'found' ? undefined : resultOf(write, ending));
-    conclude(ending, input, failedText(wording), next);
+    conclude(ending, input, resultOf(write, ending)?.text, next);
   }
 
   return {

@@ -19,6 +19,8 @@ export interface OpenWrite extends WriteWording {
   name: string;
   /** Its request failed without a refusal, so it may or may not have happened. */
   isUnknown: boolean;
+  /** What went wrong, where no banner says it. */
+  cause?: string;
   /** It deletes the account, so a token that stops working means that it happened. */
   endsAccount?: boolean;
 }
