@@ -47,7 +47,7 @@ test('each way of losing the server has its own banner, and keeps the lists', as
 
   await test.step('a Wi-Fi sign-in page, also through a restart', async () => {
     const recover = await inPlaceOfServer(page, (route) => route.fulfill(SIGN_IN_PAGE));
-    await expect.poll(() => storedOnDevice(page)).toContain('10:00');
+    await expect.poll(() => storedOnDevice(page)).toContain('11:00');
     await page.reload();
     await expect(banner).toContainText('may want you to sign in');
     await expect(bookingCards(page)).toHaveCount(2);

@@ -13,6 +13,8 @@ const HARMFUL =
 
 /** Taps twice on one spot, and gives the name of whatever control the second tap reached. */
 async function tapTwice(page: Page, control: Locator, between: () => Promise<unknown>) {
+  await page.waitForLoadState('networkidle');
+  await control.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
   await control.tap({ trial: true });
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
   const { x, y, width, height } = (await control.boundingBox())!;

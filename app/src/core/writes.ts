@@ -27,7 +27,7 @@ export function wordSettled(name: string, describe: Describe): void {
   describers.set(name, describe);
 }
 
-export const unknownText = ({ doing, cause }: OpenWrite): string =>
+export const unknownText = ({ doing, cause }: Pick<OpenWrite, 'doing' | 'cause'>): string =>
   `${doing} may have gone through. ${cause ?? 'You will be told as soon as the server answers.'}`;
 
 export const failedText = ({ doing }: WriteWording, why = 'Nothing was changed.'): string =>
