@@ -172,6 +172,8 @@ test('a refusal keeps the slot and the note, and the cap is then told before the
   await expect(field(page, 'Note (optional)')).toHaveValue('Doubles');
   await button(page, 'Back').click();
   await answer(page, 'Discard').click();
+  await expect(bookingCards(page).nth(10)).toBeAttached();
+  await expect(button(page, 'Book')).toBeInViewport({ ratio: 1 });
   await button(page, 'Book').click();
   await expect(text(page, '20 future bookings, which is the limit')).toBeInViewport();
 });
