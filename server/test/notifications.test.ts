@@ -163,7 +163,7 @@ test('a long inbox is counted exactly, and marked read without rewriting it', as
   await ok(club.book(consumer, hour(1)));
   const [later, counted] = (await newest()).items;
   expect((await newest()).unread).toBe(1001);
-  for (const _ of ['once', 'again'])
+  for (let repeat = 0; repeat < 2; repeat++)
     await ok(manager.post('/notifications/read', { ids: [later.id, counted.id] }));
   expect(await newest()).toMatchObject({
     unread: 999,
