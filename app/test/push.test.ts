@@ -139,6 +139,15 @@ describe('with permission', () => {
   });
 });
 
+test("a manager's reason shows in the list, and not in the push", async () => {
+  const { body: booking } = await club.book(consumer, monday('10:00'));
+  await launchAs(consumer);
+  await settle(() => club.manager.request('DELETE', `/bookings/${booking.id}`, { reason: 'Torn net' }));
+  expect(tray.shown).toMatchObject([{ content: { title: 'Booking cancelled', body: BODY } }]);
+  await tap('Notifications, 1 unread');
+  expect(screen.getByText('Reason: Torn net')).toBeOnTheScreen();
+});
+
 describe('the background check', () => {
   const shownTimes = () => tray.shown.map(({ content }) => content.body?.slice(-11, -6));
 

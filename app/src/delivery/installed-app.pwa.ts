@@ -18,13 +18,14 @@ export function loadAhead(load: () => Promise<void>): void {
   void firstScreenShown.then(load);
 }
 
-export function restartApp(): void {
-  location.reload();
-}
-
-const holdsDraft = (): boolean =>
-  document.querySelector('[role=dialog]') !== null ||
+const holdsText = (): boolean =>
   [...document.querySelectorAll<HTMLInputElement>(TEXT_FIELDS)].some((field) => field.value !== '');
+
+const holdsDraft = (): boolean => holdsText() || document.querySelector('[role=dialog]') !== null;
+
+export function restartApp(): void {
+  if (!holdsText() || confirm('Reload the app? What you have typed will be lost.')) location.reload();
+}
 
 /** Reloads once nothing would be lost, and the page is out of view or has been left alone for a minute. */
 function restartWhenUnnoticed(isAtHome: () => boolean): void {

@@ -1,5 +1,7 @@
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ComponentType, type ReactElement } from 'react';
 import { create } from 'zustand';
+import { Button } from '@/components/controls/button';
 import { NotLoaded, Spinner, type Fetched } from '@/components/feedback/loaded';
 import { useIsOffline } from '@/store/reach.store';
 import { loadAhead, restartApp } from './installed-app';
@@ -49,6 +51,17 @@ export function lazyValue<Value>(importValue: () => Promise<Value>): Lazy<Value>
   return { load, use: useValue };
 }
 
+/** An installed app has no Back button of the browser's. */
+function Missing({ query }: { query: Fetched<unknown> }): ReactElement {
+  const navigation = useContext(NavigationContext);
+  return (
+    <>
+      <NotLoaded query={query} />
+      {navigation?.canGoBack() && <Button look="link" label="Back" onPress={() => navigation.goBack()} />}
+    </>
+  );
+}
+
 /**
  * A screen or other component that is left out of the first download. A browser fetches it once the
  * first screen is up, so that it opens at once and offline; `ahead: false` waits until it is shown.
@@ -63,6 +76,6 @@ export function lazyPart<Props extends object>(
     const query = part.use();
     const { data: Part } = query;
     if (Part) return <Part {...props} />;
-    return query.isFetching ? <Spinner /> : <NotLoaded query={query} />;
+    return query.isFetching ? <Spinner /> : <Missing query={query} />;
   };
 }

@@ -19,10 +19,13 @@ const MARKS: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   cancelled: { name: 'close-circle-outline', tone: 'red' },
 };
 
+const DOT = 10;
+
 const useStyles = paletteStyles((palette) => ({
+  // Kept when the dot goes, so that the text does not move.
+  margin: { width: DOT },
   dot: {
-    width: 10,
-    height: 10,
+    height: DOT,
     marginTop: SPACE.xs,
     borderRadius: ROUND.full,
     backgroundColor: palette.accent,
@@ -51,7 +54,9 @@ export function NoticeCard({
             {notice.actorName} · {agoText(Date.parse(notice.createdAt), now)}
           </Txt>
         </Column>
-        {!notice.read && <View role="img" aria-label="Unread" style={styles.dot} />}
+        <View style={styles.margin}>
+          {!notice.read && <View role="img" aria-label="Unread" style={styles.dot} />}
+        </View>
       </Row>
     </Card>
   );
