@@ -1,8 +1,8 @@
 // The page's clock stands still between the taps, so that they are 200 ms apart on any machine.
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { ALL_WRITES } from './support/writes/all-writes';
-import { sample } from './support/writes/write-kind';
+import { arriveAt, roundsOf, WRITES_BY_SUBJECT } from './support/writes/all-writes';
+import type { Write } from './support/writes/write-kind';
 
 const PHONES = [
   { width: 375, height: 667 },
@@ -39,33 +39,36 @@ async function tapTwice(page: Page, control: Locator, between: () => Promise<unk
   return touched.jsonValue();
 }
 
-const harmfulWrites = Object.entries(ALL_WRITES).filter(([kind]) => HARMFUL.test(kind));
+async function happensOnce(page: Page, { fill, opener, sender, stored }: Write) {
+  await fill?.(page);
+  let [sent, answered] = [0, 0];
+  page.on('request', (request) => request.headers()['idempotency-key'] && sent++);
+  page.on('requestfinished', (request) => request.headers()['idempotency-key'] && answered++);
 
-for (const [turn, [kind, prepare]] of harmfulWrites.entries()) {
-  for (const viewport of sample(PHONES, turn)) {
-    test(`${kind}, with every tap doubled, at ${viewport.width}x${viewport.height}`, async ({
-      open,
-      club,
-      site,
-    }) => {
-      const { by, at, fill, opener, sender, stored } = await prepare(club, site);
-      const page = await open(by, `/app/${at}`, { viewport, hasTouch: true, isMobile: true });
-      await fill?.(page);
-      let [sent, answered] = [0, 0];
-      page.on('request', (request) => request.headers()['idempotency-key'] && sent++);
-      page.on('requestfinished', (request) => request.headers()['idempotency-key'] && answered++);
+  if (opener) {
+    expect(await tapTwice(page, opener(page), () => expect(page.getByRole('dialog')).toBeVisible())).toEqual(
+      [],
+    );
+    await expect(sender(page)).toBeEnabled();
+    expect(sent).toBe(0);
+  }
+  expect(await tapTwice(page, sender(page), () => expect.poll(() => answered).toBe(1))).toEqual([]);
+  expect(Number(await stored())).toBe(1);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(sent).toBe(1);
+}
 
-      if (opener) {
-        expect(
-          await tapTwice(page, opener(page), () => expect(page.getByRole('dialog')).toBeVisible()),
-        ).toEqual([]);
-        await expect(sender(page)).toBeEnabled();
-        expect(sent).toBe(0);
+for (const [subject, kinds] of Object.entries(WRITES_BY_SUBJECT)) {
+  for (const round of roundsOf(PHONES)) {
+    test(`a second tap does no harm to ${subject}, round ${round}`, async ({ open, site }) => {
+      const page = await open(null, 'about:blank', { hasTouch: true, isMobile: true });
+      const harmful = Object.entries(kinds).filter(([kind]) => HARMFUL.test(kind));
+      for (const [turn, [kind, prepare]] of harmful.entries()) {
+        const phone = PHONES[(round + turn) % PHONES.length]!;
+        await page.setViewportSize(phone);
+        await test.step(`${kind}, at ${phone.width}x${phone.height}`, async () =>
+          happensOnce(page, await arriveAt(page, site, prepare)));
       }
-      expect(await tapTwice(page, sender(page), () => expect.poll(() => answered).toBe(1))).toEqual([]);
-      expect(Number(await stored())).toBe(1);
-      await expect(page.getByRole('dialog')).toBeHidden();
-      expect(sent).toBe(1);
     });
   }
 }

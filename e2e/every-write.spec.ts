@@ -3,8 +3,8 @@ import type { Page, Route } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { DATABASE_DOWN, hurryTimeouts, returnToApp, withHurriedTimeouts } from './support/network';
 import { answer, button, text } from './support/screen';
-import { ALL_WRITES } from './support/writes/all-writes';
-import { sample, type Write } from './support/writes/write-kind';
+import { arriveAt, roundsOf, WRITES_BY_SUBJECT } from './support/writes/all-writes';
+import type { Write } from './support/writes/write-kind';
 
 /** `send` hands the request to the server. A request that is not sent in time arrives after the app has given up. */
 type Fault = (held: { page: Page; route: Route; send: () => Promise<unknown> }) => Promise<unknown>;
@@ -44,42 +44,49 @@ async function sendAndHold(page: Page, { fill, opener, sender }: Write) {
   return held;
 }
 
-for (const [turn, [kind, prepare]] of Object.entries(ALL_WRITES).entries()) {
-  for (const [fault, strike] of sample(FAULTS, turn)) {
-    test(`${kind}, through ${fault}`, async ({ open, club, site }) => {
-      const write = await prepare(club, site);
-      const page = await open(write.by, `/app/${write.at}`, { prepare: withHurriedTimeouts });
-      const stored = async () => Number(await write.stored());
-      const route = await sendAndHold(page, write);
-      const request = route.request();
-      let hasArrived = false;
-      const send = () => {
-        hasArrived = true;
-        const { pathname, search } = new URL(request.url());
-        const key = { 'idempotency-key': request.headers()['idempotency-key'] };
-        return write.by.api.request(
-          request.method(),
-          pathname + search,
-          request.postDataJSON() ?? undefined,
-          key,
-        );
-      };
-      await strike({ page, route, send });
-      await returnToApp(page);
+async function endsKnown(page: Page, write: Write, [fault, strike]: (typeof FAULTS)[number]) {
+  const stored = async () => Number(await write.stored());
+  const route = await sendAndHold(page, write);
+  const request = route.request();
+  let hasArrived = false;
+  const send = () => {
+    hasArrived = true;
+    const { pathname, search } = new URL(request.url());
+    const key = { 'idempotency-key': request.headers()['idempotency-key'] };
+    return write.by.api.request(
+      request.method(),
+      pathname + search,
+      request.postDataJSON() ?? undefined,
+      key,
+    );
+  };
+  await strike({ page, route, send });
+  await returnToApp(page);
 
-      const [done, failed] = [text(page, write.done), text(page, 'did not go through')];
-      if (hasArrived) {
-        await expect(done.first()).toBeVisible();
-        await expect(failed).toHaveCount(0);
-      } else {
-        await expect(failed.first()).toBeVisible();
-        expect((await send()).body.code).toBe('withdrawn');
-        expect(await stored()).toBe(0);
-        await expect(done).toHaveCount(0);
-        if (!fault.includes('reload')) await write.sender(page).click();
+  const [done, failed] = [text(page, write.done), text(page, 'did not go through')];
+  if (hasArrived) {
+    await expect(done.first()).toBeVisible();
+    await expect(failed).toHaveCount(0);
+  } else {
+    await expect(failed.first()).toBeVisible();
+    expect((await send()).body.code).toBe('withdrawn');
+    expect(await stored()).toBe(0);
+    await expect(done).toHaveCount(0);
+    if (!fault.includes('reload')) await write.sender(page).click();
+  }
+  await expect(text(page, 'may have gone through')).toHaveCount(0);
+  await expect.poll(stored).toBe(fault === 'a reload before it arrives' ? 0 : 1);
+}
+
+for (const [subject, kinds] of Object.entries(WRITES_BY_SUBJECT)) {
+  for (const round of roundsOf(FAULTS)) {
+    test(`every write of ${subject} ends known, round ${round}`, async ({ open, site }) => {
+      const page = await open(null, 'about:blank', { prepare: withHurriedTimeouts });
+      for (const [turn, [kind, prepare]] of Object.entries(kinds).entries()) {
+        const fault = FAULTS[(round + turn) % FAULTS.length]!;
+        await test.step(`${kind}, through ${fault[0]}`, async () =>
+          endsKnown(page, await arriveAt(page, site, prepare), fault));
       }
-      await expect(text(page, 'may have gone through')).toHaveCount(0);
-      await expect.poll(stored).toBe(fault === 'a reload before it arrives' ? 0 : 1);
     });
   }
 }

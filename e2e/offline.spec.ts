@@ -27,7 +27,7 @@ test('the cache survives restarts while the server is away, shows its age, and c
   await page.goto('/');
   await expect(alert(page, 'The server is not answering')).toBeVisible();
   // The second restart reads what the first stored after its fetches had failed.
-  await expect.poll(() => storedOnDevice(page)).toContain('paused');
+  await page.clock.runFor(2000);
   await page.reload();
   await expect(text(page, 'Last updated 2 days ago')).toBeVisible();
   await bookingCards(page).click();

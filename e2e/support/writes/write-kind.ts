@@ -26,8 +26,3 @@ export const count = async (person: Person, path: string, matches: (item: any) =
   (await allPages(person.api, path)).filter(matches).length;
 
 export const isGone = async (person: Person, path: string) => (await person.api.get(path)).status === 404;
-
-/** `SEED` picks which cases the default run pairs up, and `EVERY_CASE=1` runs them all. */
-export function sample<Case>(cases: readonly Case[], turn: number): readonly Case[] {
-  return process.env.EVERY_CASE ? cases : [cases[(Number(process.env.SEED ?? 0) + turn) % cases.length]!];
-}
