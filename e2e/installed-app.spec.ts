@@ -97,8 +97,15 @@ test('a push is raised through the service worker, and a tap reads its item', as
     page.evaluate(async () =>
       (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title }) => title),
     );
+  // Chromium forgets a notification if the list is read while it is being shown.
+  const deviceHasRaised = (count: number) =>
+    page.waitForFunction(
+      (count) => Object.keys(JSON.parse(localStorage.raised).times).length === count,
+      count,
+    );
   const ada = await club.join('Ada');
-  await club.book(ada, '10:00', { note: 'Doubles' });
+  await club.book(ada, '10:00');
+  await deviceHasRaised(1);
   await expect.poll(raised).toEqual(['New booking']);
 
   await page
@@ -114,6 +121,7 @@ test('a push is raised through the service worker, and a tap reads its item', as
   await expect.poll(async () => (await club.manager.api.get('/notifications')).body.unread).toBe(0);
 
   await club.book(ada, '11:00');
+  await deviceHasRaised(2);
   await expect.poll(raised).toHaveLength(1);
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
