@@ -21,6 +21,13 @@ const replacing = (id: RegExp, code: string): Plugin => ({
   load: { filter: { id }, handler: () => code },
 });
 
+// The app draws its own headers. The navigators' would add 10 kB to the first download.
+const withoutNavigationHeaders = replacing(
+  /\/@react-navigation\/elements\/.*\/Header(BackButton)?\.js$/,
+  `export function Header() { throw new Error('The web build leaves out navigation headers.'); }
+   export const HeaderBackButton = Header;`,
+);
+
 const pictures: Plugin = {
   name: 'pictures',
   load: {
@@ -42,7 +49,12 @@ export async function bundleWeb(outDir: string, settings: Record<string, string 
     input: 'index.ts',
     platform: 'browser',
     write: false,
-    plugins: [pictures, replacing(/\/Ionicons\.json$/, JSON.stringify(icons)), lazyParts],
+    plugins: [
+      pictures,
+      replacing(/\/Ionicons\.json$/, JSON.stringify(icons)),
+      lazyParts,
+      withoutNavigationHeaders,
+    ],
     // React Native's libraries ship JSX in .js files, and re-export types as if they were values.
     moduleTypes: { '.js': 'jsx' },
     shimMissingExports: true,
