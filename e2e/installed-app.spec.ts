@@ -184,6 +184,7 @@ test('without a service worker, as on plain HTTP, an open page still works offli
   const page = await open(ada, '/', {
     async prepare(page) {
       page.on('request', (request) => request.resourceType() === 'font' && fonts.push(request.url()));
+      await page.route(/notifications\.screen/, (route) => route.abort());
       await page.addInitScript(() => delete (Navigator.prototype as any).serviceWorker);
     },
   });
@@ -195,6 +196,9 @@ test('without a service worker, as on plain HTTP, an open page still works offli
   ]);
 
   await page.context().setOffline(true);
+  await button(page, 'Notifications').click();
+  await expect(heading(page, 'Not saved on this device')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Book').click();
   await expect(button(page, 'Confirm')).toBeDisabled();
 });

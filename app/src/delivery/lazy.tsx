@@ -56,7 +56,7 @@ function Missing({ query }: { query: Fetched<unknown> }): ReactElement {
   const navigation = useContext(NavigationContext);
   return (
     <>
-      <NotLoaded query={query} />
+      {query.isFetching ? <Spinner /> : <NotLoaded query={query} />}
       {navigation?.canGoBack() && <Button look="link" label="Back" onPress={() => navigation.goBack()} />}
     </>
   );
@@ -75,7 +75,6 @@ export function lazyPart<Props extends object>(
   return function LazyPart(props: Props): ReactElement {
     const query = part.use();
     const { data: Part } = query;
-    if (Part) return <Part {...props} />;
-    return query.isFetching ? <Spinner /> : <Missing query={query} />;
+    return Part ? <Part {...props} /> : <Missing query={query} />;
   };
 }
