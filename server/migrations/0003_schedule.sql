@@ -85,14 +85,17 @@ BEGIN
   END IF;
 END $$;
 
--- For a booking that was decided beforehand: takes its locks, then proves that the rules are still those of
+-- For a booking that was decided beforehand. Takes its locks if they are free, and waits for none, so that
+-- bookings of many organisations can share a statement. Then proves that the rules are still those of
 -- `decided_on`, that the user is still a consumer here with room under the cap, and that the key is new.
 CREATE FUNCTION may_still_book(
   org uuid, decided_on uuid, consumer uuid, resource uuid, write_key text, cap integer, at timestamptz
 ) RETURNS boolean LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM FROM take_locks(org, false, consumer, NULL, NULL, resource, false)
-    WHERE actor_org = org AND actor_role = 'consumer';
+  IF NOT pg_try_advisory_xact_lock_shared(hashtextextended(org::text, 0)) THEN RETURN false; END IF;
+  PERFORM FROM profiles p, resources r
+    WHERE p.id = consumer AND p.org_id IS NOT DISTINCT FROM org AND p.role = 'consumer' AND r.id = resource
+    FOR NO KEY UPDATE SKIP LOCKED;
   RETURN FOUND
     AND EXISTS (SELECT FROM organisations WHERE id = org AND stamp = decided_on)
     AND NOT EXISTS (SELECT FROM write_keys WHERE user_id = consumer AND key = write_key)

@@ -10,16 +10,16 @@ import { Refusal } from '@resource-booking/domain/refusal';
 import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import { v7 as timeOrderedId } from 'uuid';
+import { batched } from '#server/core/batched';
 import type { Member } from '#server/core/caller';
 import { DatabaseUnavailable } from '#server/core/database';
-import { inWriteLane } from '#server/core/lanes';
 import { memberLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';
 import { createdEarlier, recordKey, type Created } from '#server/core/write-keys';
-import { readCreatedNotices } from '#server/features/notifications/notice-writes.queries';
+import { readCreatedNotices, type WrittenNotice } from '#server/features/notifications/notice-writes.queries';
 import { planFor, scheduleReader } from '#server/features/schedule/schedule.service';
 import { announceChanges, NO_CHANGES, recordChanges, type Outcome } from './booking-changes';
-import { insertBooking, insertIfUnchanged } from './booking-writes.queries';
+import { insertBooking, insertIfUnchanged, type Decided } from './booking-writes.queries';
 import { readBooker, readBooking } from './bookings.queries';
 
 interface Order {
@@ -29,27 +29,30 @@ interface Order {
   asked: BookingRequest;
 }
 
+type Store = (decided: Decided) => Promise<WrittenNotice[]>;
+
 /**
- * The usual booking: decided as if nothing had changed and nobody had come first, then stored by one
+ * The usual booking: decided as if nothing had changed and nobody had come first, then stored by a
  * statement that proves both. Gives nothing if it cannot, and leaves saying why to `bookUnderLocks`.
  */
 async function bookAtOnce(
   { database, now }: Services,
   { id, actor, asked }: Order,
+  store: Store,
 ): Promise<Outcome | undefined> {
   const { orgId, userId, displayName, writeKey: key } = actor;
-  const plan = await planFor(database.query, { ...asked, orgId }, now());
+  const { stamp, ...plan } = await planFor(database.query, { ...asked, orgId }, now());
   const consumer = { id: userId, displayName, futureBookings: 0 };
-  return inWriteLane(orgId, async () => {
-    const at = now();
-    const booking = decideBooking({ ...plan, booked: new Map() }, { id, actor, consumer }, asked, at);
-    const notices = await insertIfUnchanged(
-      database.query,
-      { booking, orgId, askedForAny: false, now: at },
-      { stamp: plan.stamp, key, request: requestedSlot(actor, asked), body: noticeBody(booking) },
-    );
-    return notices.length > 0 ? { booking, changes: { touched: [booking], notices } } : undefined;
+  const booking = decideBooking({ ...plan, booked: new Map() }, { id, actor, consumer }, asked, now());
+  const notices = await store({
+    booking,
+    orgId,
+    stamp,
+    key,
+    request: requestedSlot(actor, asked),
+    body: noticeBody(booking),
   });
+  return notices.length > 0 ? { booking, changes: { touched: [booking], notices } } : undefined;
 }
 
 function bookUnderLocks({ database, now }: Services, { id, actor, asked }: Order): Promise<Outcome> {
@@ -76,7 +79,7 @@ function bookUnderLocks({ database, now }: Services, { id, actor, asked }: Order
     const at = now();
     const booking = decideBooking(schedule, { id, actor, consumer }, asked, at);
     const [, , changes] = await Promise.all([
-      insertBooking(query, { booking, orgId, askedForAny: asked.resourceId === ANY_RESOURCE, now: at }),
+      insertBooking(query, booking, { orgId, askedForAny: asked.resourceId === ANY_RESOURCE }, at),
       recordKey(query, actor, { request, id }),
       recordChanges(query, actor, { kind: 'created', bookings: [booking] }, at),
     ]);
@@ -86,9 +89,9 @@ function bookUnderLocks({ database, now }: Services, { id, actor, asked }: Order
 
 const isDecision = (error: unknown): boolean => error instanceof Refusal && error.status < 500;
 
-async function bookEitherWay(services: Services, order: Order): Promise<Outcome> {
+async function bookEitherWay(services: Services, order: Order, store: Store): Promise<Outcome> {
   try {
-    const outcome = await bookAtOnce(services, order);
+    const outcome = await bookAtOnce(services, order, store);
     if (outcome) return outcome;
   } catch (error) {
     // The statement may have been stored, so "busy, and nothing was done" would not be the truth.
@@ -102,16 +105,22 @@ async function bookEitherWay(services: Services, order: Order): Promise<Outcome>
   return bookUnderLocks(services, order);
 }
 
-export async function book(
-  services: Services,
-  caller: Member,
-  asked: BookingRequest,
-): Promise<Created<Booking>> {
-  const id = timeOrderedId();
-  // With a key of its own, a request that brings none cannot book twice either.
-  const order = { id, actor: { ...caller, writeKey: caller.writeKey ?? id }, asked };
-  const isUsual = caller.role === 'consumer' && !asked.consumerId && asked.resourceId !== ANY_RESOURCE;
-  const { booking, changes } = await (isUsual ? bookEitherWay : bookUnderLocks)(services, order);
-  announceChanges(services, caller.orgId, changes);
-  return { item: booking, repeated: changes === NO_CHANGES };
+export type Book = (caller: Member, asked: BookingRequest) => Promise<Created<Booking>>;
+
+export function booker(services: Services): Book {
+  const store = batched((decided: readonly Decided[]) =>
+    insertIfUnchanged(services.database.query, decided, services.now()),
+  );
+
+  return async (caller, asked) => {
+    const id = timeOrderedId();
+    // With a key of its own, a request that brings none cannot book twice either.
+    const order = { id, actor: { ...caller, writeKey: caller.writeKey ?? id }, asked };
+    const isUsual = caller.role === 'consumer' && !asked.consumerId && asked.resourceId !== ANY_RESOURCE;
+    const { booking, changes } = await (isUsual
+      ? bookEitherWay(services, order, store)
+      : bookUnderLocks(services, order));
+    announceChanges(services, caller.orgId, changes);
+    return { item: booking, repeated: changes === NO_CHANGES };
+  };
 }

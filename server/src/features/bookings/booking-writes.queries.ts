@@ -14,49 +14,72 @@ const placement = (booking: Booking, now: number): unknown[] => [
   new Date(now),
 ];
 
-export interface NewBooking {
+export const insertBooking = (
+  query: Query,
+  booking: Booking,
+  { orgId, askedForAny }: { orgId: string; askedForAny: boolean },
+  now: number,
+): Promise<unknown> =>
+  query(
+    `INSERT INTO bookings (id, resource_id, capability_id, starts_at, ends_at, created_at, updated_at,
+                           org_id, consumer_id, note, asked_for_any)
+     VALUES ($1, $2, $3, $4, $5, $6, $6, $7, $8, $9, $10)`,
+    [...placement(booking, now), orgId, booking.consumer?.id, booking.note, askedForAny],
+  );
+
+/** A consumer's booking, decided on the plan of `stamp`, with its key and the body of its notifications. */
+export interface Decided {
   booking: Booking;
   orgId: string;
-  askedForAny: boolean;
-  now: number;
+  stamp: string;
+  key: string;
+  request: string;
+  body: string;
 }
 
-const INSERT = `INSERT INTO bookings (id, resource_id, capability_id, starts_at, ends_at, created_at, updated_at,
-                                     org_id, consumer_id, note, asked_for_any)
-  SELECT $1, $2, $3, $4, $5, $6, $6, $7, $8, $9, $10`;
-
-const insertValues = ({ booking, orgId, askedForAny, now }: NewBooking): unknown[] => [
-  ...placement(booking, now),
-  orgId,
-  booking.consumer?.id,
-  booking.note,
-  askedForAny,
-];
-
-export const insertBooking = (query: Query, made: NewBooking): Promise<unknown> =>
-  query(INSERT, insertValues(made));
-
+// A consumer's second booking in one statement would be checked before the first is stored, so it is left out.
 const INSERT_IF_UNCHANGED = `
-  WITH booked AS (
-    ${INSERT} WHERE may_still_book($7, $11, $8, $2, $12, ${LIMITS.futureBookingsPerConsumer}, $6)
-    ON CONFLICT DO NOTHING RETURNING id, org_id, consumer_id
-  ), keyed AS (
-    INSERT INTO write_keys (user_id, key, request, record_id) SELECT consumer_id, $12, $13, id FROM booked
+  WITH proved AS MATERIALIZED (
+    SELECT * FROM (
+      SELECT DISTINCT ON (consumer_id) * FROM json_to_recordset($1) AS decided (
+        id uuid, org_id uuid, consumer_id uuid, resource_id uuid, capability_id uuid, starts_at timestamptz,
+        ends_at timestamptz, note text, stamp uuid, key text, request text, body text)
+      OFFSET 0
+    ) decided WHERE may_still_book(org_id, stamp, consumer_id, resource_id, key, ${LIMITS.futureBookingsPerConsumer}, $2)
+  ), booked AS (
+    INSERT INTO bookings (id, org_id, consumer_id, resource_id, capability_id, starts_at, ends_at, note, created_at, updated_at)
+    SELECT id, org_id, consumer_id, resource_id, capability_id, starts_at, ends_at, note, $2, $2 FROM proved
+    ON CONFLICT DO NOTHING RETURNING id
   ), news AS (
-    SELECT org_id, id AS booking_id, consumer_id AS actor_id, 'created'::notification_kind AS kind, $14 AS body, $6 AS at
-      FROM booked
+    SELECT *, id AS booking_id, consumer_id AS actor_id, 'created'::notification_kind AS kind, $2 AS at
+      FROM proved WHERE id = ANY(ARRAY(SELECT id FROM booked))
+  ), keyed AS (
+    INSERT INTO write_keys (user_id, key, request, record_id) SELECT consumer_id, key, request, id FROM news
   ) ${insertNotices('consumer')}`;
 
 /**
- * One statement that locks, proves that the plan of `stamp` is current and the slot free, and stores a
- * consumer's booking with its key and notifications. Gives those, of which there are none if it stored nothing.
+ * One statement that locks, proves that each plan is current and each slot free, and stores the bookings with
+ * their keys and notifications. Gives each one's notifications, of which there are none if it was not stored.
  */
-export const insertIfUnchanged = (
+export async function insertIfUnchanged(
   query: Query,
-  made: NewBooking,
-  { stamp, key, request, body }: { stamp: string; key: string; request: string; body: string },
-): Promise<WrittenNotice[]> =>
-  query<WrittenNotice>(INSERT_IF_UNCHANGED, [...insertValues(made), stamp, key, request, body]);
+  decided: readonly Decided[],
+  now: number,
+): Promise<WrittenNotice[][]> {
+  const rows = decided.map(({ booking, orgId, ...proof }) => ({
+    id: booking.id,
+    org_id: orgId,
+    consumer_id: booking.consumer?.id,
+    resource_id: booking.resource.id,
+    capability_id: booking.capability.id,
+    starts_at: booking.startsAt,
+    ends_at: booking.endsAt,
+    note: booking.note,
+    ...proof,
+  }));
+  const notices = await query<WrittenNotice>(INSERT_IF_UNCHANGED, [JSON.stringify(rows), new Date(now)]);
+  return decided.map(({ booking }) => notices.filter(({ bookingId }) => bookingId === booking.id));
+}
 
 export const updatePlacement = (query: Query, booking: Booking, now: number): Promise<unknown> =>
   query(

@@ -1,12 +1,11 @@
 import type { Booker } from '@resource-booking/domain/booking-decisions';
 import type { Booking, Standing } from '@resource-booking/domain/bookings.contract';
-import { notFound } from '@resource-booking/domain/refusal';
+import { notFound, Refusal } from '@resource-booking/domain/refusal';
 import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
 import { describeSpan, type Span } from '@resource-booking/domain/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
-import { found } from '#server/core/rows';
 
 interface BookingRow extends Span, Pick<Booking, 'id' | 'status' | 'note' | 'version' | 'cancellation'> {
   resourceId: string;
@@ -63,13 +62,16 @@ export async function readBooking(
   return booking;
 }
 
+const notAConsumer = (): Refusal =>
+  new Refusal(404, 'not_found', 'This person is not a consumer of your organisation. They may have left.');
+
 export const readBooker = (query: Query, orgId: string, consumerId: string, now: number): Promise<Booker> =>
   query<Booker>(
     `SELECT id, display_name AS "displayName",
             (SELECT count(*)::int FROM bookings b WHERE consumer_id = $1 AND future_and_active(b, $3)) AS "futureBookings"
        FROM profiles WHERE id = $1 AND org_id = $2 AND role = 'consumer'`,
     [consumerId, orgId, new Date(now)],
-  ).then(found('consumer'));
+  ).then(([booker]) => booker ?? Promise.reject(notAConsumer()));
 
 export async function readLastChoice(
   query: Query,

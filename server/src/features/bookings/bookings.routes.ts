@@ -3,7 +3,7 @@ import { LIMITS } from '@resource-booking/domain/limits';
 import { perMinute, SIGNED_IN_PER_MINUTE } from '#server/core/http/request-limits';
 import { answerCreated, type Route } from '#server/core/http/router';
 import type { Services } from '#server/core/services';
-import { book } from './book.service';
+import { booker } from './book.service';
 import { listBookings, readStanding, showBooking } from './booking-reads.service';
 import { cancel, move } from './change-booking.service';
 
@@ -15,12 +15,14 @@ const limited = (what: string): { rateLimit: ReturnType<typeof perMinute> } => (
 });
 
 export function bookingRoutes(route: Route, services: Services): void {
+  const book = booker(services);
+
   route(endpoints.listBookings, ({ caller, query }) => listBookings(services, caller, query));
   route(endpoints.readBooking, ({ caller, params }) => showBooking(services, caller, params.id));
   route(endpoints.readStanding, ({ caller, query }) => readStanding(services, caller, query.consumer));
   route(
     endpoints.createBooking,
-    (call) => answerCreated(call, book(services, call.caller, call.body)),
+    (call) => answerCreated(call, book(call.caller, call.body)),
     limited('bookings'),
   );
   route(

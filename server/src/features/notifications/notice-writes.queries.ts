@@ -27,11 +27,14 @@ const RECIPIENTS = {
   manager: `p.id = news.consumer_id AND p.role = 'consumer'`,
 };
 
-/** Notifies of each row of `news`, which has org_id, booking_id, consumer_id, actor_id, kind, body and at. */
+/**
+ * Notifies of each row of `news`, which has org_id, booking_id, consumer_id, actor_id, kind, body and at.
+ * OFFSET keeps the plan an index lookup for each.
+ */
 export const insertNotices = (actorRole: Role): string =>
   `INSERT INTO notifications AS n (user_id, booking_id, body, actor_id, kind, created_at)
    SELECT p.id, booking_id, body, actor_id, kind, at
-     FROM news JOIN profiles p ON p.org_id = news.org_id AND ${RECIPIENTS[actorRole]}
+     FROM news, LATERAL (SELECT id FROM profiles p WHERE p.org_id = news.org_id AND ${RECIPIENTS[actorRole]} OFFSET 0) p
    RETURNING ${WRITTEN}`;
 
 /** Call it in the booking's transaction, so that a change and its notifications stand or fall together. */

@@ -18,71 +18,71 @@ export interface Booked extends Pick<Schedule, 'booked'> {
   stamp: string | null;
 }
 
-/** Whole minutes since 1970: thousands of bookings cross as numbers in a fraction of the time of objects. */
-interface Minutes {
-  resourceId: string;
-  starts: number[];
-  ends: number[];
-  ownStarts: number[] | null;
+// A booking crosses as one number, which for thousands of them takes a fraction of the time of objects:
+// its start in minutes since 1970, its minutes, and whether it is the consumer's own.
+const PER_START = 4096;
+const PACKED = `to_json(array_agg(
+  floor(date_part('epoch', starts_at) / 60)::int8 * ${PER_START} + ceil(date_part('epoch', ends_at - starts_at) / 60)::int * 2
+    + (consumer_id = asked.consumer IS TRUE)::int))`;
+
+function unpack(packed: number): BookedSpan {
+  const rest = packed % PER_START;
+  const start = ((packed - rest) / PER_START) * millisecondsInMinute;
+  return { start, end: start + (rest >> 1) * millisecondsInMinute, yours: rest % 2 === 1 };
 }
 
-const MINUTES = `resource_id AS "resourceId", array_agg(start_minute) AS starts, array_agg(end_minute) AS ends,
-  array_agg(start_minute) FILTER (WHERE consumer_id = asked.consumer) AS "ownStarts"`;
+const ASKED = `unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::uuid[], $5::float8[], $6::float8[])
+  WITH ORDINALITY AS asked (org, resource, consumer, moving, first_second, last_second, position)`;
+const STAMP = '(SELECT stamp FROM organisations WHERE id = asked.org)';
 
 // No booking is longer than a day, which lets a small B-tree serve this in place of the constraint's index.
-const ACTIVE_DURING = `bookings, LATERAL (
-    SELECT floor(date_part('epoch', starts_at) / 60)::int AS start_minute,
-           ceil(date_part('epoch', ends_at) / 60)::int AS end_minute
-  ) minutes
+const ACTIVE_DURING = `bookings
   WHERE status = 'active' AND id <> asked.moving AND ends_at > to_timestamp(asked.first_second)
     AND starts_at > to_timestamp(asked.first_second - 86400) AND starts_at < to_timestamp(asked.last_second)`;
 
-const statement = (whose: string): string =>
-  `SELECT (SELECT stamp FROM organisations WHERE id = asked.org),
-          (SELECT json_agg(held) FROM (SELECT ${MINUTES} FROM ${ACTIVE_DURING} AND ${whose} GROUP BY resource_id) held) AS held
-     FROM unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::uuid[], $5::float8[], $6::float8[])
-            WITH ORDINALITY AS asked (org, resource, consumer, moving, first_second, last_second, position)
-    ORDER BY position`;
+const OF_RESOURCES = `SELECT ${STAMP}, (SELECT ${PACKED} FROM ${ACTIVE_DURING} AND resource_id = asked.resource) AS held
+  FROM ${ASKED} ORDER BY position`;
 
-const OF_RESOURCE = statement('resource_id = asked.resource');
-const OF_ORGANISATION = statement('org_id = asked.org');
+const OF_ORGANISATION = `SELECT ${STAMP}, (SELECT json_object_agg(resource_id, packed) FROM (
+    SELECT resource_id, ${PACKED} AS packed FROM ${ACTIVE_DURING} AND org_id = asked.org GROUP BY resource_id
+  ) grouped) AS held FROM ${ASKED}`;
 
-const spansOf = ({ starts, ends, ownStarts }: Minutes): BookedSpan[] =>
-  starts.map((start, index) => ({
-    start: start * millisecondsInMinute,
-    end: (ends[index] as number) * millisecondsInMinute,
-    yours: ownStarts?.includes(start) ?? false,
-  }));
+const valuesOf = (questions: readonly (BookedQuestion & { resourceId?: string })[]): unknown[] => [
+  questions.map(({ orgId }) => orgId),
+  questions.map(({ resourceId }) => resourceId),
+  questions.map(({ consumerId }) => consumerId),
+  questions.map(({ movingId }) => movingId ?? NIL_ID),
+  questions.map(({ during }) => during.start / 1000),
+  questions.map(({ during }) => during.end / 1000),
+];
 
-async function readBooked(
-  query: Query,
-  text: string,
-  questions: readonly (BookedQuestion & { resourceId?: string })[],
-): Promise<Booked[]> {
-  const rows = await query<{ stamp: string | null; held: Minutes[] | null }>(text, [
-    questions.map(({ orgId }) => orgId),
-    questions.map(({ resourceId }) => resourceId),
-    questions.map(({ consumerId }) => consumerId),
-    questions.map(({ movingId }) => movingId ?? NIL_ID),
-    questions.map(({ during }) => during.start / 1000),
-    questions.map(({ during }) => during.end / 1000),
-  ]);
-  return rows.map(({ stamp, held }) => ({
-    stamp,
-    booked: new Map(held?.map((minutes) => [minutes.resourceId, spansOf(minutes)])),
-  }));
+interface Row<Held> {
+  stamp: string | null;
+  held: Held | null;
 }
 
 export type ResourceQuestion = BookedQuestion & { resourceId: string };
 
 /** One answer for each question, in order. The plan says whether a resource is that organisation's. */
-export const readBookedOfResources = (
+export async function readBookedOfResources(
   query: Query,
   questions: readonly ResourceQuestion[],
-): Promise<Booked[]> => readBooked(query, OF_RESOURCE, questions);
+): Promise<Booked[]> {
+  const rows = await query<Row<number[]>>(OF_RESOURCES, valuesOf(questions));
+  return questions.map(({ resourceId }, index) => ({
+    stamp: rows[index]?.stamp ?? null,
+    booked: new Map([[resourceId, rows[index]?.held?.map(unpack) ?? []]]),
+  }));
+}
 
-export const readBookedOfOrganisation = async (query: Query, question: BookedQuestion): Promise<Booked> =>
-  (await readBooked(query, OF_ORGANISATION, [{ ...question, resourceId: undefined }]))[0] as Booked;
+export async function readBookedOfOrganisation(query: Query, question: BookedQuestion): Promise<Booked> {
+  const [row] = await query<Row<Record<string, number[]>>>(
+    OF_ORGANISATION,
+    valuesOf([{ ...question, resourceId: undefined }]),
+  );
+  const held = Object.entries(row?.held ?? {});
+  return { stamp: row?.stamp ?? null, booked: new Map(held.map(([id, packed]) => [id, packed.map(unpack)])) };
+}
 
 export async function isVisibleBooking(
   query: Query,
