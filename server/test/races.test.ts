@@ -1,12 +1,15 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { ok, outcome, type Answer } from './support/api-client';
+import { ok, outcome, type Answer, type Api } from './support/api-client';
 import { hour } from './support/clock';
 import { openClub, signUp, type Club, type User } from './support/club';
 import { countBreaches, NO_BREACHES } from './support/invariants';
 import { raceInOrder } from './support/race';
 import { testServer } from './support/test-server';
 
-const { api, clock, sql, pool } = await testServer();
+const { api, clock, sql, pool, databaseUrl } = await testServer();
+// One process stores its bookings a statement after another, so two of them race only from two.
+const second = await testServer({}, { databaseUrl });
+const elsewhere = ({ token }: User) => second.api.as(token);
 const ROUNDS = 8;
 
 let club: Club, crowd: User[];
@@ -83,7 +86,7 @@ test('of 40 who ask for any of 8 courts at once, exactly 8 win, each a court of 
 test('two bookings of one slot: the one that leads wins', async () => {
   const results = await inBothOrders(async () => {
     const startsAt = freshHour();
-    return [() => club.book(crowd[0], startsAt), () => club.book(crowd[1], startsAt)];
+    return [() => club.book(crowd[0], startsAt), () => club.book(elsewhere(crowd[1]), startsAt)];
   });
   expect(results).toEqual(['201, 409 slot_taken', '409 slot_taken, 201']);
 });
@@ -142,6 +145,33 @@ test('30 requests at once, on different resources, stop at the cap of 20', async
   }
 });
 
+test('bookings that share a statement cannot both take one slot, or the last place under the cap', async () => {
+  const other = { resourceId: (await club.addCourt('Shared court')).id };
+  const nearCap = await club.addConsumer();
+  for (let held = 0; held < 19; held++) await ok(club.book(nearCap, freshHour(), other));
+  const contested = freshHour();
+  let gathered: Promise<Answer>[] = [];
+  await raceInOrder(
+    pool,
+    () => club.book(crowd[2], freshHour()),
+    async () => {
+      gathered = [
+        ...[crowd[3], crowd[4]].map((user) => club.book(user, contested, other)),
+        ...[1, 2].map(() => club.book(nearCap, freshHour(), other)),
+      ];
+      // By the time that these are answered, the four have gathered behind the statement that is held.
+      await club.manager.get('/me');
+      return club.manager.get('/me');
+    },
+  );
+  expect(outcomes(await Promise.all(gathered))).toEqual([
+    '201',
+    '201',
+    '409 slot_taken',
+    '422 booking_limit',
+  ]);
+});
+
 test('the last place under the cap goes to the booking that leads, on whichever resource', async () => {
   const other = await club.addCourt('Far court');
   const results = await inBothOrders(async () => {
@@ -149,7 +179,7 @@ test('the last place under the cap goes to the booking that leads, on whichever 
     for (let held = 0; held < 19; held++) await ok(club.book(consumer, freshHour()));
     return [
       () => club.book(consumer, freshHour()),
-      () => club.book(consumer, freshHour(), { resourceId: other.id }),
+      () => club.book(elsewhere(consumer), freshHour(), { resourceId: other.id }),
     ];
   });
   expect(results).toEqual(['201, 422 booking_limit', '422 booking_limit, 201']);
@@ -157,8 +187,9 @@ test('the last place under the cap goes to the booking that leads, on whichever 
 
 test('one key sent again while the first is running books once and notifies once', async () => {
   const consumer = await club.addConsumer();
-  const send = () => club.book(consumer, hour(400), {}, 'key');
-  expect(await raceInOrder(pool, send, send, send)).toBe('201, 200, 200');
+  const sendAs = (user: Api) => () => club.book(user, hour(400), {}, 'key');
+  const again = sendAs(elsewhere(consumer));
+  expect(await raceInOrder(pool, sendAs(consumer), again, again)).toBe('201, 200, 200');
   const { items } = await ok(consumer.get('/bookings'));
   expect(items).toHaveLength(1);
   expect(await sql('SELECT FROM notifications WHERE booking_id = $1', [items[0].id])).toHaveLength(1);
