@@ -114,13 +114,14 @@ test("a reset link names its address and leads to its sign-in, on someone else's
   await expect(field(page, 'Email')).toHaveValue(ada.email);
 });
 
-test('an unverified consumer is told once, and Settings keeps the name and the switch, and signs out offline', async ({
+test('an unverified consumer is told once, and Settings keeps the name and the switch, and signs every tab out offline', async ({
   open,
   club,
 }) => {
   const ada = await club.join('Ada');
   const me = () => ok(ada.api.get('/me'));
   const page = await open(ada);
+  await button(page, 'Not now').click();
   await expect(text(page, 'Verify your address')).toBeVisible();
   await button(page, 'Got it').click();
   await expect(text(page, 'Verify your address')).toBeHidden();
@@ -135,10 +136,15 @@ test('an unverified consumer is told once, and Settings keeps the name and the s
   await expect(text(page, 'Ada L.')).toBeVisible();
   expect(await me()).toMatchObject({ displayName: 'Ada L.', actionEmails: false });
 
+  const second = await page.context().newPage();
+  await second.goto('/');
+  await expectConsumerHome(second);
   await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await expect(text(page, 'Ada L.')).toBeHidden();
-  await page.context().setOffline(false);
+  await page.close();
+  await expect(heading(second, 'My bookings')).toBeHidden();
+  await second.context().setOffline(false);
   await expect.poll(async () => (await ada.api.get('/me')).status).toBe(401);
 });
 

@@ -74,6 +74,10 @@ test('any of 8 courts on a busy Thursday evening takes 5 taps, and the same agai
 
     await take(5, '20:00');
     await expect(alert(page, 'This slot was just taken')).toBeVisible();
+    const rename = (name: string) => ok(club.manager.api.patch(`/resources/${courtIds[1]}`, { name }));
+    await rename('Court 2, the indoor one on the third floor, behind the café');
+    await expect(button(page, /^Switch to Court 2, the indoor/)).toBeInViewport({ ratio: 1 });
+    await rename('Court 2');
     await button(page, 'Switch to Court 2 at 20:00').click();
     await button(page, 'Confirm').click();
     await expect(toast(page)).toContainText('Booked Court 2, Thu 4 Feb, 20:00–21:00');
@@ -226,6 +230,8 @@ test('a manager books for a member, and cancels with a reason that the member se
   await manager.goto(`/app/bookings/${id}`);
   await button(manager, 'Cancel booking').click();
   await field(manager, 'Reason (optional)').fill('The net is torn');
+  await answer(manager, 'Close').click();
+  await button(manager, 'Cancel booking').click();
   await answer(manager, 'Cancel it').click();
   await button(manager, /^Ada/).click();
   await expect(manager).toHaveURL(/\/manage\/members\/./);

@@ -4,7 +4,7 @@ import { ok } from '../server/test/support/api-client';
 import { withEightCourts } from './support/eight-courts';
 import { onMonday, upcoming } from './support/club';
 import { expect, test } from './support/fixtures';
-import { dropNextReply, gate, onNextCall, withoutLiveEvents } from './support/network';
+import { dropNextReply, gate, holdNextReply, onNextCall, withoutLiveEvents } from './support/network';
 import {
   alert,
   answer,
@@ -20,6 +20,7 @@ import {
 
 const BOOKINGS = /\/bookings$/;
 const ONE_BOOKING = /\/bookings\/[\w-]{36}$/;
+const LOST_RACE = 'Booking Mon 1 Feb, 10:00–11:00 did not go through. This slot was just taken';
 
 /** Keeps the page from learning how its writes ended, until the gate opens. */
 async function holdSettling(page: Page) {
@@ -81,7 +82,20 @@ test('a lost reply is settled before another booking, and told as the booking no
     await page.goto('about:blank');
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await ok(club.manager.api.delete(`/bookings/${(await upcoming(ada))[1].id}`));
+    await dropNextReply(page, 'GET', ONE_BOOKING);
     await page.goto('/');
+    await dismiss(page, '11:00–12:00 was booked, but has since been cancelled');
+  });
+
+  await test.step('nor is one whose slow reply comes after its cancellation', async () => {
+    const reply = await holdNextReply(page, 'POST', BOOKINGS);
+    await button(page, 'Book').click();
+    await confirm(page, '11:00');
+    await reply.answered;
+    await button(page, 'Back').click();
+    await ok(club.manager.api.delete(`/bookings/${(await upcoming(ada))[1].id}`));
+    await expect(bookingCards(page).filter({ hasText: 'Cancelled' })).toHaveCount(2);
+    await reply.release();
     await dismiss(page, '11:00–12:00 was booked, but has since been cancelled');
   });
 
@@ -93,7 +107,25 @@ test('a lost reply is settled before another booking, and told as the booking no
     await button(page, 'Back').click();
     await club.book(await club.join('Ben'), '10:00');
     sent.open();
-    await dismiss(page, 'Booking Mon 1 Feb, 10:00–11:00 did not go through. This slot was just taken');
+    await expect(text(page, LOST_RACE)).toBeVisible();
+  });
+
+  await test.step('a second tab leaves a request in flight alone, and settles it once its sender closes', async () => {
+    const [sent, landed] = [gate(), gate()];
+    await onNextCall(page, 'POST', BOOKINGS, (route) =>
+      sent.opened.then(() => route.fetch()).then(landed.open),
+    );
+    await button(page, 'Book').click();
+    await confirm(page, '11:00');
+    const second = await page.context().newPage();
+    await second.goto('/');
+    await expect(alert(second, 'Booking Mon 1 Feb, 11:00–12:00…')).toBeVisible();
+    sent.open();
+    await landed.opened;
+    await dismiss(second, LOST_RACE);
+    await expect(text(page, LOST_RACE)).toBeHidden();
+    await page.close();
+    await dismiss(second, 'Booked Court 1, Mon 1 Feb, 11:00–12:00');
   });
 });
 

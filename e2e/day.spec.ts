@@ -3,7 +3,7 @@ import { ok } from '../server/test/support/api-client';
 import { growTo, hourText } from './support/busy-club';
 import { MONDAY } from './support/club';
 import { expect, test } from './support/fixtures';
-import { bookingCards, button, field, heading, radio, slot, text } from './support/screen';
+import { alert, bookingCards, button, field, heading, radio, slot, text } from './support/screen';
 
 const row = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const onDay = (page: Page, date: string) => radio(page, new RegExp(`^${date}(,|$)`));
@@ -55,6 +55,14 @@ test('among 62 bookings, one screen shows who is on which court at 18:00', async
     await expect(slot(page, '21:00')).toBeChecked();
     await button(page, 'Confirm').click();
     await expect(button(page, 'Court 2, 21:00–22:00, Player 5, Match')).toBeInViewport();
+  });
+
+  await test.step('a cell that goes while the member is picked is said not to be free', async () => {
+    await button(page, 'Court 3, 21:00–22:00, Free. Book for a member').click();
+    await club.book(players[0]!, '21:00', { resourceId: courts[2] });
+    await button(page, /Player 6/).click();
+    await expect(alert(page, /21:00 is not free|just taken/)).toBeVisible();
+    await expect(button(page, 'Confirm')).toBeDisabled();
   });
 });
 

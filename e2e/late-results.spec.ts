@@ -83,4 +83,15 @@ test('a device that missed a move to another organisation forgets the first', as
   await expectConsumerHome(page, 'Padel Club');
   await expect(page.getByText('Doubles')).toHaveCount(0);
   expect(await storedOnDevice(page)).not.toContain('Doubles');
+
+  await test.step('a token that is revoked during a deletion is not taken for the deletion', async () => {
+    await onNextCall(page, 'DELETE', /\/me/, (route) =>
+      ada.api.post('/auth/logout').then(() => route.abort()),
+    );
+    await button(page, 'Settings').click();
+    await button(page, 'Delete account').click();
+    await answer(page, 'Delete').click();
+    await expect(alert(page, 'You were signed out before the server confirmed the deletion')).toBeVisible();
+    await expect(text(page, 'Your account was deleted')).toBeHidden();
+  });
 });

@@ -1,6 +1,7 @@
 import { ok } from '../server/test/support/api-client';
 import { foundEmptyClub, upcoming } from './support/club';
 import { expect, test } from './support/fixtures';
+import { holdNextReply } from './support/network';
 import {
   alert,
   answer,
@@ -43,10 +44,17 @@ test('a manager finds a member, books for them, removes them and allows them aga
 
   await button(page, 'Remove').click();
   await expect(text(page, 'This cancels 2 future bookings.')).toBeVisible();
-  await club.book(john, '11:00');
+  const slowReply = await holdNextReply(member, 'POST', /\/bookings$/);
+  await button(member, 'Back').click();
+  await button(member, 'Book').click();
+  await slot(member, '11:00').click();
+  await button(member, 'Confirm').click();
   await expect(text(page, 'This cancels 3 future bookings.')).toBeVisible();
   await answer(page, 'Remove').click();
   await expect(alert(member, 'A manager removed you from Court Club. Your 3 future bookings')).toBeVisible();
+  await slowReply.release();
+  await expect(alert(member, '11:00–12:00 went through, but your membership of Court Club')).toBeVisible();
+  await button(member, /^OK/).click();
   expect(await storedOnDevice(member)).not.toMatch(/Private note|Court 1/);
   await joinWithCode(member, club.code);
   await expect(alert(member, 'Ask one of its managers to allow you again.')).toBeVisible();
@@ -59,6 +67,24 @@ test('a manager finds a member, books for them, removes them and allows them aga
   await button(member, 'Join').click();
   await expectConsumerHome(member);
   expect(await upcoming(john)).toEqual([]);
+
+  await test.step('nothing is offered for a member who has gone meanwhile', async () => {
+    await radio(page, 'Current').click();
+    await button(page, new RegExp(john.email)).click();
+    await button(page, 'Remove').click();
+    await expect(answer(page, 'Remove')).toBeEnabled();
+    await ok(john.api.post('/orgs/leave'));
+    await expect(text(page, 'john is no longer a member')).toBeVisible();
+    await expect(answer(page, 'Remove')).toBeDisabled();
+    await answer(page, 'Not now').click();
+
+    await button(page, 'Back').click();
+    await button(page, new RegExp(namesake.email)).click();
+    await button(page, 'Book for them').click();
+    await slot(page, '10:00').click();
+    await ok(namesake.api.delete('/me'));
+    await expect(heading(page, 'No longer a member')).toBeVisible();
+  });
 });
 
 test('a manager leaves once there is another, joins elsewhere as a consumer, and leaves again', async ({

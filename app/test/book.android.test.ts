@@ -153,6 +153,16 @@ describe('a lost reply is settled, and ends in one booking', () => {
   });
 });
 
+test('a settled booking that can no longer be read is not called booked', async () => {
+  await chooseMondayAtTen();
+  backend.loseNextReply(endpoints.createBooking, 'silent');
+  await tap('Confirm');
+  backend.server.records.clubs[0]!.bookings.length = 0;
+  await letSecondsPass(18);
+  expect(screen.getByText(/10:00–11:00 went through, but no longer stands/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Booked/)).toBeNull();
+});
+
 test('Reschedule keeps the held slot until a new one is confirmed', async () => {
   const { body: held } = await club.book(me, monday('10:00'));
   backend.deliversLiveEvents = false;

@@ -43,6 +43,11 @@ test('a booking whose reply is lost is settled on returning to the app, after Ba
   expect(screen.getByRole('heading', { name: 'My bookings' })).toBeOnTheScreen();
   expect(screen.getByText(/may have gone through/)).toBeOnTheScreen();
 
+  await tap('Settings');
+  await tap('Sign out');
+  expect(screen.getByText(/10:00–11:00 has had no answer yet/)).toBeOnTheScreen();
+  await tap('Wait');
+
   backend.hangs = false;
   await returnToApp();
   await letSecondsPass(60);

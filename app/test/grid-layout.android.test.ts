@@ -3,6 +3,7 @@ import { minutesOf } from '@resource-booking/domain/calendar';
 import { describeSpan } from '@resource-booking/domain/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import { axisOf, cellsOf, extentOf, gridLines } from '@/features/bookings/day/grid-layout';
+import { slotAt } from '@/features/bookings/lib/slot-groups';
 
 const COURT = { id: 'court', name: 'Court 1' };
 
@@ -66,4 +67,10 @@ test("cells never overlap, and a deleted resource's booking keeps a line", () =>
     ],
     ['booked 15:00-16:00'],
   ]);
+});
+
+test("a cell's time suggests the slot that holds it, and never a later one", () => {
+  const day = ZonedDay.of('Europe/Berlin', '2027-02-01');
+  const free = [slotOn(day, '10:30-11:00'), slotOn(day, '23:00-24:00')];
+  expect(['10:00', '10:30', '23:30'].map((time) => slotAt(free, time))).toEqual([undefined, ...free]);
 });

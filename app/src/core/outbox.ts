@@ -5,9 +5,11 @@ import { persist } from 'zustand/middleware';
 import { useAccount } from '@/store/account.store';
 import { keptAs } from '@/store/kept';
 import { sendAs, type RequestParts, type Route } from './http-client';
+import { randomId } from './random-id';
 import { beforeRetry, whenOnline } from './waiting';
 
 export interface Waiting extends Route {
+  id: string;
   token: string;
   request: RequestParts;
 }
@@ -23,7 +25,8 @@ async function sendInOrder(): Promise<void> {
     await whenOnline();
     const { status = 0, failure } = await sendAs(next.token, next, next.request);
     const isOver = !failure || (failure.refusal && status !== 429 && status < 500);
-    if (isOver) useOutbox.setState(({ waiting }) => ({ waiting: waiting.filter((other) => other !== next) }));
+    if (isOver)
+      useOutbox.setState(({ waiting }) => ({ waiting: waiting.filter(({ id }) => id !== next.id) }));
     else await beforeRetry();
   }
 }
@@ -39,6 +42,8 @@ export async function sendWhenOnline<E extends Endpoint>(
 ): Promise<void> {
   const { token } = useAccount.getState();
   if (!token) return;
-  useOutbox.setState(({ waiting }) => ({ waiting: [...waiting, { method, path, token, request }] }));
+  useOutbox.setState(({ waiting }) => ({
+    waiting: [...waiting, { id: randomId(), method, path, token, request }],
+  }));
   await emptyOutbox();
 }

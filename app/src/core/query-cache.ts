@@ -5,7 +5,7 @@ import { refusalOf } from './call-failure';
 import { refreshMe } from './refresh-me';
 
 /** A query's key starts with the live topic that makes it stale. */
-export type Topic = Exclude<Stale['topic'], 'me'>;
+type Topic = Exclude<Stale['topic'], 'me'>;
 
 /** What a query shows, so that only the events that concern it fetch it again. A field left out means all. */
 export type Shows = {

@@ -13,8 +13,9 @@ import { emptyOutbox, useOutbox } from './outbox';
 import { fetchAgain, queryCache } from './query-cache';
 import { refreshMe } from './refresh-me';
 import { startStoredCache } from './stored-cache';
+import { joinOtherTabs } from './tabs';
 import { probeServer, quietForMs } from './transport';
-import { resumeWrites } from './writes';
+import { keepWritesWithOwner } from './writes';
 
 const PROBE_MS = 2000;
 const LONGEST_QUIET_MS = 15_000;
@@ -91,7 +92,8 @@ async function start(): Promise<void> {
   followReach();
   followForeground();
   followAccount();
-  resumeWrites();
+  keepWritesWithOwner();
+  joinOtherTabs();
   void emptyOutbox();
 }
 

@@ -7,7 +7,7 @@ import { useReach, type Outage } from '@/store/reach.store';
 import { CallFailure } from './call-failure';
 import { SERVER_ADDRESS } from './server-address';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 const PROBE_TIMEOUT_MS = 8000;
 // These come from a proxy whose server is away.
 const GATEWAY_STATUSES = [502, 503, 504];

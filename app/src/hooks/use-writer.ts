@@ -5,10 +5,11 @@ import useLatestCallback from 'use-latest-callback';
 import { refusalOf } from '@/core/call-failure';
 import { callApi, type Call } from '@/core/http-client';
 import { randomId } from '@/core/random-id';
-import { failedText, resultOf, sendWrite, unknownText, type Ending } from '@/core/writes';
+import { failedText, outlivedMessage, resultOf, sendWrite, unknownText, type Ending } from '@/core/writes';
+import { useAccount } from '@/store/account.store';
 import { isOffline, useReach } from '@/store/reach.store';
 import { shieldLastTap } from '@/store/tap-guard.store';
-import { toast } from '@/store/toast.store';
+import { toast, type ToastMessage } from '@/store/toast.store';
 import { closeWrite, useFormsInFront, useWrites, type WriteWording } from '@/store/writes.store';
 
 // A result that comes this soon is expected, even if the screen has changed.
@@ -29,8 +30,9 @@ export interface WriterOptions<Input, Reply> {
   /** Null for a public route, such as signing in, which has no user to settle it for. */
   wording: WriteWording | ((input: Input) => WriteWording) | null;
   /** Words the result from the reply. Null says nothing, where the screen itself shows the change. */
-  doneText?: (reply: Reply, input: Input) => string | null;
-  endsAccount?: boolean;
+  doneText?: (reply: Reply, input: Input) => string | ToastMessage | null;
+  /** What the write takes from its own user. */
+  ends?: 'membership' | 'account';
   /** These two run only while the form is mounted. */
   onDone?: (done: Done<Reply>, input: Input) => void;
   onRefused?: (refusal: RefusalBody, input: Input) => void;
@@ -80,7 +82,7 @@ const idOf = (reply: unknown): string | undefined => (reply as { id?: string } |
 export function useWriter<Input = void, Reply = unknown>(
   options: WriterOptions<Input, Reply>,
 ): Writer<Input> {
-  const { name, send, doneText, endsAccount } = options;
+  const { name, send, doneText, ends } = options;
   const [progress, setProgress] = useState<Progress>({});
   const open = useWrites((writes) => writes.open.find((write) => write.name === name));
   const isInFront = useIsInFront(name);
@@ -121,14 +123,23 @@ export function useWriter<Input = void, Reply = unknown>(
 
   async function runNoted(input: Input, wording: WriteWording, next?: () => void): Promise<void> {
     if (isOffline(useReach.getState())) return conclude({ as: 'lost' }, input, failedText(wording));
-    const write = { ...wording, name, endsAccount, key: randomId(), isUnknown: false };
+    const organisation = (!ends && useAccount.getState().me?.organisation) || undefined;
+    const write = {
+      ...wording,
+      name,
+      organisation,
+      endsAccount: ends === 'account',
+      key: randomId(),
+      isUnknown: false,
+    };
     const sentAt = performance.now();
     const ending = await sendWrite(write, (call) => send(input, call));
     if (ending.as === 'done') {
-      const text = doneText ? doneText(ending.reply, input) : wording.done;
-      const isSeen = isInFront() || performance.now() - sentAt < PROMPT_MS;
-      if (isSeen && text) toast(text);
-      closeWrite(write.key, isSeen ? undefined : { kind: 'done', text: text ?? wording.done });
+      const said = outlivedMessage(write) ?? (doneText ? doneText(ending.reply, input) : wording.done);
+      const message = typeof said === 'string' ? { kind: 'done' as const, text: said } : said;
+      const isSeen = message?.kind !== 'problem' && (isInFront() || performance.now() - sentAt < PROMPT_MS);
+      if (isSeen && message) toast(message.text);
+      closeWrite(write.key, isSeen ? undefined : (message ?? resultOf(write, ending)));
     } else closeWrite(write.key, isInFront() && ending.as !== 'found' ? undefined : resultOf(write, ending));
     conclude(ending, input, resultOf(write, ending)?.text, next);
   }

@@ -37,9 +37,9 @@ export function stageOf({ me, isFounding }: AccountState): Stage {
   return me.role === 'manager' ? 'Manager' : 'Consumer';
 }
 
-/** Changes when the open screens belong to an organisation that the user is no longer in. */
-export const screensKeyOf = (account: AccountState): string | undefined =>
-  stageOf(account) === 'Joining' ? undefined : account.me?.organisation?.id;
+/** Changes when the open screens belong to another user, or to an organisation that this one is no longer in. */
+export const screensKeyOf = (account: AccountState): string =>
+  [account.me?.id, stageOf(account) !== 'Joining' && account.me?.organisation?.id].join();
 
 /** For screens that are mounted only while someone is signed in. */
 export function useMe(): Me {

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 // A finger that tapped this recently may still be on its way down again.
 const RECENT_MS = 3000;
 
-export interface Spot {
+interface Spot {
   x: number;
   y: number;
 }

@@ -21,12 +21,14 @@ export interface OpenWrite extends WriteWording {
   isUnknown: boolean;
   /** What went wrong, where no banner says it. */
   cause?: string;
-  /** It deletes the account, so a token that stops working means that it happened. */
+  /** It deletes the account, so the token that could settle it may stop working. */
   endsAccount?: boolean;
+  /** Where it was made, unless it takes the user out of there. */
+  organisation?: { id: string; name: string };
 }
 
 /** The result of a write that the user did not see end. It stays until they dismiss it. */
-export interface WriteResult extends ToastMessage {
+interface WriteResult extends ToastMessage {
   key: string;
 }
 
@@ -45,6 +47,9 @@ export const useFormsInFront = create<{ names: string[] }>(() => ({ names: [] })
 const without = <Item extends { key: string }>(items: Item[], key: string): Item[] =>
   items.filter((item) => item.key !== key);
 
+export const openWrite = (key: string): OpenWrite | undefined =>
+  useWrites.getState().open.find((write) => write.key === key);
+
 /** Resolves once the note is on the device. */
 export async function noteWrite(write: OpenWrite): Promise<void> {
   await useWrites.setState(({ open }) => ({ open: [...without(open, write.key), write] }));
@@ -53,7 +58,7 @@ export async function noteWrite(write: OpenWrite): Promise<void> {
 export function closeWrite(key: string, unseen?: ToastMessage): void {
   useWrites.setState(({ open, results }) => ({
     open: without(open, key),
-    results: unseen ? [...results, { ...unseen, key }] : results,
+    results: unseen ? [...without(results, key), { ...unseen, key }] : results,
   }));
 }
 

@@ -4,6 +4,8 @@ import { register, type Person } from '../club';
 import { answer, button, field, radio, toggle } from '../screen';
 import { read, type WriteKinds } from './write-kind';
 
+const UNCONFIRMED_DELETION = 'You were signed out before the server confirmed the deletion';
+
 const isMember = async (person: Person) => (await read(person, '/me')).role !== null;
 const isDeleted = async (person: Person) => (await person.api.get('/me')).status === 401;
 
@@ -117,7 +119,7 @@ export const ACCOUNT_WRITES: WriteKinds = {
       at: 'settings',
       opener: (page) => button(page, 'Delete account'),
       sender: (page) => answer(page, 'Delete'),
-      done: 'Your account was deleted',
+      done: UNCONFIRMED_DELETION,
       stored: () => isDeleted(ada),
     };
   },
@@ -130,7 +132,7 @@ export const ACCOUNT_WRITES: WriteKinds = {
       await toggle(page, /^I understand/).click();
     },
     sender: (page) => answer(page, 'Delete both'),
-    done: 'Your account was deleted',
+    done: UNCONFIRMED_DELETION,
     stored: () => isDeleted(manager),
   }),
 };

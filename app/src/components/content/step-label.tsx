@@ -6,7 +6,7 @@ import { Icon } from '@/components/base/icon';
 import { Row } from '@/components/base/layout';
 import { Txt } from '@/components/base/txt';
 
-export interface StepLabelProps {
+interface StepLabelProps {
   number: number;
   title: string;
   state: 'done' | 'current' | 'later';

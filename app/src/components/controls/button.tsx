@@ -36,6 +36,7 @@ const useStyles = paletteStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.s,
+    maxWidth: '100%',
     minHeight: SIZE.button,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,

@@ -4,6 +4,7 @@ import { Button } from '@/components/controls/button';
 import { useAccount } from '@/store/account.store';
 import { signOut } from '../api/accounts.api';
 import { useLeaveLink } from '../hooks/use-leave-link';
+import { SignOutGuard } from './sign-out-guard';
 
 /** Leads to the account of this address. If someone else is signed in here, it says so first. */
 export function LinkExit({ email }: { email: string }): ReactElement {
@@ -17,7 +18,9 @@ export function LinkExit({ email }: { email: string }): ReactElement {
   return (
     <>
       <Txt colour="soft">This device is still signed in as {me.email}.</Txt>
-      <Button label="Switch account" onPress={changeAccount} />
+      <SignOutGuard onSignOut={changeAccount}>
+        {(onPress) => <Button label="Switch account" onPress={onPress} />}
+      </SignOutGuard>
       <Button look="quiet" label="Stay signed in" onPress={leave} />
     </>
   );

@@ -10,7 +10,7 @@ const A_MONDAY = '2024-01-01';
 export const WEEKDAY_NAMES = datesFrom(A_MONDAY, 7).map((date) => dateParts(date).weekday);
 
 export const WORKING_DAYS = [1, 2, 3, 4, 5];
-export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 export const WEEKDAY_SETS = [
   { label: 'Mon–Fri', days: WORKING_DAYS },
   { label: 'Weekend', days: [6, 7] },

@@ -17,8 +17,9 @@ import { callApi, type Call } from '@/core/http-client';
 import { live } from '@/core/live-connection';
 import { BY_CURSOR, CLOCK_REFRESH, fetchAgain, queryCache } from '@/core/query-cache';
 import { wordSettled } from '@/core/writes';
+import { useAccount } from '@/store/account.store';
 import { useWrites } from '@/store/writes.store';
-import { settledClaimMessage } from '../lib/claim-wording';
+import { claimMessage } from '../lib/claim-wording';
 import type { OfferedSlot } from './slots.api';
 
 type Pages = InfiniteData<Page<Booking>>;
@@ -31,7 +32,7 @@ const detailKey = (id: string): string[] => ['bookings', 'one', id];
 const ABOUT = ['capability'] as const;
 const flatten = ({ pages }: Pages): Booking[] => pages.flatMap((page) => page.items);
 
-export type BookingFilter = Omit<RequestOf<typeof api.listBookings>['query'], 'cursor' | 'limit'>;
+type BookingFilter = Omit<RequestOf<typeof api.listBookings>['query'], 'cursor' | 'limit'>;
 
 const listQuery = (
   filter: BookingFilter,
@@ -99,11 +100,23 @@ export const useStanding = (consumerId?: string, enabled = true): UseQueryResult
     meta: { about: [], transient: true },
   });
 
+/** A slow reply may be older than what the app has been told since. */
+function newestOf(replied: Booking): Booking {
+  const known = [queryCache.getQueryData<Booking>(detailKey(replied.id)), listedCopy(replied.id)?.booking];
+  return known.reduce<Booking>(
+    (newest, copy) => (copy && copy.version > newest.version ? copy : newest),
+    replied,
+  );
+}
+
+const organisationId = (): string | undefined => useAccount.getState().me?.organisation?.id;
+
 /** A refusal shows that the lists were out of date, so they are read again either way. */
 async function applyChange(change: Promise<Booking>): Promise<Booking> {
+  const sentIn = organisationId();
   try {
-    const booking = await change;
-    queryCache.setQueryData(detailKey(booking.id), booking);
+    const booking = newestOf(await change);
+    if (organisationId() === sentIn) queryCache.setQueryData(detailKey(booking.id), booking);
     return booking;
   } finally {
     void fetchAgain('bookings');
@@ -122,7 +135,7 @@ export interface Claim extends OfferedSlot {
 export const CLAIM_WRITE = 'claim';
 
 wordSettled(CLAIM_WRITE, async (id, { id: movedId }) =>
-  settledClaimMessage(await callApi(api.readBooking, { params: { id } }), !!movedId),
+  claimMessage(await callApi(api.readBooking, { params: { id } }), !!movedId),
 );
 
 export async function sendClaim(claim: Claim, call: Call): Promise<Booking> {

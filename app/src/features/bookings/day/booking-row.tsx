@@ -13,7 +13,7 @@ import { StatusPill } from '../components/status-pill';
 import { bookerName, clockChangeText } from '../lib/booking-text';
 
 /** A booking's place in a list whose rows join into one card under each heading. */
-export interface HeadedBooking {
+interface HeadedBooking {
   id: string;
   booking: Booking;
   /** Only the first under a heading has it. */

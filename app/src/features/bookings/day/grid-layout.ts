@@ -43,7 +43,7 @@ export function gridLines(
 }
 
 /** From the first opening or booking to the last. */
-export type Extent = Span & Pick<Slot, 'localStart'>;
+type Extent = Span & Pick<Slot, 'localStart'>;
 
 export function extentOf(lines: readonly GridLine[]): Extent | undefined {
   const shown: Slot[] = lines.flatMap(({ open, bookings }) => [...open, ...bookings]);

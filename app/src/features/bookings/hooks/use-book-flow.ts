@@ -7,8 +7,9 @@ import type { Fetched } from '@/components/feedback/loaded';
 import type { BookStart } from '@/core/route-types';
 import { useToday } from '@/hooks/use-now';
 import { useFreeSlots, type Offer } from '../api/slots.api';
+import { notFreeText } from '../lib/claim-wording';
 import { openingChoice, type ResourceOption } from '../lib/offer-options';
-import { slotNear } from '../lib/slot-groups';
+import { slotAt } from '../lib/slot-groups';
 import { useAndroidBack } from './use-android-back';
 import { useClaim, type ClaimState } from './use-claim';
 import { useDayChoice, type DayChoice } from './use-day-choice';
@@ -68,12 +69,14 @@ export function useBookFlow(options: BookFlowOptions): BookFlow {
   const suggestedFor = useRef<Offer>(undefined);
   const asked = start.start;
   const suggests = day.date === start.date && resourceId === start.resourceId && !claim.selection;
+  const suggest = useLatestCallback((time: string, slot: Slot | undefined) =>
+    slot ? chooseSlot(slot) : claim.decline(notFreeText(time)),
+  );
   useEffect(() => {
     if (!asked || !suggests || !free || suggestedFor.current === offer) return;
     suggestedFor.current = offer;
-    const slot = slotNear(free, asked);
-    if (slot) chooseSlot(slot);
-  }, [asked, suggests, free, offer, chooseSlot]);
+    suggest(asked, slotAt(free, asked));
+  }, [asked, suggests, free, offer, suggest]);
 
   /** Changing an earlier step lets go of the slot. Nothing changes while Confirm is under way. */
   const changing =

@@ -10,7 +10,7 @@ import { useMembership } from '@/store/account.store';
 import { clearToast } from '@/store/toast.store';
 import { CLAIM_WRITE, sendClaim, type Claim } from '../api/bookings.api';
 import { checkSlot, type Offer, type OfferedSlot } from '../api/slots.api';
-import { claimedText, claimWording, NO_LONGER_FREE, refusalText } from '../lib/claim-wording';
+import { claimMessage, claimWording, NO_LONGER_FREE, refusalText } from '../lib/claim-wording';
 
 /** After these refusals the slot cannot be had. After the others it can be confirmed again. */
 const SLOT_IS_LOST = ['slot_taken', 'slot_not_offered', 'not_found'];
@@ -23,6 +23,8 @@ export interface ClaimState extends WriteState {
   /** The last choice, if it went to someone else or is no longer offered. */
   missed: OfferedSlot | undefined;
   choose: (selection: OfferedSlot | undefined) => void;
+  /** Says why nothing is chosen, until something is. */
+  decline: (text: string) => void;
   confirm: (note: string) => void;
 }
 
@@ -44,7 +46,7 @@ export function useClaim({ offer, free, moving, consumerId, onDone }: ClaimOptio
     name: CLAIM_WRITE,
     send: sendClaim,
     wording: claimWording,
-    doneText: (booking) => claimedText(booking, !!moving),
+    doneText: (booking) => claimMessage(booking, !!moving),
     onDone,
     onRefused: (refusal) => SLOT_IS_LOST.includes(refusal.code) && letGo(refusal),
   });
@@ -90,6 +92,7 @@ export function useClaim({ offer, free, moving, consumerId, onDone }: ClaimOptio
       setLoss(undefined);
       setSelection(next);
     },
+    decline: (text) => setLoss({ text, missed: undefined }),
     confirm(note) {
       if (selection) writer.run({ ...selection, note, consumerId, version: moving?.version });
     },

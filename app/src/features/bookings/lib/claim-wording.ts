@@ -10,6 +10,8 @@ import { placeText } from './booking-text';
 
 export const NO_LONGER_FREE = 'This slot is no longer free. Choose another.';
 
+export const notFreeText = (time: string): string => `${time} is not free. Choose another time.`;
+
 const ALREADY_HELD: Record<Role, string> = {
   consumer: 'You already have a booking at this time. It is in My bookings.',
   manager: 'This member already has a booking at this time.',
@@ -29,16 +31,13 @@ export function claimWording({ slot, moving }: { slot: Slot; moving?: string }):
     : { doing: `Booking ${when}`, done: `Booked ${when}` };
 }
 
-export const claimedText = (booking: Booking, isMove: boolean): string =>
-  `${isMove ? 'Moved to' : 'Booked'} ${placeText(booking)}`;
-
-/** A claim whose reply was lost is told from the booking as it is now, which someone may have changed. */
-export function settledClaimMessage(booking: Booking, isMove: boolean): ToastMessage {
+/** A claim is told from the booking as it is now, which someone may have changed before the answer came. */
+export function claimMessage(booking: Booking, isMove: boolean): ToastMessage {
   if (booking.status === 'cancelled') {
     const text = `${placeText(booking)} was booked, but has since been cancelled.`;
     return { kind: 'problem', text };
   }
   if (!isMove && booking.version > 1)
     return { kind: 'problem', text: `Booked, and since moved to ${placeText(booking)}` };
-  return { kind: 'done', text: claimedText(booking, isMove) };
+  return { kind: 'done', text: `${isMove ? 'Moved to' : 'Booked'} ${placeText(booking)}` };
 }

@@ -1,16 +1,11 @@
-import { minutesOf } from '@resource-booking/domain/calendar';
 import type { Slot } from '@resource-booking/domain/schedule.contract';
-import { minutesInHour } from 'date-fns/constants';
 
-/** The slot that holds a local time, or else the first that starts within the hour. */
-export const slotNear = (slots: readonly Slot[], time: string): Slot | undefined =>
-  slots.findLast(({ localStart, localEnd }) => localStart <= time && time < localEnd) ??
-  slots.find(
-    ({ localStart }) => localStart > time && minutesOf(localStart) - minutesOf(time) < minutesInHour,
-  );
+/** The slot that holds a local time. When the clocks go back, one can end at the time it starts. */
+export const slotAt = (slots: readonly Slot[], time: string): Slot | undefined =>
+  slots.findLast(({ localStart, localEnd }) => localStart === time || (localStart < time && time < localEnd));
 
 // A place is where a slot is drawn, named by its local start.
-export interface PlaceGroup {
+interface PlaceGroup {
   title: string;
   places: string[];
 }

@@ -49,10 +49,10 @@ function BookForMember({ start }: { start: BookStart }): ReactElement {
   const member = useMember(start.consumerId);
   const who = member.data && [member.data.displayName, member.data.email].filter(Boolean).join(' · ');
   return (
-    <SubPage title="Book" subtitle={who && `For ${who}`}>
-      {!member.data && <NotLoaded query={member} />}
+    <SubPage title="Book" subtitle={who ? `For ${who}` : undefined}>
+      {member.data === undefined && <NotLoaded query={member} />}
       {member.data?.status === 'member' && <BookFlow start={start} />}
-      {member.data && member.data.status !== 'member' && (
+      {member.data !== undefined && member.data?.status !== 'member' && (
         <EmptyState
           icon="person-outline"
           tone="muted"

@@ -22,6 +22,7 @@ function LeaveSheet({ text, onClose }: Closable & { text: string }): ReactElemen
       yes="Leave"
       write={{
         name: 'leaving',
+        ends: 'membership',
         wording: { doing: `Leaving ${name}`, done: `You left ${name}` },
         doneText: () => null,
         send: leaveOrganisation,

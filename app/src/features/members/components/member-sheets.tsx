@@ -14,11 +14,13 @@ interface MemberSheetProps {
 /** It reads the member afresh, so that it quotes the bookings that they hold now. */
 export function RemoveSheet({ member: { id, displayName: name }, onClose }: MemberSheetProps): ReactElement {
   const reading = useMember(id);
-  const current = reading.isFetchedAfterMount && reading.isSuccess ? reading.data : undefined;
+  const isRead = reading.isFetchedAfterMount && reading.isSuccess;
+  const current = isRead && reading.data?.status === 'member' ? reading.data : undefined;
+  const goneText = isRead ? `${name} is no longer a member.` : undefined;
   return (
     <ConfirmSheet
       title={`Remove ${name}?`}
-      text={current && removalText(current)}
+      text={current ? removalText(current) : goneText}
       no="Not now"
       yes="Remove"
       disabled={!current}
@@ -29,7 +31,7 @@ export function RemoveSheet({ member: { id, displayName: name }, onClose }: Memb
       }}
       onClose={onClose}
     >
-      {!current && <NotLoaded query={{ ...reading, data: undefined }} />}
+      {!isRead && <NotLoaded query={{ ...reading, data: undefined }} />}
     </ConfirmSheet>
   );
 }

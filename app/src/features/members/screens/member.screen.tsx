@@ -5,7 +5,6 @@ import { CardList } from '@/components/content/card-list';
 import { EitherOr } from '@/components/controls/chip';
 import { NotLoaded, Staleness } from '@/components/feedback/loaded';
 import { ScrollBody, SubPage } from '@/components/pages/page';
-import { refusalOf } from '@/core/call-failure';
 import type { ManagerRoutes } from '@/core/route-types';
 import { useBookingList } from '@/features/bookings/api/bookings.api';
 import { BookingCard } from '@/features/bookings/components/booking-card';
@@ -46,8 +45,7 @@ function MemberBookings({ member, head }: { member: MemberProfile; head: ReactNo
 
 export function MemberScreen({ route }: NativeStackScreenProps<ManagerRoutes, 'Member'>): ReactElement {
   const reading = useMember(route.params.id);
-  const isGone = refusalOf(reading.error)?.code === 'not_found';
-  const member = isGone ? undefined : reading.data;
+  const member = reading.data;
   const head = member && (
     <>
       <MemberIdentity member={member} />
@@ -56,7 +54,7 @@ export function MemberScreen({ route }: NativeStackScreenProps<ManagerRoutes, 'M
   );
   return (
     <SubPage title="Member">
-      {!member && <NotLoaded query={isGone ? { ...reading, data: null, error: null } : reading} />}
+      {!member && <NotLoaded query={reading} />}
       {member?.role === 'consumer' && <MemberBookings member={member} head={head} />}
       {member?.role === 'manager' && (
         <ScrollBody>

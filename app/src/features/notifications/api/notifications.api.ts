@@ -44,7 +44,7 @@ export function markRead(id: string): void {
 // Not a step of `markRead`, because a mark may be sent after a restart.
 useOutbox.subscribe(({ waiting }, before) => {
   const isSentMark = (call: Waiting): boolean =>
-    call.path === api.markNotificationsRead.path && !waiting.includes(call);
+    call.path === api.markNotificationsRead.path && !waiting.some(({ id }) => id === call.id);
   if (before.waiting.some(isSentMark)) void fetchAgain('notifications');
 });
 

@@ -6,6 +6,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { refusalOf } from '@/core/call-failure';
 import { callApi } from '@/core/http-client';
 import { BY_CURSOR, TRANSIENT } from '@/core/query-cache';
 
@@ -24,11 +25,17 @@ export const useMemberSearch = (search: MemberSearch): UseInfiniteQueryResult<Me
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 
-/** It follows the bookings topic, as it holds their count. */
-export const useMember = (id: string | undefined): UseQueryResult<MemberProfile> =>
+const readMember = (id: string): Promise<MemberProfile | null> =>
+  callApi(api.readMember, { params: { id } }).catch((error: unknown) => {
+    if (refusalOf(error)?.code === 'not_found') return null;
+    throw error;
+  });
+
+/** Null once their account is deleted. It follows the bookings topic, as it holds their count. */
+export const useMember = (id: string | undefined): UseQueryResult<MemberProfile | null> =>
   useQuery({
     queryKey: ['bookings', 'member', id],
-    queryFn: () => callApi(api.readMember, { params: { id: id as string } }),
+    queryFn: () => readMember(id as string),
     meta: { about: [] },
     enabled: id !== undefined,
   });

@@ -2,7 +2,7 @@
 import { foldForSearch } from '@resource-booking/domain/search-fold';
 import knownZones from '@vvo/tzdb/raw-time-zones.json';
 
-export interface Zone {
+interface Zone {
   /** The IANA name. */
   id: string;
   places: string;

@@ -15,7 +15,7 @@ function Confirmation({ onClose }: { onClose: () => void }): ReactElement {
   const [isUnderstood, setUnderstood] = useState(false);
   const deletion = useWriter({
     name: 'account',
-    endsAccount: true,
+    ends: 'account',
     send: deleteAccount,
     wording: { doing: 'Deleting your account', done: 'Your account was deleted' },
     onRefused({ code }) {

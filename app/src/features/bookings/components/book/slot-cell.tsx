@@ -5,7 +5,7 @@ import { Txt } from '@/components/base/txt';
 import { ROUND, SPACE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/use-palette';
 
-export interface SlotCellProps {
+interface SlotCellProps {
   localStart: string;
   /** Without an end, the slot has gone and only its place is left. */
   localEnd: string | undefined;

@@ -18,6 +18,7 @@ export function BookingActions({ booking, now }: { booking: Booking; now: number
   const stack = useStack<MemberRoutes>();
   const { role } = useMembership();
   const [isAsking, setAsking] = useState(false);
+  const [reason, setReason] = useState('');
   const isInDoubt = useIsInDoubt(booking.id);
   const { id, resource, capability, consumer, localDate } = booking;
   const isActive = booking.status === 'active';
@@ -63,7 +64,15 @@ export function BookingActions({ booking, now }: { booking: Booking; now: number
         </Row>
       )}
       {offersAgain && <Button writes icon="repeat-outline" label="Book again" onPress={bookAgain} />}
-      {isAsking && isActive && <CancelSheet booking={booking} now={now} onClose={() => setAsking(false)} />}
+      {isAsking && isActive && (
+        <CancelSheet
+          booking={booking}
+          now={now}
+          reason={reason}
+          onReasonChange={setReason}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Dock>
   );
 }

@@ -1,6 +1,6 @@
 import type { Role } from '@resource-booking/domain/accounts.contract';
 import { reasonField, type Booking } from '@resource-booking/domain/bookings.contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { LabelledField } from '@/components/forms/field';
 import { TextBox } from '@/components/forms/text-box';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
@@ -20,12 +20,20 @@ function consequences(booking: Booking, role: Role, now: number): string {
 interface CancelSheetProps {
   booking: Booking;
   now: number;
+  /** Held by the screen, so that closing the sheet does not lose it. */
+  reason: string;
+  onReasonChange: (reason: string) => void;
   onClose: () => void;
 }
 
-export function CancelSheet({ booking, now, onClose }: CancelSheetProps): ReactElement {
+export function CancelSheet({
+  booking,
+  now,
+  reason,
+  onReasonChange,
+  onClose,
+}: CancelSheetProps): ReactElement {
   const { role } = useMembership();
-  const [reason, setReason] = useState('');
   const reasonError = reasonField.safeParse(reason).error?.issues[0]?.message;
   return (
     <ConfirmSheet
@@ -50,7 +58,7 @@ export function CancelSheet({ booking, now, onClose }: CancelSheetProps): ReactE
           <TextBox
             label={REASON}
             value={reason}
-            onChangeText={setReason}
+            onChangeText={onReasonChange}
             isWrong={!!reasonError}
             returnKeyType="done"
           />
