@@ -13,6 +13,10 @@ CREATE TABLE inboxes (
 );
 CREATE INDEX inboxes_by_organisation ON inboxes (org_id);
 
+INSERT INTO inboxes
+  SELECT user_id, org_id, 0, max(position), count(*) FILTER (WHERE NOT read)
+    FROM notifications JOIN profiles p ON p.id = user_id WHERE org_id IS NOT NULL GROUP BY user_id, org_id;
+
 DROP INDEX notifications_by_user, notifications_unread;
 CREATE INDEX notifications_by_user ON notifications (user_id, position);
 

@@ -145,7 +145,7 @@ test('30 requests at once, on different resources, stop at the cap of 20', async
   }
 });
 
-test('bookings that share a statement cannot both take one slot, or the last place under the cap', async () => {
+test('bookings that share a statement cannot both take one slot, one key, or the last place under the cap', async () => {
   const other = { resourceId: (await club.addCourt('Shared court')).id };
   const nearCap = await club.addConsumer();
   for (let held = 0; held < 19; held++) await ok(club.book(nearCap, freshHour(), other));
@@ -157,9 +157,10 @@ test('bookings that share a statement cannot both take one slot, or the last pla
     async () => {
       gathered = [
         ...[crowd[3], crowd[4]].map((user) => club.book(user, contested, other)),
+        ...[1, 2].map(() => club.book(crowd[5], freshHour(), other, 'one key')),
         ...[1, 2].map(() => club.book(nearCap, freshHour(), other)),
       ];
-      // By the time that these are answered, the four have gathered behind the statement that is held.
+      // By the time that these are answered, the six have gathered behind the statement that is held.
       await club.manager.get('/me');
       return club.manager.get('/me');
     },
@@ -167,8 +168,10 @@ test('bookings that share a statement cannot both take one slot, or the last pla
   expect(outcomes(await Promise.all(gathered))).toEqual([
     '201',
     '201',
+    '201',
     '409 slot_taken',
     '422 booking_limit',
+    '422 key_reused',
   ]);
 });
 

@@ -22,6 +22,9 @@ function lanesOf(width: number): Lanes {
 export const inWriteLane = lanesOf(3);
 export const inReadLane = lanesOf(3);
 
+/** For a read that may keep a core of the database busy. It is entered from the read lane. */
+export const oneAtATime = lanesOf(1);
+
 const waiting = new Map<string, Promise<unknown>>();
 
 /**

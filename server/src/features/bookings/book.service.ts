@@ -17,7 +17,7 @@ import { memberLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';
 import { createdEarlier, recordKey, type Created } from '#server/core/write-keys';
 import { readCreatedNotices, type WrittenNotice } from '#server/features/notifications/notice-writes.queries';
-import { planFor, scheduleReader } from '#server/features/schedule/schedule.service';
+import { lastPlanFor, scheduleReader } from '#server/features/schedule/schedule.service';
 import { announceChanges, NO_CHANGES, recordChanges, type Outcome } from './booking-changes';
 import { insertBooking, insertIfUnchanged, type Decided } from './booking-writes.queries';
 import { readBooker, readBooking } from './bookings.queries';
@@ -41,7 +41,7 @@ async function bookAtOnce(
   store: Store,
 ): Promise<Outcome | undefined> {
   const { orgId, userId, displayName, writeKey: key } = actor;
-  const { stamp, ...plan } = await planFor(database.query, { ...asked, orgId }, now());
+  const { stamp, ...plan } = await lastPlanFor(database.query, { ...asked, orgId }, now());
   const consumer = { id: userId, displayName, futureBookings: 0 };
   const booking = decideBooking({ ...plan, booked: new Map() }, { id, actor, consumer }, asked, now());
   const notices = await store({

@@ -37,7 +37,7 @@ export interface Decided {
   body: string;
 }
 
-// A consumer's second booking in one statement would be checked before the first is stored, so it is left out.
+// A consumer's second booking in one statement would be checked before the first's key is stored, so it is left out.
 const INSERT_IF_UNCHANGED = `
   WITH proved AS MATERIALIZED (
     SELECT * FROM (

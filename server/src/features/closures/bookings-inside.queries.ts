@@ -13,10 +13,15 @@ export interface ClosedTimes {
   now: number;
 }
 
-// A booking lies within one day, so it meets at most one span, and the index can skip the history.
-const INSIDE = `unnest($3::timestamptz[], $4::timestamptz[]) closed (first, last), bookings b
-  WHERE b.org_id = $1 AND coalesce(b.resource_id = ANY($2), true) AND future_and_active(b, $5)
-    AND b.starts_at > closed.first - interval '24 hours' AND b.starts_at < closed.last AND b.ends_at > closed.first`;
+// A booking lies within one day, so it meets at most one span. OFFSET keeps each a short lookup in one index.
+const inside = ({ resourceIds }: ClosedTimes): string =>
+  `unnest($3::timestamptz[], $4::timestamptz[]) closed (first, last),
+   unnest(coalesce($2::uuid[], '{NULL}')) named (id), LATERAL (
+     SELECT * FROM bookings held
+      WHERE ${resourceIds ? 'resource_id = named.id' : 'org_id = $1'}
+        AND starts_at > closed.first - interval '24 hours' AND starts_at < closed.last AND ends_at > closed.first
+     OFFSET 0
+   ) b WHERE b.org_id = $1 AND future_and_active(b, $5)`;
 
 const valuesOf = (orgId: string, { resourceIds, spans, now }: ClosedTimes): unknown[] => [
   orgId,
@@ -28,7 +33,7 @@ const valuesOf = (orgId: string, { resourceIds, spans, now }: ClosedTimes): unkn
 
 export async function readIdsInside(query: Query, orgId: string, closed: ClosedTimes): Promise<string[]> {
   const [row] = await query<{ ids: string[] | null }>(
-    `SELECT json_agg(b.id ORDER BY b.id) AS ids FROM ${INSIDE}`,
+    `SELECT json_agg(b.id ORDER BY b.id) AS ids FROM ${inside(closed)}`,
     valuesOf(orgId, closed),
   );
   return row?.ids ?? [];
@@ -44,7 +49,7 @@ export async function listBookingsInside(
   const bookings = await queryBookings(
     query,
     timeZone,
-    `SELECT ${BOOKING} FROM ${INSIDE} AND (b.starts_at, b.id) > ($6, $7) ORDER BY b.starts_at, b.id LIMIT $8`,
+    `SELECT ${BOOKING} FROM ${inside(closed)} AND (b.starts_at, b.id) > ($6, $7) ORDER BY b.starts_at, b.id LIMIT $8`,
     [...valuesOf(orgId, closed), ...after, limit + 1],
   );
   return toBookingPage(bookings, limit);

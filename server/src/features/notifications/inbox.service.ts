@@ -7,7 +7,7 @@ import { accountLocks, memberLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';
 import { countUnread, markAllRead, markTheseRead, selectNotices, storeCount } from './inbox.queries';
 
-const MOST_UNCOUNTED = 200;
+const MOST_UNCOUNTED = 100;
 
 export async function listNotices(
   { database, background }: Services,

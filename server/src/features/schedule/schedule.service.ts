@@ -7,6 +7,7 @@ import { LRUCache } from 'lru-cache';
 import { batched } from '#server/core/batched';
 import { noOrganisation } from '#server/core/caller';
 import type { Query } from '#server/core/database';
+import { readTogether } from '#server/core/lanes';
 import {
   readBookedOfOrganisation,
   readBookedOfResources,
@@ -42,21 +43,16 @@ export const dayBefore = (now: number): string => dateAtUtc(now - 2 * millisecon
 // Rules and closures are kept, but used only with proof that their stamp is current. Bookings are never kept.
 const plans = new LRUCache<string, StampedPlan>({ maxSize: 50_000 });
 
-/**
- * The plan of `stamp`, or a newer one. Without a stamp it is the last one seen, which the caller must prove.
- * Never call it under the exclusive lock: a half-made change would be kept under the new stamp.
- */
-export async function planFor(
-  query: Query,
-  offer: OfferScope,
-  now: number,
-  stamp?: string | null,
-): Promise<StampedPlan> {
-  const { orgId, resourceId, capabilityId } = offer;
-  const key = `${orgId} ${resourceId} ${capabilityId}`;
-  const kept = plans.get(key);
-  if (kept && (stamp === undefined || stamp === kept.stamp)) return kept;
+const keyOf = ({ orgId, resourceId, capabilityId }: OfferScope): string =>
+  `${orgId} ${resourceId} ${capabilityId}`;
 
+/** The last plan seen, whose stamp the caller must prove. */
+export const lastPlanFor = async (query: Query, offer: OfferScope, now: number): Promise<StampedPlan> =>
+  plans.get(keyOf(offer)) ?? readTogether(offer.orgId, keyOf(offer), () => loadPlan(query, offer, now));
+
+/** Never call it under the exclusive lock: a half-made change would be kept under the new stamp. */
+async function loadPlan(query: Query, offer: OfferScope, now: number): Promise<StampedPlan> {
+  const { orgId, resourceId, capabilityId } = offer;
   const records = await requirePlanRecords(query, {
     orgId,
     resourceIds: resourceId === ANY_RESOURCE ? null : [resourceId],
@@ -67,7 +63,7 @@ export async function planFor(
   const { resources, rules, closures } = records;
   const named = closures.reduce((sum, { resourceIds }) => sum + (resourceIds?.length ?? 0), 0);
   const size = 2 + 2 * resources.length + rules.length + closures.length + Math.ceil(named / 10);
-  plans.set(key, plan, { size });
+  plans.set(keyOf(offer), plan, { size });
   return plan;
 }
 
@@ -84,7 +80,9 @@ export function scheduleReader(query: Query): ScheduleReader {
 
   return async (question, now) => {
     const { stamp, booked } = await readBooked(question);
-    const { timeZone, capabilities, resources, closures } = await planFor(query, question, now, stamp);
+    const kept = plans.get(keyOf(question));
+    const { timeZone, capabilities, resources, closures } =
+      kept?.stamp === stamp ? kept : await loadPlan(query, question, now);
     return { timeZone, capabilities, resources, closures, booked };
   };
 }

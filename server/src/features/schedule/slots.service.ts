@@ -10,6 +10,7 @@ import { ANY_RESOURCE, type DayCount, type DaySlots } from '@resource-booking/do
 import { lastBookableDate } from '@resource-booking/domain/slots';
 import { localDateAt, ZonedDay } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
+import { oneAtATime } from '#server/core/lanes';
 import type { Services } from '#server/core/services';
 import { inTurn } from '#server/core/turns';
 import { isVisibleBooking } from './booked.queries';
@@ -56,7 +57,8 @@ export function slotReader({ database, now }: Services): SlotReader {
     async countByDay(member, asked) {
       const at = now();
       const from = asked.from ?? localDateAt(member.timeZone, at);
-      const schedule = await scheduleFor(member, asked, from, shiftDate(from, STRIP_DAYS - 1));
+      const read = (): Promise<Schedule> => scheduleFor(member, asked, from, shiftDate(from, STRIP_DAYS - 1));
+      const schedule = await (asked.resource === ANY_RESOURCE ? oneAtATime(member.orgId, read) : read());
       const capability = capabilityIn(schedule, asked.capability);
       const items = await Promise.all(
         datesFrom(from, STRIP_DAYS).map((date) =>
