@@ -46,6 +46,16 @@ test('an event fetches at once what shows it, and nothing else', async () => {
   expect(fetched()).toEqual(['any', 'other']);
 });
 
+test('the counts of free slots let the open day go first', async () => {
+  const [day, counts] = [await show('slots', { date: MONDAY }), await show('slots', { unhurried: true })];
+  followEvent({ topic: 'slots', resourceId: 'one', date: MONDAY });
+  await pass(400);
+  expect(day.fetch).toHaveBeenCalledTimes(1);
+  expect(counts.fetch).not.toHaveBeenCalled();
+  await pass(1000);
+  expect(counts.fetch).toHaveBeenCalledTimes(1);
+});
+
 test('16 events a second cost about one fetch in two seconds, and the last is not missed', async () => {
   const day = await show('bookings', { date: MONDAY });
   let lastEventAt = 0;

@@ -7,6 +7,7 @@ import { pause } from './waiting';
 
 const SHORTEST_REST_MS = 200;
 const LONGEST_REST_MS = 2000;
+const HEAD_START_MS = 500;
 
 /** Slots follow from the catalogue, and bookings carry its names. */
 const CATALOGUE_REACHES: unknown[] = ['catalogue', 'slots', 'bookings'];
@@ -46,6 +47,8 @@ async function follow(query: Query, event: Stale): Promise<void> {
   if (backlog) return void backlog.push(event);
   const events = [event];
   backlogs.set(query, events);
+  // One that no screen shows is only marked as outdated, which must not wait.
+  if (event.topic === 'slots' && query.meta?.unhurried && query.isActive()) await pause(HEAD_START_MS);
   for (let rest = SHORTEST_REST_MS; events.length > 0; rest = Math.min(rest * 2, LONGEST_REST_MS)) {
     await bringUpToDate(query, events.splice(0));
     await pause(rest);

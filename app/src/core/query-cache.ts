@@ -19,6 +19,8 @@ export type Shows = {
   about?: readonly NonNullable<Extract<Stale, { topic: 'catalogue' }>['about']>[];
   /** Applies events to the cached data. If it returns nothing or fails, the whole query is fetched. */
   patch?: (events: Stale[]) => Promise<void> | undefined;
+  /** After an event about slots, it lets the open day be fetched first. */
+  unhurried?: boolean;
   /** Not worth storing. */
   transient?: boolean;
 };

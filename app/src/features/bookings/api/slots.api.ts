@@ -75,7 +75,7 @@ const daysQuery = (
     return last && last < lastDate ? shiftDate(last, 1) : null;
   },
   select: bookableDays,
-  meta: { ...FREE_TIMES, resourceId: offer?.resourceId },
+  meta: { ...FREE_TIMES, resourceId: offer?.resourceId, unhurried: true },
 });
 
 /** Each day is a query of its own, so a late reply can never show under another day. */
