@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, monday, type Club, type User } from './support/backend';
 import { button, choose, launchAs, letSecondsPass, option, settle, tap, type } from './support/user';

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { minutesOf } from '@resource-booking/domain/calendar';
-import { describeSpan } from '@resource-booking/domain/slots';
+import { describeSpan } from '@resource-booking/domain/schedule/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import { axisOf, cellsOf, extentOf, gridLines } from '@/features/bookings/day/grid-layout';
 import { slotAt } from '@/features/bookings/lib/slot-groups';

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notificationEndpoints } from '@resource-booking/domain/notifications.contract';
+import { notificationEndpoints } from '@resource-booking/domain/contract/notifications.contract';
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { useOutbox } from '@/core/outbox';

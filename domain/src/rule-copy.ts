@@ -1,4 +1,4 @@
-import type { RuleInput } from './availability.contract';
+import type { RuleInput } from './contract/availability.contract';
 
 type Terms = Omit<RuleInput, 'resourceId'>;
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { shiftDate, timeOf } from '../src/calendar';
-import { listFreeSlots } from '../src/free-times';
-import { buildPlan } from '../src/plan';
-import type { RuleWindow, Span, Timing, WallWindow } from '../src/slots';
+import { listFreeSlots } from '../src/schedule/free-times';
+import { buildPlan } from '../src/schedule/plan';
+import type { RuleWindow, Span, Timing, WallWindow } from '../src/schedule/slots';
 import { localDateAt } from '../src/zoned-day';
 import cases from './slot-cases.json';
 

@@ -1,4 +1,4 @@
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ok, outcome } from './support/api-client';

@@ -1,5 +1,5 @@
 import { BOOKING_WINDOW_DAYS } from '@resource-booking/domain/limits';
-import { knownZone } from '@resource-booking/domain/organisations.contract';
+import { knownZone } from '@resource-booking/domain/contract/organisations.contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { serverNow } from '@/store/clock.store';
 

@@ -1,4 +1,4 @@
-import type { Endpoint, Page, ReplyOf, RequestOf } from '@resource-booking/domain/endpoint';
+import type { Endpoint, Page, ReplyOf, RequestOf } from '@resource-booking/domain/contract/endpoint';
 import { LIMITS } from '@resource-booking/domain/limits';
 import { forgetAccount, useAccount } from '@/store/account.store';
 import { CallFailure } from './call-failure';

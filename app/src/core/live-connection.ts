@@ -1,4 +1,4 @@
-import type { ClientEvents, ServerEvents } from '@resource-booking/domain/live.contract';
+import type { ClientEvents, ServerEvents } from '@resource-booking/domain/contract/live.contract';
 import { io, type Socket } from 'socket.io-client';
 import { useAccount } from '@/store/account.store';
 import { followEvent } from './live-events';

@@ -1,5 +1,5 @@
 // Turns the server's events into as few fetches as keep the screen true.
-import type { Stale } from '@resource-booking/domain/live.contract';
+import type { Stale } from '@resource-booking/domain/contract/live.contract';
 import type { Query } from '@tanstack/react-query';
 import { queryCache } from './query-cache';
 import { refreshMe } from './refresh-me';

@@ -1,5 +1,5 @@
 // Requests that wait for the network, also through a restart. Each must be harmless to repeat.
-import type { Endpoint, RequestOf } from '@resource-booking/domain/endpoint';
+import type { Endpoint, RequestOf } from '@resource-booking/domain/contract/endpoint';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { useAccount } from '@/store/account.store';

@@ -1,5 +1,5 @@
-import type { Page } from '@resource-booking/domain/endpoint';
-import type { Stale } from '@resource-booking/domain/live.contract';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
+import type { Stale } from '@resource-booking/domain/contract/live.contract';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { refusalOf } from './call-failure';
 import { refreshMe } from './refresh-me';

@@ -1,4 +1,4 @@
-import { accountEndpoints, type Me } from '@resource-booking/domain/accounts.contract';
+import { accountEndpoints, type Me } from '@resource-booking/domain/contract/accounts.contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useAccount } from '@/store/account.store';
 import { callApi } from './http-client';

@@ -1,6 +1,6 @@
 // Sends one request, and learns from how it ends whether the server is there and what time it has.
 import type { RefusalBody } from '@resource-booking/domain/refusal';
-import { SERVER_TIME_HEADER } from '@resource-booking/domain/writes.contract';
+import { SERVER_TIME_HEADER } from '@resource-booking/domain/contract/writes.contract';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { noteServerTime } from '@/store/clock.store';
 import { useReach, type Outage } from '@/store/reach.store';

@@ -1,5 +1,5 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import type { Slot } from '@resource-booking/domain/schedule.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import type { Slot } from '@resource-booking/domain/contract/schedule.contract';
 import { daysBetween, spokenDate } from '@resource-booking/domain/calendar';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 

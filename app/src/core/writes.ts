@@ -1,6 +1,6 @@
 // A write is noted on the device, sent with a fresh key, and ends as done, refused or lost.
 import type { RefusalBody } from '@resource-booking/domain/refusal';
-import { writeEndpoints } from '@resource-booking/domain/writes.contract';
+import { writeEndpoints } from '@resource-booking/domain/contract/writes.contract';
 import { forgetAccount, useAccount } from '@/store/account.store';
 import type { ToastMessage } from '@/store/toast.store';
 import {

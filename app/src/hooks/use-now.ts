@@ -1,5 +1,5 @@
 import { localDateAt } from '@resource-booking/domain/zoned-day';
-import { knownZone } from '@resource-booking/domain/organisations.contract';
+import { knownZone } from '@resource-booking/domain/contract/organisations.contract';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { deviceZone } from '@/core/device-zone';

@@ -1,4 +1,4 @@
-import type { Me, Role, SignedIn } from '@resource-booking/domain/accounts.contract';
+import type { Me, Role, SignedIn } from '@resource-booking/domain/contract/accounts.contract';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { keptAs } from './kept';

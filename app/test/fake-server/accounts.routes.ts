@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Me, SignedIn } from '@resource-booking/domain/accounts.contract';
-import { endpoints } from '@resource-booking/domain/endpoints';
+import type { Me, SignedIn } from '@resource-booking/domain/contract/accounts.contract';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { Refusal } from '@resource-booking/domain/refusal';
 import { added, type Account, type Records } from './records';
 import { route } from './router';

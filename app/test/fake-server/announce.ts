@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import { noticeBody } from '@resource-booking/domain/notice-body';
-import { NOTICE_TITLES, type NoticeKind } from '@resource-booking/domain/notifications.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import { noticeBody } from '@resource-booking/domain/booking/notice-body';
+import { NOTICE_TITLES, type NoticeKind } from '@resource-booking/domain/contract/notifications.contract';
 import { managersOf } from './organisations.routes';
 import { byId, type Member } from './records';
 import type { Context } from './router';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints } from '@resource-booking/domain/endpoints';
-import { previewSlots } from '@resource-booking/domain/rule-preview';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
+import { previewSlots } from '@resource-booking/domain/schedule/rule-preview';
 import { added, byId, wholeList } from './records';
 import { route } from './router';
 

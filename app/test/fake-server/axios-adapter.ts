@@ -1,4 +1,4 @@
-import { SERVER_TIME_HEADER } from '@resource-booking/domain/writes.contract';
+import { SERVER_TIME_HEADER } from '@resource-booking/domain/contract/writes.contract';
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
 import type { FakeReply, FakeRequest } from './router';
 

@@ -6,9 +6,9 @@ import {
   decideMove,
   moveTarget,
   requestedSlot,
-} from '@resource-booking/domain/booking-decisions';
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import { endpoints } from '@resource-booking/domain/endpoints';
+} from '@resource-booking/domain/booking/booking-decisions';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { requireSameRequest } from '@resource-booking/domain/refusal';
 import { localDateAt } from '@resource-booking/domain/zoned-day';
 import { announce } from './announce';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Resource } from '@resource-booking/domain/catalogue.contract';
-import { endpoints } from '@resource-booking/domain/endpoints';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Resource } from '@resource-booking/domain/contract/catalogue.contract';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import { added, byId, wholeList, type Club } from './records';
 import { route } from './router';
 

@@ -1,4 +1,4 @@
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { accountRoutes } from './accounts.routes';
 import { availabilityRoutes } from './availability.routes';
 import { bookingRoutes } from './bookings.routes';

@@ -1,4 +1,4 @@
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { wholeList } from './records';
 import { route } from './router';
 

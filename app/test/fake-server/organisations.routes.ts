@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { meOf } from './accounts.routes';
 import { added, wholeList, type Account, type Club, type Records } from './records';
 import { route } from './router';

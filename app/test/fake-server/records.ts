@@ -1,13 +1,13 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import type { Rule } from '@resource-booking/domain/availability.contract';
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
-import type { Page } from '@resource-booking/domain/endpoint';
-import type { ServerEvents } from '@resource-booking/domain/live.contract';
-import type { BookingNotice } from '@resource-booking/domain/notifications.contract';
-import type { Organisation } from '@resource-booking/domain/organisations.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import type { Rule } from '@resource-booking/domain/contract/availability.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import type { Capability, Resource } from '@resource-booking/domain/contract/catalogue.contract';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
+import type { ServerEvents } from '@resource-booking/domain/contract/live.contract';
+import type { BookingNotice } from '@resource-booking/domain/contract/notifications.contract';
+import type { Organisation } from '@resource-booking/domain/contract/organisations.contract';
 import { notFound } from '@resource-booking/domain/refusal';
-import type { Settled } from '@resource-booking/domain/writes.contract';
+import type { Settled } from '@resource-booking/domain/contract/writes.contract';
 
 export interface Club extends Organisation {
   capabilities: Capability[];

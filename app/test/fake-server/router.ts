@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Access, Endpoint, ParsedRequestOf, ReplyOf } from '@resource-booking/domain/endpoint';
+import type { Access, Endpoint, ParsedRequestOf, ReplyOf } from '@resource-booking/domain/contract/endpoint';
 import { invalidInput, Refusal, signedOut, withdrawn } from '@resource-booking/domain/refusal';
 import type { z } from 'zod';
 import type { Account, Member, Records, Session } from './records';

@@ -1,6 +1,6 @@
-import { buildPlan, type Schedule } from '@resource-booking/domain/plan';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
-import { spanOf } from '@resource-booking/domain/slots';
+import { buildPlan, type Schedule } from '@resource-booking/domain/schedule/plan';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
+import { spanOf } from '@resource-booking/domain/schedule/slots';
 import { byId, type Member } from './records';
 
 /** A booking that is `moving` never blocks itself. */

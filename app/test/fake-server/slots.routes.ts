@@ -1,11 +1,15 @@
 import { datesFrom } from '@resource-booking/domain/calendar';
-import { endpoints } from '@resource-booking/domain/endpoints';
-import { countFreeSlots, describeResourceDay, listFreeSlots } from '@resource-booking/domain/free-times';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
+import {
+  countFreeSlots,
+  describeResourceDay,
+  listFreeSlots,
+} from '@resource-booking/domain/schedule/free-times';
 import { STRIP_DAYS } from '@resource-booking/domain/limits';
-import { checkSlot } from '@resource-booking/domain/placement';
-import { capabilityIn } from '@resource-booking/domain/plan';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
-import { lastBookableDate } from '@resource-booking/domain/slots';
+import { checkSlot } from '@resource-booking/domain/booking/placement';
+import { capabilityIn } from '@resource-booking/domain/schedule/plan';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
+import { lastBookableDate } from '@resource-booking/domain/schedule/slots';
 import { localDateAt } from '@resource-booking/domain/zoned-day';
 import { wholeList } from './records';
 import { route } from './router';

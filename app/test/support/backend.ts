@@ -1,4 +1,4 @@
-import type { Endpoint } from '@resource-booking/domain/endpoint';
+import type { Endpoint } from '@resource-booking/domain/contract/endpoint';
 import { apiClient } from '../../../server/test/support/api-client';
 import { openClub, type User } from '../../../server/test/support/club';
 import { axiosAdapter, type LostReply } from '../fake-server/axios-adapter';

@@ -1,5 +1,5 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import type { Access } from '@resource-booking/domain/endpoint';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import type { Access } from '@resource-booking/domain/contract/endpoint';
 import { Refusal, signedOut } from '@resource-booking/domain/refusal';
 import { millisecondsInDay } from 'date-fns/constants';
 import { batched } from './batched';

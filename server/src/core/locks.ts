@@ -1,6 +1,6 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
 import { alreadyDone, signedOut, withdrawn } from '@resource-booking/domain/refusal';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
 import { noOrganisation, type Caller, type Member } from './caller';
 import type { Database, Query } from './database';
 import { inWriteLane } from './lanes';

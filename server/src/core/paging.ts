@@ -1,5 +1,5 @@
-import type { Page } from '@resource-booking/domain/endpoint';
-import { dateField, idField, textField } from '@resource-booking/domain/fields';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
+import { dateField, idField, textField } from '@resource-booking/domain/contract/fields';
 import { Refusal } from '@resource-booking/domain/refusal';
 import { z } from 'zod';
 

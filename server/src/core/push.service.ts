@@ -1,4 +1,4 @@
-import type { PushMessage } from '@resource-booking/domain/live.contract';
+import type { PushMessage } from '@resource-booking/domain/contract/live.contract';
 import type { Live } from './live/live';
 import { rooms } from './live/rooms';
 

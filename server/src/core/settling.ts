@@ -1,4 +1,4 @@
-import type { Settled } from '@resource-booking/domain/writes.contract';
+import type { Settled } from '@resource-booking/domain/contract/writes.contract';
 import type { Caller } from './caller';
 import type { Database } from './database';
 import { withLocks } from './locks';

@@ -1,6 +1,6 @@
 // A write's Idempotency-Key is stored in its transaction, under the lock on its user's row.
 import { requireSameRequest } from '@resource-booking/domain/refusal';
-import type { Settled } from '@resource-booking/domain/writes.contract';
+import type { Settled } from '@resource-booking/domain/contract/writes.contract';
 import { SESSION_IDLE_MS } from './caller';
 import type { Query } from './database';
 import { digestOf } from './tokens';

@@ -1,4 +1,4 @@
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { checkHealth } from '#server/core/health';
 import type { Services } from '#server/core/services';
 import { settleWrite } from '#server/core/settling';

@@ -3,7 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@resource-booking/domain/limits';
 import { Refusal } from '@resource-booking/domain/refusal';
-import { SERVER_TIME_HEADER } from '@resource-booking/domain/writes.contract';
+import { SERVER_TIME_HEADER } from '@resource-booking/domain/contract/writes.contract';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Settings } from '#server/core/settings';
 import { answerWithRefusal, errorForLog, unreadable } from './errors';

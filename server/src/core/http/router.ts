@@ -1,7 +1,7 @@
 import { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
-import type { Endpoint, ParsedRequestOf, ReplyOf } from '@resource-booking/domain/endpoint';
+import type { Endpoint, ParsedRequestOf, ReplyOf } from '@resource-booking/domain/contract/endpoint';
 import { invalidInput, notFound, refusalSchema } from '@resource-booking/domain/refusal';
-import { writeHeaders } from '@resource-booking/domain/writes.contract';
+import { writeHeaders } from '@resource-booking/domain/contract/writes.contract';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { requireAccess, type Caller, type FindCaller, type Member } from '#server/core/caller';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@resource-booking/domain/limits';
-import { LIVE_SIGNED_OUT } from '@resource-booking/domain/live.contract';
+import { LIVE_SIGNED_OUT } from '@resource-booking/domain/contract/live.contract';
 import { z } from 'zod';
 import type { FindCaller } from '#server/core/caller';
 import type { LiveServer, LiveSocket } from './live.types';

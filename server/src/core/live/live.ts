@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Server as HttpServer } from 'node:http';
-import type { PushMessage, Stale } from '@resource-booking/domain/live.contract';
+import type { PushMessage, Stale } from '@resource-booking/domain/contract/live.contract';
 import { Server } from 'socket.io';
 import type { FindCaller } from '#server/core/caller';
 import type { Query } from '#server/core/database';

@@ -1,4 +1,9 @@
-import type { ClientEvents, PushMessage, ServerEvents, Stale } from '@resource-booking/domain/live.contract';
+import type {
+  ClientEvents,
+  PushMessage,
+  ServerEvents,
+  Stale,
+} from '@resource-booking/domain/contract/live.contract';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 /** What one server process tells all of them, itself included, about one room. */

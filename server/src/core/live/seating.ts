@@ -1,4 +1,4 @@
-import { resourceChoiceField } from '@resource-booking/domain/schedule.contract';
+import { resourceChoiceField } from '@resource-booking/domain/contract/schedule.contract';
 import { batched } from '#server/core/batched';
 import type { FindCaller } from '#server/core/caller';
 import type { Query } from '#server/core/database';

@@ -1,4 +1,4 @@
-import type { Me, ProfileEdit } from '@resource-booking/domain/accounts.contract';
+import type { Me, ProfileEdit } from '@resource-booking/domain/contract/accounts.contract';
 import { signedOut } from '@resource-booking/domain/refusal';
 import { foldForSearch } from '@resource-booking/domain/search-fold';
 import type { Query } from '#server/core/database';

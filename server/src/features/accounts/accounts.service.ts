@@ -1,4 +1,4 @@
-import type { SignedIn } from '@resource-booking/domain/accounts.contract';
+import type { SignedIn } from '@resource-booking/domain/contract/accounts.contract';
 import { Refusal } from '@resource-booking/domain/refusal';
 import { limitGuesses, TooManyAttempts } from '#server/core/attempts';
 import type { Caller } from '#server/core/caller';

@@ -1,4 +1,4 @@
-import { emailField } from '@resource-booking/domain/email';
+import { emailField } from '@resource-booking/domain/contract/email';
 import { toASCII, toUnicode } from 'tr46';
 
 /**

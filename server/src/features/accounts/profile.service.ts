@@ -1,4 +1,4 @@
-import type { Me, ProfileEdit } from '@resource-booking/domain/accounts.contract';
+import type { Me, ProfileEdit } from '@resource-booking/domain/contract/accounts.contract';
 import type { Caller } from '#server/core/caller';
 import { accountLocks, withLocks } from '#server/core/locks';
 import type { Services } from '#server/core/services';

@@ -1,4 +1,4 @@
-import type { CopyInput, CopyResult } from '@resource-booking/domain/availability.contract';
+import type { CopyInput, CopyResult } from '@resource-booking/domain/contract/availability.contract';
 import { notFound } from '@resource-booking/domain/refusal';
 import { byResource, lackingOf, rulesToCopy } from '@resource-booking/domain/rule-copy';
 import { localDateAt } from '@resource-booking/domain/zoned-day';

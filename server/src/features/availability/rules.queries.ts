@@ -1,5 +1,5 @@
-import type { Rule, RuleInput } from '@resource-booking/domain/availability.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+import type { Rule, RuleInput } from '@resource-booking/domain/contract/availability.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
 import type { Query } from '#server/core/database';
 import { cursorPosition, readCursor, toPage } from '#server/core/paging';
 import { found } from '#server/core/rows';

@@ -3,8 +3,8 @@ import {
   type Rule,
   type RuleEdit,
   type RuleInput,
-} from '@resource-booking/domain/availability.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+} from '@resource-booking/domain/contract/availability.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
 import { invalidInput, notFound, requireUnchanged } from '@resource-booking/domain/refusal';
 import { byResource } from '@resource-booking/domain/rule-copy';
 import type { Member } from '#server/core/caller';

@@ -3,11 +3,11 @@ import {
   decideBooking,
   requestedSlot,
   type BookingRequest,
-} from '@resource-booking/domain/booking-decisions';
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import { noticeBody } from '@resource-booking/domain/notice-body';
+} from '@resource-booking/domain/booking/booking-decisions';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import { noticeBody } from '@resource-booking/domain/booking/notice-body';
 import { Refusal } from '@resource-booking/domain/refusal';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import { v7 as timeOrderedId } from 'uuid';
 import { batched } from '#server/core/batched';

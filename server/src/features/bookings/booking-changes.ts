@@ -1,6 +1,6 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import { noticeBody } from '@resource-booking/domain/notice-body';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import { noticeBody } from '@resource-booking/domain/booking/notice-body';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { rooms } from '#server/core/live/rooms';

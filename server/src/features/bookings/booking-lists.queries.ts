@@ -1,6 +1,6 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import { idField } from '@resource-booking/domain/fields';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import { idField } from '@resource-booking/domain/contract/fields';
 import { z } from 'zod';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';

@@ -1,9 +1,13 @@
-import { consumerFor } from '@resource-booking/domain/booking-decisions';
-import type { Booking, BookingListQuery, Standing } from '@resource-booking/domain/bookings.contract';
-import type { Page } from '@resource-booking/domain/endpoint';
-import { liesWithinHours } from '@resource-booking/domain/free-times';
+import { consumerFor } from '@resource-booking/domain/booking/booking-decisions';
+import type {
+  Booking,
+  BookingListQuery,
+  Standing,
+} from '@resource-booking/domain/contract/bookings.contract';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
+import { liesWithinHours } from '@resource-booking/domain/schedule/free-times';
 import { LIMITS } from '@resource-booking/domain/limits';
-import { buildPlan } from '@resource-booking/domain/plan';
+import { buildPlan } from '@resource-booking/domain/schedule/plan';
 import { notFound } from '@resource-booking/domain/refusal';
 import { localDateAt, ZonedDay } from '@resource-booking/domain/zoned-day';
 import { noOrganisation, type Member } from '#server/core/caller';

@@ -1,4 +1,4 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { LIMITS } from '@resource-booking/domain/limits';
 import type { Member } from '#server/core/caller';
 import { LONG_STATEMENT_MS, type Query } from '#server/core/database';

@@ -1,8 +1,8 @@
-import type { Booker } from '@resource-booking/domain/booking-decisions';
-import type { Booking, Standing } from '@resource-booking/domain/bookings.contract';
+import type { Booker } from '@resource-booking/domain/booking/booking-decisions';
+import type { Booking, Standing } from '@resource-booking/domain/contract/bookings.contract';
 import { notFound, Refusal } from '@resource-booking/domain/refusal';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
-import { describeSpan, type Span } from '@resource-booking/domain/slots';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
+import { describeSpan, type Span } from '@resource-booking/domain/schedule/slots';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';

@@ -1,4 +1,4 @@
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { LIMITS } from '@resource-booking/domain/limits';
 import { perMinute, SIGNED_IN_PER_MINUTE } from '#server/core/http/request-limits';
 import { answerCreated, type Route } from '#server/core/http/router';

@@ -3,8 +3,8 @@ import {
   decideMove,
   moveTarget,
   type MoveRequest,
-} from '@resource-booking/domain/booking-decisions';
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+} from '@resource-booking/domain/booking/booking-decisions';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';

@@ -1,5 +1,5 @@
-import type { Capability, CapabilityInput } from '@resource-booking/domain/catalogue.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+import type { Capability, CapabilityInput } from '@resource-booking/domain/contract/catalogue.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
 import type { Query } from '#server/core/database';
 import { readNameCursor, toNamePage } from '#server/core/paging';
 import { found } from '#server/core/rows';

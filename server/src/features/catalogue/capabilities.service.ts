@@ -2,8 +2,8 @@ import type {
   Capability,
   CapabilityEdit,
   CapabilityInput,
-} from '@resource-booking/domain/catalogue.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+} from '@resource-booking/domain/contract/catalogue.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
 import { requireUnchanged } from '@resource-booking/domain/refusal';
 import type { Member } from '#server/core/caller';
 import type { Services } from '#server/core/services';

@@ -1,4 +1,4 @@
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import { answerCreated, type Route } from '#server/core/http/router';
 import type { Services } from '#server/core/services';
 import { addCapability, editCapability, listCapabilities, readCapability } from './capabilities.service';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@resource-booking/domain/limits';
-import type { Stale } from '@resource-booking/domain/live.contract';
+import type { Stale } from '@resource-booking/domain/contract/live.contract';
 import { Refusal } from '@resource-booking/domain/refusal';
 import { localDateAt } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';

@@ -1,6 +1,6 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import type { Span } from '@resource-booking/domain/slots';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import type { Span } from '@resource-booking/domain/schedule/slots';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { readBookingCursor, toBookingPage } from '#server/features/bookings/booking-lists.queries';

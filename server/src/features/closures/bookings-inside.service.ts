@@ -4,11 +4,11 @@ import type {
   ClosureExtent,
   ClosureInput,
   ClosurePreview,
-} from '@resource-booking/domain/closures.contract';
-import type { PageQuery } from '@resource-booking/domain/endpoint';
+} from '@resource-booking/domain/contract/closures.contract';
+import type { PageQuery } from '@resource-booking/domain/contract/endpoint';
 import { BOOKING_WINDOW_DAYS } from '@resource-booking/domain/limits';
 import { notFound, Refusal } from '@resource-booking/domain/refusal';
-import { coveredSpan } from '@resource-booking/domain/slots';
+import { coveredSpan } from '@resource-booking/domain/schedule/slots';
 import { localDateAt, ZonedDay } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';

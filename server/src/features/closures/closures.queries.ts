@@ -1,6 +1,10 @@
-import type { Closure, ClosureInput, ClosureListQuery } from '@resource-booking/domain/closures.contract';
-import type { Page } from '@resource-booking/domain/endpoint';
-import { dateField, idField } from '@resource-booking/domain/fields';
+import type {
+  Closure,
+  ClosureInput,
+  ClosureListQuery,
+} from '@resource-booking/domain/contract/closures.contract';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
+import { dateField, idField } from '@resource-booking/domain/contract/fields';
 import { z } from 'zod';
 import type { Query } from '#server/core/database';
 import { NIL_ID, readCursor, toPage } from '#server/core/paging';

@@ -4,8 +4,8 @@ import {
   type Closure,
   type ClosureInput,
   type ClosureListQuery,
-} from '@resource-booking/domain/closures.contract';
-import type { Page } from '@resource-booking/domain/endpoint';
+} from '@resource-booking/domain/contract/closures.contract';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
 import { invalidInput, requireUnchanged } from '@resource-booking/domain/refusal';
 import { localDateAt } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';

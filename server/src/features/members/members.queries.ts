@@ -1,5 +1,5 @@
-import type { Page } from '@resource-booking/domain/endpoint';
-import type { MemberListQuery, MemberProfile } from '@resource-booking/domain/members.contract';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
+import type { MemberListQuery, MemberProfile } from '@resource-booking/domain/contract/members.contract';
 import { foldForSearch } from '@resource-booking/domain/search-fold';
 import type { Query } from '#server/core/database';
 import { readNameCursor, toPage } from '#server/core/paging';

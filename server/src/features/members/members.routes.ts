@@ -1,4 +1,4 @@
-import { endpoints } from '@resource-booking/domain/endpoints';
+import { endpoints } from '@resource-booking/domain/contract/endpoints';
 import type { Route } from '#server/core/http/router';
 import type { Services } from '#server/core/services';
 import { allowMember, leave, listMembers, readMember, removeMember } from './members.service';

@@ -1,5 +1,5 @@
-import type { Page } from '@resource-booking/domain/endpoint';
-import type { MemberListQuery, MemberProfile } from '@resource-booking/domain/members.contract';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
+import type { MemberListQuery, MemberProfile } from '@resource-booking/domain/contract/members.contract';
 import { Refusal } from '@resource-booking/domain/refusal';
 import type { Member } from '#server/core/caller';
 import { rooms } from '#server/core/live/rooms';

@@ -1,6 +1,6 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import { noticeBody } from '@resource-booking/domain/notice-body';
-import type { NoticeKind } from '@resource-booking/domain/notifications.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import { noticeBody } from '@resource-booking/domain/booking/notice-body';
+import type { NoticeKind } from '@resource-booking/domain/contract/notifications.contract';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { queueLetters, type Letter } from '#server/core/mail/mail-queue';

@@ -1,6 +1,6 @@
-import { DELETED_USER } from '@resource-booking/domain/bookings.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import type { BookingNotice } from '@resource-booking/domain/notifications.contract';
+import { DELETED_USER } from '@resource-booking/domain/contract/bookings.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import type { BookingNotice } from '@resource-booking/domain/contract/notifications.contract';
 import type { Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';
 import { cursorPosition, readCursor, toPage } from '#server/core/paging';

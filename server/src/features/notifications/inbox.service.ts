@@ -1,5 +1,5 @@
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import type { BookingNotice } from '@resource-booking/domain/notifications.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import type { BookingNotice } from '@resource-booking/domain/contract/notifications.contract';
 import { notFound } from '@resource-booking/domain/refusal';
 import { isMember, type Caller } from '#server/core/caller';
 import { rooms } from '#server/core/live/rooms';

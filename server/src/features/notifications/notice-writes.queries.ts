@@ -1,5 +1,5 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import type { NoticeKind } from '@resource-booking/domain/notifications.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import type { NoticeKind } from '@resource-booking/domain/contract/notifications.contract';
 import type { Member } from '#server/core/caller';
 import { LONG_STATEMENT_MS, type Query } from '#server/core/database';
 

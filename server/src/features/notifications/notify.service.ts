@@ -1,4 +1,4 @@
-import { NOTICE_TITLES } from '@resource-booking/domain/notifications.contract';
+import { NOTICE_TITLES } from '@resource-booking/domain/contract/notifications.contract';
 import { rooms } from '#server/core/live/rooms';
 import type { Services } from '#server/core/services';
 import { markPushed, type WrittenNotice } from './notice-writes.queries';

@@ -1,6 +1,6 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import type { Manager } from '@resource-booking/domain/organisations.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import type { Manager } from '@resource-booking/domain/contract/organisations.contract';
 import type { Query } from '#server/core/database';
 import { readNameCursor, toPage } from '#server/core/paging';
 

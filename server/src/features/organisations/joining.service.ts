@@ -1,7 +1,7 @@
-import type { Me, Role } from '@resource-booking/domain/accounts.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
+import type { Me, Role } from '@resource-booking/domain/contract/accounts.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
 import { LIMITS } from '@resource-booking/domain/limits';
-import type { Manager } from '@resource-booking/domain/organisations.contract';
+import type { Manager } from '@resource-booking/domain/contract/organisations.contract';
 import { notFound, Refusal } from '@resource-booking/domain/refusal';
 import { limitGuesses } from '#server/core/attempts';
 import type { Caller, Member } from '#server/core/caller';

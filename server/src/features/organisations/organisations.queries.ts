@@ -1,5 +1,8 @@
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import type { Organisation, PublicOrganisation } from '@resource-booking/domain/organisations.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import type {
+  Organisation,
+  PublicOrganisation,
+} from '@resource-booking/domain/contract/organisations.contract';
 import { foldForSearch } from '@resource-booking/domain/search-fold';
 import { noOrganisation, type Member } from '#server/core/caller';
 import type { Query } from '#server/core/database';

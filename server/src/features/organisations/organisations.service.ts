@@ -1,5 +1,8 @@
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import type { Organisation, PublicOrganisation } from '@resource-booking/domain/organisations.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import type {
+  Organisation,
+  PublicOrganisation,
+} from '@resource-booking/domain/contract/organisations.contract';
 import { Refusal } from '@resource-booking/domain/refusal';
 import type { Caller, Member } from '#server/core/caller';
 import { rooms } from '#server/core/live/rooms';

@@ -1,5 +1,5 @@
-import type { BookedSpan, Schedule } from '@resource-booking/domain/plan';
-import type { Span } from '@resource-booking/domain/slots';
+import type { BookedSpan, Schedule } from '@resource-booking/domain/schedule/plan';
+import type { Span } from '@resource-booking/domain/schedule/slots';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Query } from '#server/core/database';
 import { NIL_ID } from '#server/core/paging';

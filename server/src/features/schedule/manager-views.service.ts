@@ -1,9 +1,9 @@
-import type { RuleInput } from '@resource-booking/domain/availability.contract';
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import { describeResourceDay } from '@resource-booking/domain/free-times';
-import { buildPlan } from '@resource-booking/domain/plan';
-import { previewSlots } from '@resource-booking/domain/rule-preview';
-import type { ResourceDay, RulePreview } from '@resource-booking/domain/schedule.contract';
+import type { RuleInput } from '@resource-booking/domain/contract/availability.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import { describeResourceDay } from '@resource-booking/domain/schedule/free-times';
+import { buildPlan } from '@resource-booking/domain/schedule/plan';
+import { previewSlots } from '@resource-booking/domain/schedule/rule-preview';
+import type { ResourceDay, RulePreview } from '@resource-booking/domain/contract/schedule.contract';
 import { ZonedDay } from '@resource-booking/domain/zoned-day';
 import { z } from 'zod';
 import { noOrganisation, type Member } from '#server/core/caller';

@@ -1,6 +1,6 @@
-import type { Page, PageQuery } from '@resource-booking/domain/endpoint';
-import type { PlanRecords } from '@resource-booking/domain/plan';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Page, PageQuery } from '@resource-booking/domain/contract/endpoint';
+import type { PlanRecords } from '@resource-booking/domain/schedule/plan';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import type { Query } from '#server/core/database';
 import { readNameCursor, toNamePage } from '#server/core/paging';
 import { RULE_WINDOW } from '#server/features/availability/rules.queries';

@@ -1,7 +1,7 @@
 import { dateAtUtc } from '@resource-booking/domain/calendar';
-import { buildPlan, type Plan, type Schedule } from '@resource-booking/domain/plan';
+import { buildPlan, type Plan, type Schedule } from '@resource-booking/domain/schedule/plan';
 import { notFound } from '@resource-booking/domain/refusal';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 import { batched } from '#server/core/batched';

@@ -1,13 +1,17 @@
 import { datesFrom, shiftDate } from '@resource-booking/domain/calendar';
-import type { Page } from '@resource-booking/domain/endpoint';
-import { countFreeSlots, listFreeSlots } from '@resource-booking/domain/free-times';
+import type { Page } from '@resource-booking/domain/contract/endpoint';
+import { countFreeSlots, listFreeSlots } from '@resource-booking/domain/schedule/free-times';
 import { STRIP_DAYS } from '@resource-booking/domain/limits';
-import { checkSlot } from '@resource-booking/domain/placement';
-import type { SlotCheck } from '@resource-booking/domain/bookings.contract';
-import { capabilityIn, type Schedule } from '@resource-booking/domain/plan';
+import { checkSlot } from '@resource-booking/domain/booking/placement';
+import type { SlotCheck } from '@resource-booking/domain/contract/bookings.contract';
+import { capabilityIn, type Schedule } from '@resource-booking/domain/schedule/plan';
 import { notFound } from '@resource-booking/domain/refusal';
-import { ANY_RESOURCE, type DayCount, type DaySlots } from '@resource-booking/domain/schedule.contract';
-import { lastBookableDate } from '@resource-booking/domain/slots';
+import {
+  ANY_RESOURCE,
+  type DayCount,
+  type DaySlots,
+} from '@resource-booking/domain/contract/schedule.contract';
+import { lastBookableDate } from '@resource-booking/domain/schedule/slots';
 import { localDateAt, ZonedDay } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
 import { oneAtATime } from '#server/core/lanes';

@@ -1,4 +1,7 @@
-import { accountEndpoints as api, type ProfileEdit } from '@resource-booking/domain/accounts.contract';
+import {
+  accountEndpoints as api,
+  type ProfileEdit,
+} from '@resource-booking/domain/contract/accounts.contract';
 import { useQuery } from '@tanstack/react-query';
 import { callApi, type Call } from '@/core/http-client';
 import { sendWhenOnline } from '@/core/outbox';

@@ -1,4 +1,4 @@
-import { accountEndpoints as api } from '@resource-booking/domain/accounts.contract';
+import { accountEndpoints as api } from '@resource-booking/domain/contract/accounts.contract';
 import { CallFailure, refusalOf } from '@/core/call-failure';
 import { callApi } from '@/core/http-client';
 import { failedText } from '@/core/writes';

@@ -1,4 +1,7 @@
-import { accountEndpoints as api, type MailedLink } from '@resource-booking/domain/accounts.contract';
+import {
+  accountEndpoints as api,
+  type MailedLink,
+} from '@resource-booking/domain/contract/accounts.contract';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { refusalOf } from '@/core/call-failure';
 import { callApi } from '@/core/http-client';

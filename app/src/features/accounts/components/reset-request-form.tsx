@@ -1,4 +1,4 @@
-import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
+import { accountEndpoints } from '@resource-booking/domain/contract/accounts.contract';
 import { useState, type ReactElement } from 'react';
 import { FieldPanel } from '@/components/content/card';
 import { Callout } from '@/components/feedback/callout';

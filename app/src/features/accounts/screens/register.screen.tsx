@@ -1,4 +1,4 @@
-import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
+import { accountEndpoints } from '@resource-booking/domain/contract/accounts.contract';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
 import { EntryPage } from '@/components/pages/entry-page';

@@ -1,4 +1,4 @@
-import { displayNameField } from '@resource-booking/domain/accounts.contract';
+import { displayNameField } from '@resource-booking/domain/contract/accounts.contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Card } from '@/components/content/card';
 import { Avatar } from '@/components/content/avatar';

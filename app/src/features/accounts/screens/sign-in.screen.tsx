@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { accountEndpoints } from '@resource-booking/domain/accounts.contract';
+import { accountEndpoints } from '@resource-booking/domain/contract/accounts.contract';
 import type { ReactElement } from 'react';
 import { Column } from '@/components/base/layout';
 import { Button } from '@/components/controls/button';

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { MailedLink } from '@resource-booking/domain/accounts.contract';
+import type { MailedLink } from '@resource-booking/domain/contract/accounts.contract';
 import { useEffect, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { Txt } from '@/components/base/txt';

@@ -4,11 +4,11 @@ import {
   type CopyResult,
   type Rule,
   type RuleInput,
-} from '@resource-booking/domain/availability.contract';
-import { bookingEndpoints } from '@resource-booking/domain/bookings.contract';
-import type { Stale } from '@resource-booking/domain/live.contract';
+} from '@resource-booking/domain/contract/availability.contract';
+import { bookingEndpoints } from '@resource-booking/domain/contract/bookings.contract';
+import type { Stale } from '@resource-booking/domain/contract/live.contract';
 import { byResource } from '@resource-booking/domain/rule-copy';
-import { scheduleEndpoints, type RulePreview } from '@resource-booking/domain/schedule.contract';
+import { scheduleEndpoints, type RulePreview } from '@resource-booking/domain/contract/schedule.contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, readAllPages, type Call } from '@/core/http-client';
 import { CLOCK_REFRESH, queryCache, TRANSIENT } from '@/core/query-cache';

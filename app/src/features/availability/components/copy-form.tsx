@@ -1,5 +1,9 @@
-import { MOST_COPY_TARGETS, type CopyInput, type Rule } from '@resource-booking/domain/availability.contract';
-import type { Resource } from '@resource-booking/domain/catalogue.contract';
+import {
+  MOST_COPY_TARGETS,
+  type CopyInput,
+  type Rule,
+} from '@resource-booking/domain/contract/availability.contract';
+import type { Resource } from '@resource-booking/domain/contract/catalogue.contract';
 import { lackingOf, rulesToCopy } from '@resource-booking/domain/rule-copy';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Column } from '@/components/base/layout';

@@ -1,5 +1,5 @@
-import type { Rule } from '@resource-booking/domain/availability.contract';
-import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
+import type { Rule } from '@resource-booking/domain/contract/availability.contract';
+import type { Capability, Resource } from '@resource-booking/domain/contract/catalogue.contract';
 import { hasEnded } from '@resource-booking/domain/rule-copy';
 import type { ReactElement } from 'react';
 import { Txt } from '@/components/base/txt';

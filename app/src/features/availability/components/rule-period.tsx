@@ -1,4 +1,4 @@
-import type { RuleInput } from '@resource-booking/domain/availability.contract';
+import type { RuleInput } from '@resource-booking/domain/contract/availability.contract';
 import { useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Column } from '@/components/base/layout';

@@ -1,5 +1,5 @@
 import { timeOf } from '@resource-booking/domain/calendar';
-import type { Span } from '@resource-booking/domain/slots';
+import type { Span } from '@resource-booking/domain/schedule/slots';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Column, Row } from '@/components/base/layout';

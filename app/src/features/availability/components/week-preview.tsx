@@ -1,5 +1,5 @@
-import type { RuleInput } from '@resource-booking/domain/availability.contract';
-import type { Capability } from '@resource-booking/domain/catalogue.contract';
+import type { RuleInput } from '@resource-booking/domain/contract/availability.contract';
+import type { Capability } from '@resource-booking/domain/contract/catalogue.contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/base/layout';

@@ -1,5 +1,5 @@
-import type { Rule, RuleInput } from '@resource-booking/domain/availability.contract';
-import type { Capability } from '@resource-booking/domain/catalogue.contract';
+import type { Rule, RuleInput } from '@resource-booking/domain/contract/availability.contract';
+import type { Capability } from '@resource-booking/domain/contract/catalogue.contract';
 import { useEditForm, type EditForm } from '@/hooks/use-edit-form';
 import { readRule, saveRule } from '../api/rules.api';
 import { draftOf, newDraft, ruleDraftSchema } from '../lib/rule-draft';

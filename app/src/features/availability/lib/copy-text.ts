@@ -1,4 +1,4 @@
-import { MOST_COPY_TARGETS, type CopyResult } from '@resource-booking/domain/availability.contract';
+import { MOST_COPY_TARGETS, type CopyResult } from '@resource-booking/domain/contract/availability.contract';
 import { countOf } from '@/core/wording';
 
 const amountText = ({ rulesAdded, resourcesChanged }: CopyResult): string =>

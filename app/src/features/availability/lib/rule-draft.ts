@@ -1,6 +1,10 @@
-import { ruleInputSchema, type Rule, type RuleInput } from '@resource-booking/domain/availability.contract';
+import {
+  ruleInputSchema,
+  type Rule,
+  type RuleInput,
+} from '@resource-booking/domain/contract/availability.contract';
 import { datesFrom, daysBetween, isoWeekday } from '@resource-booking/domain/calendar';
-import type { Capability } from '@resource-booking/domain/catalogue.contract';
+import type { Capability } from '@resource-booking/domain/contract/catalogue.contract';
 import { z } from 'zod';
 import { isSingleDay, WORKING_DAYS } from './rule-text';
 

@@ -1,7 +1,7 @@
-import type { Rule } from '@resource-booking/domain/availability.contract';
-import type { Capability } from '@resource-booking/domain/catalogue.contract';
+import type { Rule } from '@resource-booking/domain/contract/availability.contract';
+import type { Capability } from '@resource-booking/domain/contract/catalogue.contract';
 import { hasEnded } from '@resource-booking/domain/rule-copy';
-import { fitsHours } from '@resource-booking/domain/slots';
+import { fitsHours } from '@resource-booking/domain/schedule/slots';
 import { linkedCapabilities, namesText } from '@/features/catalogue/lib/capability-text';
 
 type Offer = Pick<Rule, 'capabilityIds' | 'dayStart' | 'dayEnd'>;

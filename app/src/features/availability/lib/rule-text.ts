@@ -1,6 +1,6 @@
-import type { Rule, RuleInput } from '@resource-booking/domain/availability.contract';
+import type { Rule, RuleInput } from '@resource-booking/domain/contract/availability.contract';
 import { datesFrom, spokenDate } from '@resource-booking/domain/calendar';
-import type { Capability } from '@resource-booking/domain/catalogue.contract';
+import type { Capability } from '@resource-booking/domain/contract/catalogue.contract';
 import { dateParts, shortDate } from '@/core/wording';
 import { linkedCapabilities, namesText } from '@/features/catalogue/lib/capability-text';
 

@@ -1,7 +1,7 @@
 import { datesFrom, minutesOf } from '@resource-booking/domain/calendar';
 import { PREVIEW_DAYS } from '@resource-booking/domain/limits';
-import type { ClosedTime, RulePreview, Slot } from '@resource-booking/domain/schedule.contract';
-import { joinSpans, overlaps, type Span } from '@resource-booking/domain/slots';
+import type { ClosedTime, RulePreview, Slot } from '@resource-booking/domain/contract/schedule.contract';
+import { joinSpans, overlaps, type Span } from '@resource-booking/domain/schedule/slots';
 import { minutesInHour } from 'date-fns/constants';
 import type { Hours } from './rule-draft';
 

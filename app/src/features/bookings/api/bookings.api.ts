@@ -2,8 +2,8 @@ import {
   bookingEndpoints as api,
   type Booking,
   type Standing,
-} from '@resource-booking/domain/bookings.contract';
-import type { Page, RequestOf } from '@resource-booking/domain/endpoint';
+} from '@resource-booking/domain/contract/bookings.contract';
+import type { Page, RequestOf } from '@resource-booking/domain/contract/endpoint';
 import {
   useInfiniteQuery,
   useQuery,

@@ -1,6 +1,6 @@
-import { bookingEndpoints, type SlotCheck } from '@resource-booking/domain/bookings.contract';
+import { bookingEndpoints, type SlotCheck } from '@resource-booking/domain/contract/bookings.contract';
 import { shiftDate } from '@resource-booking/domain/calendar';
-import type { ReplyOf } from '@resource-booking/domain/endpoint';
+import type { ReplyOf } from '@resource-booking/domain/contract/endpoint';
 import {
   ANY_RESOURCE,
   scheduleEndpoints as api,
@@ -8,7 +8,7 @@ import {
   type DaySlots,
   type Named,
   type Slot,
-} from '@resource-booking/domain/schedule.contract';
+} from '@resource-booking/domain/contract/schedule.contract';
 import {
   skipToken,
   useInfiniteQuery,

@@ -1,4 +1,4 @@
-import type { DayState } from '@resource-booking/domain/schedule.contract';
+import type { DayState } from '@resource-booking/domain/contract/schedule.contract';
 import {
   memo,
   useDeferredValue,

@@ -1,4 +1,4 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import type { ReactElement } from 'react';
 import { Pill } from '@/components/content/pill';
 import { useIsInDoubt } from '../api/bookings.api';

@@ -1,4 +1,4 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column } from '@/components/base/layout';

@@ -1,7 +1,7 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { datesFrom, daysBetween, shiftDate } from '@resource-booking/domain/calendar';
 import { STRIP_DAYS } from '@resource-booking/domain/limits';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/base/layout';

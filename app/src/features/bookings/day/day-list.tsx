@@ -1,5 +1,5 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import { useMemo, type ReactElement } from 'react';
 import { CardList } from '@/components/content/card-list';
 import { useResources } from '@/features/catalogue/api/catalogue.api';

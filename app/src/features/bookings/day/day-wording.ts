@@ -1,7 +1,7 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { daysBetween } from '@resource-booking/domain/calendar';
 import { BOOKING_WINDOW_DAYS } from '@resource-booking/domain/limits';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import type { EmptyStateProps } from '@/components/feedback/empty-state';
 import { countOf } from '@/core/wording';
 

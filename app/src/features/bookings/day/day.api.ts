@@ -1,6 +1,6 @@
-import { bookingEndpoints, type Booking } from '@resource-booking/domain/bookings.contract';
+import { bookingEndpoints, type Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { datesFrom } from '@resource-booking/domain/calendar';
-import { scheduleEndpoints, type ResourceDay } from '@resource-booking/domain/schedule.contract';
+import { scheduleEndpoints, type ResourceDay } from '@resource-booking/domain/contract/schedule.contract';
 import { useQueries, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, readAllPages } from '@/core/http-client';
 import { CLOCK_REFRESH } from '@/core/query-cache';

@@ -1,5 +1,5 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
-import type { Resource } from '@resource-booking/domain/catalogue.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
+import type { Resource } from '@resource-booking/domain/contract/catalogue.contract';
 import type { ReactNode } from 'react';
 import type { EmptyStateProps } from '@/components/feedback/empty-state';
 import type { Fetched } from '@/components/feedback/loaded';

@@ -1,8 +1,13 @@
 // The grid is laid out in real time, so a day on which the clocks change has 23 or 25 hours.
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { minutesOf, timeOf } from '@resource-booking/domain/calendar';
-import type { ClosedTime, Named, ResourceDay, Slot } from '@resource-booking/domain/schedule.contract';
-import { overlaps, spanOf, type Span } from '@resource-booking/domain/slots';
+import type {
+  ClosedTime,
+  Named,
+  ResourceDay,
+  Slot,
+} from '@resource-booking/domain/contract/schedule.contract';
+import { overlaps, spanOf, type Span } from '@resource-booking/domain/schedule/slots';
 import type { ZonedDay } from '@resource-booking/domain/zoned-day';
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 

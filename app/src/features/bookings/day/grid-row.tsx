@@ -1,4 +1,4 @@
-import { spanOf } from '@resource-booking/domain/slots';
+import { spanOf } from '@resource-booking/domain/schedule/slots';
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tap } from '@/components/base/tap';

@@ -1,4 +1,4 @@
-import type { Span } from '@resource-booking/domain/slots';
+import type { Span } from '@resource-booking/domain/schedule/slots';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';

@@ -1,6 +1,6 @@
-import type { Booking, Standing } from '@resource-booking/domain/bookings.contract';
-import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
-import type { DaySlots, Slot } from '@resource-booking/domain/schedule.contract';
+import type { Booking, Standing } from '@resource-booking/domain/contract/bookings.contract';
+import type { Capability, Resource } from '@resource-booking/domain/contract/catalogue.contract';
+import type { DaySlots, Slot } from '@resource-booking/domain/contract/schedule.contract';
 import { useEffect, useMemo, useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { Fetched } from '@/components/feedback/loaded';

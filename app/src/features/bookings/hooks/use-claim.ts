@@ -1,6 +1,6 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import type { RefusalBody } from '@resource-booking/domain/refusal';
-import type { FreeSlot } from '@resource-booking/domain/schedule.contract';
+import type { FreeSlot } from '@resource-booking/domain/contract/schedule.contract';
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { refusalOf } from '@/core/call-failure';

@@ -1,6 +1,6 @@
 import { datesFrom, daysBetween } from '@resource-booking/domain/calendar';
 import { BOOKING_WINDOW_DAYS, STRIP_DAYS } from '@resource-booking/domain/limits';
-import type { DayCount } from '@resource-booking/domain/schedule.contract';
+import type { DayCount } from '@resource-booking/domain/contract/schedule.contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useFreeDays, type Offer } from '../api/slots.api';

@@ -1,4 +1,4 @@
-import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
+import type { Capability, Resource } from '@resource-booking/domain/contract/catalogue.contract';
 import { useMemo, useState } from 'react';
 import {
   capabilityOptions,

@@ -1,4 +1,4 @@
-import type { Slot } from '@resource-booking/domain/schedule.contract';
+import type { Slot } from '@resource-booking/domain/contract/schedule.contract';
 import { useEffect, useState } from 'react';
 
 const SETTLE_MS = 600;

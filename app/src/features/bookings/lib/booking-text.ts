@@ -1,7 +1,7 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import { DELETED_USER, type Booking } from '@resource-booking/domain/bookings.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import { DELETED_USER, type Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { minutesOf } from '@resource-booking/domain/calendar';
-import type { Slot } from '@resource-booking/domain/schedule.contract';
+import type { Slot } from '@resource-booking/domain/contract/schedule.contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { durationText, slotText } from '@/core/wording';
 

@@ -1,8 +1,8 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { LIMITS } from '@resource-booking/domain/limits';
 import type { RefusalBody } from '@resource-booking/domain/refusal';
-import type { Slot } from '@resource-booking/domain/schedule.contract';
+import type { Slot } from '@resource-booking/domain/contract/schedule.contract';
 import { slotText } from '@/core/wording';
 import type { ToastMessage } from '@/store/toast.store';
 import type { WriteWording } from '@/store/writes.store';

@@ -1,4 +1,4 @@
-import type { ClosedTime, DayState, Slot } from '@resource-booking/domain/schedule.contract';
+import type { ClosedTime, DayState, Slot } from '@resource-booking/domain/contract/schedule.contract';
 import { hoursText } from '@/core/wording';
 
 type Empty = Exclude<DayState, 'free'>;

@@ -1,5 +1,5 @@
-import type { Capability, Resource } from '@resource-booking/domain/catalogue.contract';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
+import type { Capability, Resource } from '@resource-booking/domain/contract/catalogue.contract';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
 
 export type ResourceOption = Pick<Resource, 'id' | 'name' | 'capabilityIds'>;
 

@@ -1,4 +1,4 @@
-import type { Slot } from '@resource-booking/domain/schedule.contract';
+import type { Slot } from '@resource-booking/domain/contract/schedule.contract';
 
 /** The slot that holds a local time. When the clocks go back, one can end at the time it starts. */
 export const slotAt = (slots: readonly Slot[], time: string): Slot | undefined =>

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { moveBarrier } from '@resource-booking/domain/booking-rules';
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import { moveBarrier } from '@resource-booking/domain/booking/booking-rules';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { NotLoaded, Spinner } from '@/components/feedback/loaded';

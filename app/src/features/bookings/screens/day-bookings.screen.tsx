@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { dateField } from '@resource-booking/domain/fields';
+import { dateField } from '@resource-booking/domain/contract/fields';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { EmptyStateProps } from '@/components/feedback/empty-state';
 import type { ManagerTabRoutes } from '@/core/route-types';

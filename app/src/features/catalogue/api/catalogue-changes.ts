@@ -1,4 +1,4 @@
-import type { Stale } from '@resource-booking/domain/live.contract';
+import type { Stale } from '@resource-booking/domain/contract/live.contract';
 import { refusalOf } from '@/core/call-failure';
 import { live } from '@/core/live-connection';
 import { followEvent } from '@/core/live-events';

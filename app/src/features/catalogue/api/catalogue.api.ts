@@ -4,7 +4,7 @@ import {
   type CapabilityInput,
   type Resource,
   type ResourceInput,
-} from '@resource-booking/domain/catalogue.contract';
+} from '@resource-booking/domain/contract/catalogue.contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, readAllPages, type Call } from '@/core/http-client';
 import { queryCache } from '@/core/query-cache';

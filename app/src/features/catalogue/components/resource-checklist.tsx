@@ -1,4 +1,4 @@
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Icon } from '@/components/base/icon';
 import { Column, Row } from '@/components/base/layout';

@@ -1,4 +1,4 @@
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import { useMemo, useState } from 'react';
 import { useSearchFold } from '@/hooks/use-search-fold';
 

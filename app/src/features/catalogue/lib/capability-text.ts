@@ -1,4 +1,4 @@
-import type { Capability } from '@resource-booking/domain/catalogue.contract';
+import type { Capability } from '@resource-booking/domain/contract/catalogue.contract';
 import { durationText } from '@/core/wording';
 
 /** "1 h, starts at :15" */

@@ -1,4 +1,4 @@
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 
 /** The list with this item added or replaced, in the server's order: "Court 2" before "Court 10". */
 export function withInOrder<Item extends Named>(list: readonly Item[], item: Item): Item[] {

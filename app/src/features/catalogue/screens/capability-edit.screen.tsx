@@ -1,4 +1,4 @@
-import { catalogueEndpoints, type Capability } from '@resource-booking/domain/catalogue.contract';
+import { catalogueEndpoints, type Capability } from '@resource-booking/domain/contract/catalogue.contract';
 import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 import { FieldPanel } from '@/components/content/card';

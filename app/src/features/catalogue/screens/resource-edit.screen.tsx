@@ -1,4 +1,4 @@
-import { catalogueEndpoints, type Resource } from '@resource-booking/domain/catalogue.contract';
+import { catalogueEndpoints, type Resource } from '@resource-booking/domain/contract/catalogue.contract';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldPanel } from '@/components/content/card';
 import { RowGroup, TileRow } from '@/components/content/row-group';

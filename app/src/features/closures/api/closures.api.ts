@@ -5,8 +5,8 @@ import {
   type ClosureExtent,
   type ClosureInput,
   type ClosurePreview,
-} from '@resource-booking/domain/closures.contract';
-import type { Stale } from '@resource-booking/domain/live.contract';
+} from '@resource-booking/domain/contract/closures.contract';
+import type { Stale } from '@resource-booking/domain/contract/live.contract';
 import {
   skipToken,
   useInfiniteQuery,

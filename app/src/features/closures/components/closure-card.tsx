@@ -1,5 +1,5 @@
-import type { Closure } from '@resource-booking/domain/closures.contract';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Closure } from '@resource-booking/domain/contract/closures.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import type { ReactElement } from 'react';
 import { LinkCard } from '@/components/content/card';
 import { FactLine } from '@/components/content/fact-line';

@@ -1,4 +1,4 @@
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import { useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Column } from '@/components/base/layout';

@@ -1,5 +1,5 @@
-import { closureExtentSchema, type Closure } from '@resource-booking/domain/closures.contract';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import { closureExtentSchema, type Closure } from '@resource-booking/domain/contract/closures.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import { useState, type ReactElement } from 'react';
 import { FieldPanel } from '@/components/content/card';
 import { DeleteRow } from '@/components/content/delete-row';

@@ -1,4 +1,4 @@
-import type { ClosureExtent } from '@resource-booking/domain/closures.contract';
+import type { ClosureExtent } from '@resource-booking/domain/contract/closures.contract';
 import type { ReactElement } from 'react';
 import { RowGroup, TileRow } from '@/components/content/row-group';
 import { useIsOffline } from '@/store/reach.store';

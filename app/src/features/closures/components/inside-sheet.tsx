@@ -1,4 +1,4 @@
-import type { BookingsChoice } from '@resource-booking/domain/closures.contract';
+import type { BookingsChoice } from '@resource-booking/domain/contract/closures.contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/base/layout';

@@ -4,8 +4,8 @@ import {
   type Closure,
   type ClosureExtent,
   type ClosureInput,
-} from '@resource-booking/domain/closures.contract';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+} from '@resource-booking/domain/contract/closures.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { wordSettled } from '@/core/writes';

@@ -1,4 +1,4 @@
-import type { Closure } from '@resource-booking/domain/closures.contract';
+import type { Closure } from '@resource-booking/domain/contract/closures.contract';
 
 /** The fields of the closure form. */
 export type ClosureDraft = Omit<Closure, 'id' | 'version' | 'cancelled'>;

@@ -1,5 +1,5 @@
-import type { Closure } from '@resource-booking/domain/closures.contract';
-import type { Named } from '@resource-booking/domain/schedule.contract';
+import type { Closure } from '@resource-booking/domain/contract/closures.contract';
+import type { Named } from '@resource-booking/domain/contract/schedule.contract';
 import { countOf } from '@/core/wording';
 import { weekdaysText } from '@/features/availability/lib/rule-text';
 import { namesText } from '@/features/catalogue/lib/capability-text';

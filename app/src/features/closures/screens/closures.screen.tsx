@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Closure } from '@resource-booking/domain/closures.contract';
+import type { Closure } from '@resource-booking/domain/contract/closures.contract';
 import { useState, type ReactElement } from 'react';
 import { CardList } from '@/components/content/card-list';
 import { RoundButton } from '@/components/controls/button';

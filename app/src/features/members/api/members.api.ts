@@ -1,4 +1,4 @@
-import { memberEndpoints as api } from '@resource-booking/domain/members.contract';
+import { memberEndpoints as api } from '@resource-booking/domain/contract/members.contract';
 import type { Call } from '@/core/http-client';
 import { fetchAgain } from '@/core/query-cache';
 import { patchMe, refreshMe } from '@/core/refresh-me';

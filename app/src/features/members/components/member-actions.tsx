@@ -1,4 +1,4 @@
-import type { MemberProfile } from '@resource-booking/domain/members.contract';
+import type { MemberProfile } from '@resource-booking/domain/contract/members.contract';
 import { useState, type ReactElement } from 'react';
 import { Txt } from '@/components/base/txt';
 import { RowGroup, TileRow } from '@/components/content/row-group';

@@ -1,4 +1,4 @@
-import type { MemberProfile } from '@resource-booking/domain/members.contract';
+import type { MemberProfile } from '@resource-booking/domain/contract/members.contract';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/base/icon';
 import { Column, Row } from '@/components/base/layout';

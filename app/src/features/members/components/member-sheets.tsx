@@ -1,4 +1,4 @@
-import type { MemberProfile } from '@resource-booking/domain/members.contract';
+import type { MemberProfile } from '@resource-booking/domain/contract/members.contract';
 import type { ReactElement } from 'react';
 import { NotLoaded } from '@/components/feedback/loaded';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';

@@ -1,4 +1,4 @@
-import type { MemberProfile } from '@resource-booking/domain/members.contract';
+import type { MemberProfile } from '@resource-booking/domain/contract/members.contract';
 import { countOf } from '@/core/wording';
 
 const cancellationText = (bookings: number): string =>

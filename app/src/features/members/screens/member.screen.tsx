@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { MemberProfile } from '@resource-booking/domain/members.contract';
+import type { MemberProfile } from '@resource-booking/domain/contract/members.contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { CardList } from '@/components/content/card-list';
 import { EitherOr } from '@/components/controls/chip';

@@ -1,4 +1,4 @@
-import type { MemberProfile } from '@resource-booking/domain/members.contract';
+import type { MemberProfile } from '@resource-booking/domain/contract/members.contract';
 import { useState, type ReactElement } from 'react';
 import { CardList } from '@/components/content/card-list';
 import { EitherOr } from '@/components/controls/chip';

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notificationEndpoints as api } from '@resource-booking/domain/notifications.contract';
+import { notificationEndpoints as api } from '@resource-booking/domain/contract/notifications.contract';
 import { useQuery } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { callApi } from '@/core/http-client';

@@ -1,8 +1,8 @@
-import type { ReplyOf } from '@resource-booking/domain/endpoint';
+import type { ReplyOf } from '@resource-booking/domain/contract/endpoint';
 import {
   notificationEndpoints as api,
   type BookingNotice,
-} from '@resource-booking/domain/notifications.contract';
+} from '@resource-booking/domain/contract/notifications.contract';
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { callApi, type Call } from '@/core/http-client';
 import { sendWhenOnline, useOutbox, type Waiting } from '@/core/outbox';

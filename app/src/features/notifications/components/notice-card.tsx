@@ -2,7 +2,7 @@ import {
   NOTICE_TITLES,
   type BookingNotice,
   type NoticeKind,
-} from '@resource-booking/domain/notifications.contract';
+} from '@resource-booking/domain/contract/notifications.contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/content/card';

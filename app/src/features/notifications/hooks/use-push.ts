@@ -1,4 +1,4 @@
-import type { ServerEvents } from '@resource-booking/domain/live.contract';
+import type { ServerEvents } from '@resource-booking/domain/contract/live.contract';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { live } from '@/core/live-connection';

@@ -1,4 +1,4 @@
-import { NOTICE_TITLES, type BookingNotice } from '@resource-booking/domain/notifications.contract';
+import { NOTICE_TITLES, type BookingNotice } from '@resource-booking/domain/contract/notifications.contract';
 import { isRunningInExpoGo } from 'expo';
 import { defineTask } from 'expo-task-manager';
 import { reportCrash } from '@/core/crash-reports';

@@ -1,6 +1,6 @@
 // A notification can arrive as a live push and again in a background check. The device notes which it has raised.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { PushMessage } from '@resource-booking/domain/live.contract';
+import type { PushMessage } from '@resource-booking/domain/contract/live.contract';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { useAccount } from '@/store/account.store';
 import { serverNow } from '@/store/clock.store';

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@resource-booking/domain/live.contract';
+import type { PushMessage } from '@resource-booking/domain/contract/live.contract';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 

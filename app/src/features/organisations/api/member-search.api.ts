@@ -1,5 +1,8 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import { memberEndpoints as api, type MemberProfile } from '@resource-booking/domain/members.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import {
+  memberEndpoints as api,
+  type MemberProfile,
+} from '@resource-booking/domain/contract/members.contract';
 import {
   useInfiniteQuery,
   useQuery,

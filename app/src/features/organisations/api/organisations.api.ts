@@ -1,10 +1,10 @@
-import type { RequestOf } from '@resource-booking/domain/endpoint';
+import type { RequestOf } from '@resource-booking/domain/contract/endpoint';
 import {
   organisationEndpoints as api,
   type Manager,
   type Organisation,
   type PublicOrganisation,
-} from '@resource-booking/domain/organisations.contract';
+} from '@resource-booking/domain/contract/organisations.contract';
 import {
   useInfiniteQuery,
   useQuery,

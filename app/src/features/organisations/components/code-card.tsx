@@ -1,4 +1,4 @@
-import type { Organisation } from '@resource-booking/domain/organisations.contract';
+import type { Organisation } from '@resource-booking/domain/contract/organisations.contract';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Share, StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
-import { displayNameField, roleSchema } from '@resource-booking/domain/accounts.contract';
-import { codeField } from '@resource-booking/domain/organisations.contract';
+import { displayNameField, roleSchema } from '@resource-booking/domain/contract/accounts.contract';
+import { codeField } from '@resource-booking/domain/contract/organisations.contract';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';

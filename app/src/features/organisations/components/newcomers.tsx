@@ -1,4 +1,4 @@
-import type { Manager } from '@resource-booking/domain/organisations.contract';
+import type { Manager } from '@resource-booking/domain/contract/organisations.contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/base/layout';

@@ -1,4 +1,4 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column, Row } from '@/components/base/layout';

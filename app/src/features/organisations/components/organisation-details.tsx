@@ -1,4 +1,7 @@
-import { organisationEndpoints, type Organisation } from '@resource-booking/domain/organisations.contract';
+import {
+  organisationEndpoints,
+  type Organisation,
+} from '@resource-booking/domain/contract/organisations.contract';
 import { useState, type ReactElement } from 'react';
 import { Column } from '@/components/base/layout';
 import { RowGroup, TileRow } from '@/components/content/row-group';

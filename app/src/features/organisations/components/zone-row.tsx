@@ -1,4 +1,4 @@
-import type { Organisation } from '@resource-booking/domain/organisations.contract';
+import type { Organisation } from '@resource-booking/domain/contract/organisations.contract';
 import { useState, type ReactElement } from 'react';
 import { TileRow } from '@/components/content/row-group';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { codeField } from '@resource-booking/domain/organisations.contract';
+import { codeField } from '@resource-booking/domain/contract/organisations.contract';
 import { useEffect, type ReactElement } from 'react';
 import { Column } from '@/components/base/layout';
 import { Txt } from '@/components/base/txt';

@@ -1,4 +1,4 @@
-import { organisationEndpoints } from '@resource-booking/domain/organisations.contract';
+import { organisationEndpoints } from '@resource-booking/domain/contract/organisations.contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Row } from '@/components/base/layout';

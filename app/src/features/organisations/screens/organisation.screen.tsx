@@ -1,4 +1,4 @@
-import type { Manager } from '@resource-booking/domain/organisations.contract';
+import type { Manager } from '@resource-booking/domain/contract/organisations.contract';
 import type { ReactElement } from 'react';
 import { RowGroup, TileRow } from '@/components/content/row-group';
 import { Loaded } from '@/components/feedback/loaded';

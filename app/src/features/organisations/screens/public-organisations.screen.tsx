@@ -1,4 +1,4 @@
-import type { PublicOrganisation } from '@resource-booking/domain/organisations.contract';
+import type { PublicOrganisation } from '@resource-booking/domain/contract/organisations.contract';
 import { useState, type ReactElement } from 'react';
 import { Txt } from '@/components/base/txt';
 import { LinkCard } from '@/components/content/card';

@@ -1,4 +1,4 @@
-import { removalEndpoints as api } from '@resource-booking/domain/removal.contract';
+import { removalEndpoints as api } from '@resource-booking/domain/contract/removal.contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Call } from '@/core/http-client';
 import { catalogueChanged } from '@/core/query-cache';

@@ -1,4 +1,4 @@
-import { removalEndpoints as api } from '@resource-booking/domain/removal.contract';
+import { removalEndpoints as api } from '@resource-booking/domain/contract/removal.contract';
 import type { Call } from '@/core/http-client';
 import { forgetAccount } from '@/store/account.store';
 

@@ -1,4 +1,4 @@
-import type { Capability } from '@resource-booking/domain/catalogue.contract';
+import type { Capability } from '@resource-booking/domain/contract/catalogue.contract';
 import type { ReactElement } from 'react';
 import { DeleteRow } from '@/components/content/delete-row';
 import { QuestionSheet } from '@/components/sheets/sheet';

@@ -1,4 +1,4 @@
-import type { Resource } from '@resource-booking/domain/catalogue.contract';
+import type { Resource } from '@resource-booking/domain/contract/catalogue.contract';
 import type { ReactElement } from 'react';
 import { DeleteRow } from '@/components/content/delete-row';
 import { NotLoaded } from '@/components/feedback/loaded';

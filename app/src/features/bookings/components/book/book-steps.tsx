@@ -1,5 +1,5 @@
 import { LIMITS } from '@resource-booking/domain/limits';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
 import type { ReactElement } from 'react';
 import { Callout } from '@/components/feedback/callout';
 import { EmptyState } from '@/components/feedback/empty-state';

@@ -1,5 +1,5 @@
-import { noteField } from '@resource-booking/domain/bookings.contract';
-import { ANY_RESOURCE } from '@resource-booking/domain/schedule.contract';
+import { noteField } from '@resource-booking/domain/contract/bookings.contract';
+import { ANY_RESOURCE } from '@resource-booking/domain/contract/schedule.contract';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Row } from '@/components/base/layout';

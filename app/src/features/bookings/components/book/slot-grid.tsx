@@ -1,4 +1,4 @@
-import type { ClosedTime, FreeSlot, Slot } from '@resource-booking/domain/schedule.contract';
+import type { ClosedTime, FreeSlot, Slot } from '@resource-booking/domain/contract/schedule.contract';
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';

@@ -1,4 +1,4 @@
-import { ANY_RESOURCE, type DaySlots, type Slot } from '@resource-booking/domain/schedule.contract';
+import { ANY_RESOURCE, type DaySlots, type Slot } from '@resource-booking/domain/contract/schedule.contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/base/layout';

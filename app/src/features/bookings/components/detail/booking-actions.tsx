@@ -1,5 +1,5 @@
-import { cancelBarrier, moveBarrier } from '@resource-booking/domain/booking-rules';
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import { cancelBarrier, moveBarrier } from '@resource-booking/domain/booking/booking-rules';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/base/layout';

@@ -1,4 +1,4 @@
-import type { Booking } from '@resource-booking/domain/bookings.contract';
+import type { Booking } from '@resource-booking/domain/contract/bookings.contract';
 import { spokenDate } from '@resource-booking/domain/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

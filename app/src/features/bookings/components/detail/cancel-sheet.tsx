@@ -1,5 +1,5 @@
-import type { Role } from '@resource-booking/domain/accounts.contract';
-import { reasonField, type Booking } from '@resource-booking/domain/bookings.contract';
+import type { Role } from '@resource-booking/domain/contract/accounts.contract';
+import { reasonField, type Booking } from '@resource-booking/domain/contract/bookings.contract';
 import type { ReactElement } from 'react';
 import { LabelledField } from '@/components/forms/field';
 import { TextBox } from '@/components/forms/text-box';

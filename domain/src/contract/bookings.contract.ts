@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { roleSchema } from './accounts.contract';
 import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
 import { dateField, flagField, idField, instantField, textField, versionField } from './fields';
-import { LIMITS } from './limits';
-import { refusalSchema } from './refusal';
+import { LIMITS } from '../limits';
+import { refusalSchema } from '../refusal';
 import { namedSchema, offerQuery, resourceChoiceField, slotSchema } from './schedule.contract';
 import { writeHeaders } from './writes.contract';
 

@@ -1,11 +1,11 @@
-import type { Booking, SlotCheck } from './bookings.contract';
-import { closedOn, offersOn, type ResourceOffer } from './day-offer';
-import { BOOKING_WINDOW_DAYS } from './limits';
-import { capabilityIn, type Plan, type Schedule } from './plan';
-import { Refusal, slotTaken } from './refusal';
-import type { Named, Slot } from './schedule.contract';
-import { describeSpan, lastBookableDate, overlaps, type Span } from './slots';
-import { ZonedDay } from './zoned-day';
+import type { Booking, SlotCheck } from '../contract/bookings.contract';
+import { closedOn, offersOn, type ResourceOffer } from '../schedule/day-offer';
+import { BOOKING_WINDOW_DAYS } from '../limits';
+import { capabilityIn, type Plan, type Schedule } from '../schedule/plan';
+import { Refusal, slotTaken } from '../refusal';
+import type { Named, Slot } from '../contract/schedule.contract';
+import { describeSpan, lastBookableDate, overlaps, type Span } from '../schedule/slots';
+import { ZonedDay } from '../zoned-day';
 
 /** The slot that someone asks for. With `endsAt`, they also say how long they were told it is. */
 export interface WantedSlot {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { datesFrom, daysBetween, isoWeekday } from './calendar';
+import { datesFrom, daysBetween, isoWeekday } from '../calendar';
 import { wholeNumberField } from './fields';
-import type { WallWindow } from './slots';
+import type { WallWindow } from '../schedule/slots';
 
 const NO_WEEKDAY = 'Choose at least one weekday.';
 

@@ -1,5 +1,5 @@
-import type { Booking } from './bookings.contract';
-import type { Capability } from './catalogue.contract';
+import type { Booking } from '../contract/bookings.contract';
+import type { Capability } from '../contract/catalogue.contract';
 import {
   closedOn,
   closedSpans,
@@ -9,9 +9,9 @@ import {
   type ResourceOffer,
 } from './day-offer';
 import type { Plan, PlannedResource, Schedule } from './plan';
-import type { DayCount, DaySlots, DayState, ResourceDay } from './schedule.contract';
+import type { DayCount, DaySlots, DayState, ResourceDay } from '../contract/schedule.contract';
 import { coveredSpan, describeSpan, joinSpans, overlaps, spanOf, type Span } from './slots';
-import { ZonedDay } from './zoned-day';
+import { ZonedDay } from '../zoned-day';
 
 /** Each time that some resource has free, with how many have. */
 function freeTimes(offers: readonly ResourceOffer[]): Map<number, Span & { free: number }> {

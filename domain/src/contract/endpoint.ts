@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idField } from './fields';
-import { LIMITS } from './limits';
+import { LIMITS } from '../limits';
 
 /** Who may call: anyone, any signed-in account, either role of an organisation, or one role. */
 export type Access = 'public' | 'account' | 'member' | 'manager' | 'consumer';

@@ -1,5 +1,5 @@
-import type { Booking } from './bookings.contract';
-import { spokenDate } from './calendar';
+import type { Booking } from '../contract/bookings.contract';
+import { spokenDate } from '../calendar';
 
 const place = ({ resource, capability }: Booking): string => `${resource.name}, ${capability.name}`;
 const time = ({ localDate, localStart, localEnd }: Booking): string =>

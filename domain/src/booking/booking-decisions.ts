@@ -1,12 +1,12 @@
 // Whether to book, move or cancel, and with what result. Whoever stores bookings reads, asks here, then writes.
-import type { Role } from './accounts.contract';
+import type { Role } from '../contract/accounts.contract';
 import { cancelBarrier, moveBarrier } from './booking-rules';
-import type { Booking } from './bookings.contract';
-import { LIMITS } from './limits';
+import type { Booking } from '../contract/bookings.contract';
+import { LIMITS } from '../limits';
 import { placeOnFirstFree, requireOffered, type WantedSlot } from './placement';
-import type { Schedule } from './plan';
-import { notFound, Refusal } from './refusal';
-import { ANY_RESOURCE } from './schedule.contract';
+import type { Schedule } from '../schedule/plan';
+import { notFound, Refusal } from '../refusal';
+import { ANY_RESOURCE } from '../contract/schedule.contract';
 
 export interface SlotRequest extends WantedSlot {
   /** An id, or `any`. */

@@ -1,5 +1,5 @@
-import type { Role } from './accounts.contract';
-import type { Booking } from './bookings.contract';
+import type { Role } from '../contract/accounts.contract';
+import type { Booking } from '../contract/bookings.contract';
 
 type Held = Pick<Booking, 'status' | 'startsAt' | 'endsAt'>;
 

@@ -1,7 +1,7 @@
-import type { Rule } from './availability.contract';
-import type { Capability } from './catalogue.contract';
-import { notFound } from './refusal';
-import type { Named } from './schedule.contract';
+import type { Rule } from '../contract/availability.contract';
+import type { Capability } from '../contract/catalogue.contract';
+import { notFound } from '../refusal';
+import type { Named } from '../contract/schedule.contract';
 import type { RuleWindow, Span, WallWindow } from './slots';
 
 export interface PlannedClosure extends WallWindow {

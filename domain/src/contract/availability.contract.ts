@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
 import { dateField, endTimeField, idField, timeField, versionField } from './fields';
-import { LIMITS } from './limits';
+import { LIMITS } from '../limits';
 import { checkWindow, weekdaysField } from './wall-window';
 import { writeHeaders } from './writes.contract';
 

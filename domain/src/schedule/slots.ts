@@ -1,10 +1,10 @@
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
-import type { Rule } from './availability.contract';
-import { isoInstant, minutesOf, shiftDate, timeOf } from './calendar';
-import type { Capability } from './catalogue.contract';
-import { BOOKING_WINDOW_DAYS } from './limits';
-import type { Slot } from './schedule.contract';
-import { localDateAt, ZonedDay } from './zoned-day';
+import type { Rule } from '../contract/availability.contract';
+import { isoInstant, minutesOf, shiftDate, timeOf } from '../calendar';
+import type { Capability } from '../contract/catalogue.contract';
+import { BOOKING_WINDOW_DAYS } from '../limits';
+import type { Slot } from '../contract/schedule.contract';
+import { localDateAt, ZonedDay } from '../zoned-day';
 
 /** From `start` up to but not including `end`, in epoch milliseconds. */
 export interface Span {

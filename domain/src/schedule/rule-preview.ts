@@ -1,12 +1,12 @@
 import { minutesInDay } from 'date-fns/constants';
-import type { RuleInput } from './availability.contract';
-import { datesFrom, shiftDate, spokenDate } from './calendar';
+import type { RuleInput } from '../contract/availability.contract';
+import { datesFrom, shiftDate, spokenDate } from '../calendar';
 import { closedOn, describeClosed, offersOn } from './day-offer';
-import { PREVIEW_DAYS } from './limits';
+import { PREVIEW_DAYS } from '../limits';
 import { buildPlan, type PlanRecords } from './plan';
-import type { RulePreview } from './schedule.contract';
+import type { RulePreview } from '../contract/schedule.contract';
 import { describeSpan, fitsHours } from './slots';
-import { localDateAt, ZonedDay } from './zoned-day';
+import { localDateAt, ZonedDay } from '../zoned-day';
 
 /** A week of five-minute slots, so that one capability's preview is always a single page. */
 const PAGE_SIZE = (PREVIEW_DAYS * minutesInDay) / 5;

@@ -1,7 +1,7 @@
-import type { Capability } from './catalogue.contract';
-import { BOOKING_WINDOW_DAYS } from './limits';
+import type { Capability } from '../contract/catalogue.contract';
+import { BOOKING_WINDOW_DAYS } from '../limits';
 import type { Plan, PlannedClosure, PlannedResource, Schedule } from './plan';
-import type { ClosedTime } from './schedule.contract';
+import type { ClosedTime } from '../contract/schedule.contract';
 import {
   coveredSpan,
   describeSpan,
@@ -11,7 +11,7 @@ import {
   type RuleWindow,
   type Span,
 } from './slots';
-import { ZonedDay } from './zoned-day';
+import { ZonedDay } from '../zoned-day';
 
 export interface ClosedSpan extends Span {
   closure: PlannedClosure;

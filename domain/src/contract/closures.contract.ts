@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { bookingSchema, reasonField } from './bookings.contract';
 import { idParams, pageOf, pageQuery, type Endpoint } from './endpoint';
 import { dateField, endTimeField, flagField, idField, timeField, versionField } from './fields';
-import { LIMITS } from './limits';
+import { LIMITS } from '../limits';
 import { checkWindow, weekdaysField } from './wall-window';
 import { writeHeaders } from './writes.contract';
 

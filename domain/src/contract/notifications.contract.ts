@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageOf, pageQuery, type Endpoint } from './endpoint';
 import { idField, textField } from './fields';
-import { LIMITS } from './limits';
+import { LIMITS } from '../limits';
 
 const noticeSchema = z.object({
   id: z.string(),
