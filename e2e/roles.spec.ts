@@ -105,6 +105,7 @@ test('nothing of one user remains for the next, not even a reply in flight', asy
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
+  await answer(page, 'Sign out').click();
   await expect.poll(async () => (await ada.api.get('/me')).status).toBe(401);
 
   await enterCredentials(page, 'Sign in', ben.email);

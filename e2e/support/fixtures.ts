@@ -16,8 +16,15 @@ import { START, startSite, ZONE, type Site } from './site';
 const UNWANTED_FEATURES = [
   ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess', 'PaintHolding'],
   ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+  ...['ProactivelySwapBrowsingInstance', 'RenderDocument'],
 ];
-const CHROMIUM_ARGS = ['--disable-gpu', `--disable-features=${UNWANTED_FEATURES.join()}`];
+// Without site isolation a page keeps the process of its first, blank document.
+const CHROMIUM_ARGS = [
+  '--disable-gpu',
+  '--disable-site-isolation-trials',
+  '--num-raster-threads=1',
+  `--disable-features=${UNWANTED_FEATURES.join()}`,
+];
 
 interface OpenOptions extends BrowserContextOptions {
   /** Runs before the app loads. */
