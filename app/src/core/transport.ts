@@ -43,7 +43,7 @@ async function send(request: AxiosRequestConfig, timeout: number): Promise<Excha
   try {
     const response = await http.request({ ...request, timeout });
     const time = Number(response.headers[SERVER_TIME_HEADER]);
-    if (time) noteServerTime(time);
+    if (time) noteServerTime(time, performance.now() - sentAt);
     return { status: response.status, data: response.data, failure: failureOf(response) };
   } catch (error) {
     if (!isAxiosError(error)) throw error;

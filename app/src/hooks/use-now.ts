@@ -4,20 +4,21 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { deviceZone } from '@/core/device-zone';
 import { useMembership } from '@/store/account.store';
-import { serverNow, useClock } from '@/store/clock.store';
+import { useClock } from '@/store/clock.store';
 
 const TICK_MS = 15_000;
 
 /** The server's time, kept current so that a booking locks and a day turns while its screen is open. */
 export function useNow(): number {
-  const [now, setNow] = useState(serverNow);
+  const aheadMs = useClock((clock) => clock.aheadMs);
+  const [deviceNow, setDeviceNow] = useState(Date.now);
   useEffect(() => {
-    const tick = (): void => setNow(serverNow());
+    const tick = (): void => setDeviceNow(Date.now());
     const timer = setInterval(tick, TICK_MS);
     const stops = [useClock.subscribe(tick), focusManager.subscribe(tick), () => clearInterval(timer)];
     return () => stops.forEach((stop) => stop());
   }, []);
-  return now;
+  return deviceNow + aheadMs;
 }
 
 /** The organisation's zone, or the device's if it is too old to know that one. */
