@@ -167,7 +167,7 @@ test('the live connections of whoever is gone hear of it, and then nothing more 
   await ok(former.post('/orgs/leave'));
   await ok(club.manager.delete(`/orgs/members/${club.consumer.id}`));
   await expect.poll(staying.topics).toEqual(expect.arrayContaining(['members', 'slots']));
-  for (const live of gone) expect(live.topics()).toContain('me');
+  for (const live of gone) await expect.poll(live.topics).toContain('me');
   await gone[0].watch(club.court.id);
 
   for (const live of [staying, ...gone]) live.stale.length = 0;

@@ -10,7 +10,7 @@ import { Peers } from './peers';
 import { seatSockets, type Reseat } from './seating';
 
 /** An event leaves at once, and those that follow it gather this long, so that a burst costs few NOTIFYs. */
-const BATCH_MS = 25;
+export const BATCH_MS = 25;
 const RECEIPT_TIMEOUT_MS = 5_000;
 
 /** The live connection of all server processes. Call it only after the commit. */
