@@ -1,7 +1,7 @@
 import { ok } from '../server/test/support/api-client';
 import { foundClub, upcoming } from './support/club';
 import { expect, test } from './support/fixtures';
-import { holdNextRequest, onNextCall } from './support/network';
+import { dropNextReply, holdNextRequest, onNextCall } from './support/network';
 import {
   alert,
   answer,
@@ -62,6 +62,31 @@ test('a write that ends after its form was left is told, until that is dismissed
     deletion.release();
     await expect(text(page, 'Your account was deleted')).toBeVisible();
   });
+});
+
+test('a result that waits to be dismissed goes once it is no longer so', async ({ open, club }) => {
+  const ada = await club.join('Ada');
+  const page = await open(ada, '/app/book');
+  await dropNextReply(page, 'POST', /\/bookings$/);
+  await slot(page, '10:00').click();
+  await button(page, 'Confirm').click();
+  const booked = button(page, /^OK: Booked Court 1/);
+  await expect(booked).toBeVisible();
+  await page.reload();
+  await club.book(ada, '11:00');
+  await expect(bookingCards(page).filter({ hasText: 'Confirmed' })).toHaveCount(2);
+  await expect(booked).toBeVisible();
+  const [first] = await upcoming(ada);
+  await ok(club.manager.api.delete(`/bookings/${first.id}`));
+  await expect(booked).toBeHidden();
+
+  await dropNextReply(page, 'PATCH', /\/me$/);
+  await button(page, 'Settings').click();
+  await toggle(page, 'Email me about changes').click();
+  await expect(text(page, 'Emails turned off')).toBeVisible();
+  await toggle(page, 'Email me about changes').click();
+  await expect(toggle(page, 'Email me about changes')).toBeChecked();
+  await expect(text(page, 'Emails turned off')).toBeHidden();
 });
 
 test('a device that missed a move to another organisation forgets the first', async ({

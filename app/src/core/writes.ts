@@ -5,6 +5,7 @@ import { forgetAccount, useAccount } from '@/store/account.store';
 import type { ToastMessage } from '@/store/toast.store';
 import {
   closeWrite,
+  dismissSuccessesOf,
   noteWrite,
   openWrite,
   useWrites,
@@ -121,6 +122,7 @@ export async function sendWrite<Reply>(
 ): Promise<Ending<Reply>> {
   const { token } = useAccount.getState();
   ownKeys.add(write.key);
+  dismissSuccessesOf(write.name);
   // A device whose storage is full can still write, and settle until it restarts.
   await noteWrite(write).catch(() => undefined);
   const call: Call = (endpoint, request) =>

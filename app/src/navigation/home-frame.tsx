@@ -4,6 +4,7 @@ import { Column } from '@/components/base/layout';
 import { BarPage } from '@/components/pages/page';
 import { Txt } from '@/components/base/txt';
 import type { MemberRoutes } from '@/core/route-types';
+import { useCurrentResults } from '@/features/bookings/hooks/use-current-results';
 import { Bell } from '@/features/notifications/components/bell';
 import { usePush } from '@/features/notifications/hooks/use-push';
 import { useStack } from '@/hooks/use-stack';
@@ -18,6 +19,7 @@ interface HomeFrameProps {
 export function HomeFrame({ eyebrow, name, children }: HomeFrameProps): ReactElement {
   const stack = useStack<MemberRoutes>();
   usePush();
+  useCurrentResults();
   return (
     <BarPage
       bar={

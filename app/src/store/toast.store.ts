@@ -4,6 +4,8 @@ import { useAccount } from './account.store';
 export interface ToastMessage {
   text: string;
   kind: 'done' | 'problem';
+  /** The booking that it describes, as it then was. */
+  booking?: { id: string; version: number };
 }
 
 export const useToast = create<{ message: ToastMessage | null }>(() => ({ message: null }));

@@ -27,9 +27,10 @@ export interface OpenWrite extends WriteWording {
   organisation?: { id: string; name: string };
 }
 
-/** The result of a write that the user did not see end. It stays until they dismiss it. */
+/** The result of a write that the user did not see end. It stays until they dismiss it, or it is overtaken. */
 interface WriteResult extends ToastMessage {
   key: string;
+  name: string | undefined;
 }
 
 interface Writes {
@@ -56,12 +57,19 @@ export async function noteWrite(write: OpenWrite): Promise<void> {
 }
 
 export function closeWrite(key: string, unseen?: ToastMessage): void {
+  const name = openWrite(key)?.name;
   useWrites.setState(({ open, results }) => ({
     open: without(open, key),
-    results: unseen ? [...without(results, key), { ...unseen, key }] : results,
+    results: unseen ? [...without(results, key), { ...unseen, key, name }] : results,
   }));
 }
 
 export function dismissResult(key: string): void {
   useWrites.setState(({ results }) => ({ results: without(results, key) }));
+}
+
+/** A form's next write may undo its last. News of a booking follows that booking instead. */
+export function dismissSuccessesOf(form: string): void {
+  for (const { key, name, kind, booking } of useWrites.getState().results)
+    if (name === form && kind === 'done' && !booking) dismissResult(key);
 }

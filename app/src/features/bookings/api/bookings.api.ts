@@ -10,6 +10,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Fetched } from '@/components/feedback/loaded';
@@ -70,12 +71,14 @@ function listedCopy(id: string): { booking: Booking; at: number } | undefined {
     .sort((a, b) => b.booking.version - a.booking.version)[0];
 }
 
+export const bookingQuery = (id: string): UseQueryOptions<Booking> => ({
+  queryKey: detailKey(id),
+  queryFn: () => callApi(api.readBooking, { params: { id } }),
+  meta: { about: ABOUT },
+});
+
 export function useBooking(id: string): Fetched<Booking> {
-  const query = useQuery({
-    queryKey: detailKey(id),
-    queryFn: () => callApi(api.readBooking, { params: { id } }),
-    meta: { about: ABOUT },
-  });
+  const query = useQuery(bookingQuery(id));
   const listed = listedCopy(id);
   return listed && listed.booking.version > (query.data?.version ?? -1)
     ? { ...query, data: listed.booking, dataUpdatedAt: listed.at }

@@ -37,7 +37,8 @@ export function claimMessage(booking: Booking, isMove: boolean): ToastMessage {
     const text = `${placeText(booking)} was booked, but has since been cancelled.`;
     return { kind: 'problem', text };
   }
+  const held = { id: booking.id, version: booking.version };
   if (!isMove && booking.version > 1)
-    return { kind: 'problem', text: `Booked, and since moved to ${placeText(booking)}` };
-  return { kind: 'done', text: `${isMove ? 'Moved to' : 'Booked'} ${placeText(booking)}` };
+    return { kind: 'problem', text: `Booked, and since moved to ${placeText(booking)}`, booking: held };
+  return { kind: 'done', text: `${isMove ? 'Moved to' : 'Booked'} ${placeText(booking)}`, booking: held };
 }
