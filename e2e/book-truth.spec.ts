@@ -227,3 +227,23 @@ test('a taken slot leaves its place, and no tap lands on one that has just moved
   await slot(page, '11:00').tap();
   await expect(slot(page, '11:00')).toBeChecked();
 });
+
+test('a line of choices is first drawn where it stays', async ({ open, club }) => {
+  const { practice, courtIds } = await withEightCourts(club);
+  const ada = await club.join('Ada');
+  const { id } = await club.book(ada, '10:00', { resourceId: courtIds[7], capabilityId: practice.id });
+  const page = await open(ada, `/app/bookings/${id}`);
+  const watch = await page.evaluateHandle(() => ({
+    firstPlace: new Promise((resolve) => {
+      const look = () => {
+        const chosen = document.querySelector('[aria-label=Resource] [aria-checked=true]');
+        if (chosen) resolve(chosen.getBoundingClientRect().x);
+      };
+      new MutationObserver(look).observe(document.body, { childList: true, subtree: true });
+    }),
+  }));
+  await button(page, 'Reschedule').click();
+  await expect(radio(page, 'Court 8')).toBeInViewport({ ratio: 1 });
+  const { x } = await radio(page, 'Court 8').boundingBox();
+  expect(await watch.evaluate(({ firstPlace }) => firstPlace)).toBeCloseTo(x, -1);
+});

@@ -1,16 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { SIZE } from '@/constants/theme';
 import { shieldLastTap } from '@/store/tap-guard.store';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
   /** A button that is meant to be tapped in quick succession, such as an arrow. */

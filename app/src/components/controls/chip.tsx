@@ -10,7 +10,7 @@ export interface Choice<Value extends string = string> {
   label: string;
 }
 
-interface ChipProps extends Pick<TapProps, 'onLayout' | 'onPress' | 'disabled' | 'style'> {
+interface ChipProps extends Pick<TapProps, 'ref' | 'onPress' | 'disabled' | 'style'> {
   label: string;
   role?: 'radio' | 'checkbox' | 'button';
   checked?: boolean;

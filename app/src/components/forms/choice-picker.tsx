@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import { Platform, ScrollView, StyleSheet, type View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useSearchFold } from '@/hooks/use-search-fold';
 import { LongList } from '@/components/content/long-list';
@@ -82,8 +82,8 @@ function Chips({
   value,
   onChange,
   oneLine,
-  onPlaced,
-}: ChoicePickerProps & { onPlaced?: (value: string, x: number) => void }): ReactElement {
+  chosenRef,
+}: ChoicePickerProps & { chosenRef?: Ref<View> }): ReactElement {
   return (
     <Row wrap={!oneLine} role="radiogroup" aria-label={label}>
       {choices.map((choice) => (
@@ -93,7 +93,7 @@ function Chips({
           oneLine={oneLine}
           checked={choice.value === value}
           onPress={() => onChange(choice.value)}
-          onLayout={onPlaced && (({ nativeEvent }) => onPlaced(choice.value, nativeEvent.layout.x))}
+          ref={choice.value === value ? chosenRef : undefined}
         />
       ))}
     </Row>
@@ -103,28 +103,27 @@ function Chips({
 /** Scrolls to a chip that was chosen from outside. One that was tapped stays under the finger. */
 function ChipLine({ onChange, ...props }: ChoicePickerProps): ReactElement {
   const line = useRef<ScrollView>(null);
-  const [places, setPlaces] = useState<Record<string, number>>({});
+  const chosen = useRef<View>(null);
   const tapped = useRef<string>(undefined);
   const { value } = props;
-  const place = value === undefined ? undefined : places[value];
-  useEffect(() => {
-    if (place === undefined || value === tapped.current) return;
+  const showChosen = useCallback(() => {
+    if (!chosen.current || value === tapped.current) return;
     tapped.current = undefined;
-    line.current?.scrollTo({ x: Math.max(0, place - LEAD_IN), animated: false });
-  }, [place, value]);
+    line.current?.scrollTo({ x: Math.max(0, chosen.current.offsetLeft - LEAD_IN), animated: false });
+  }, [value]);
+  // Before it is drawn, or the line would jump under a finger.
+  useLayoutEffect(showChosen, [showChosen]);
   return (
     <ScrollView
       ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
+      // A phone may lay out the content only after the first scroll.
+      onContentSizeChange={Platform.OS === 'web' ? undefined : showChosen}
       style={styles.bleed}
       contentContainerStyle={styles.list}
     >
-      <Chips
-        {...props}
-        onChange={(next) => onChange((tapped.current = next))}
-        onPlaced={(chip, x) => setPlaces((known) => ({ ...known, [chip]: x }))}
-      />
+      <Chips {...props} onChange={(next) => onChange((tapped.current = next))} chosenRef={chosen} />
     </ScrollView>
   );
 }
