@@ -5,7 +5,7 @@ import { localDateAt } from '@resource-booking/domain/zoned-day';
 import type { Member } from '#server/core/caller';
 import type { Services } from '#server/core/services';
 import { changeCatalogue } from '#server/features/catalogue/catalogue.service';
-import { countRulesByResource, insertCopies, selectRulesOf } from './rules.queries';
+import { countRules, insertCopies, selectRulesOf } from './rules.queries';
 import { requireRoom } from './rules.service';
 
 export const copyRules = (
@@ -15,8 +15,8 @@ export const copyRules = (
 ): Promise<CopyResult> =>
   changeCatalogue(services, manager, async (query, news) => {
     const named = [fromResourceId, ...toResourceIds];
-    const counts = await countRulesByResource(query, manager.orgId);
-    if (!named.every((id) => counts.has(id))) throw notFound('resource');
+    const counts = await countRules(query, manager.orgId, named);
+    if (!named.every((id) => id in counts.byResource)) throw notFound('resource');
 
     const held = byResource(await selectRulesOf(query, named));
     const today = localDateAt(manager.timeZone, services.now());

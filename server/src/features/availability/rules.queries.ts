@@ -45,15 +45,20 @@ export const selectRulesOf = (query: Query, resourceIds: string[]): Promise<Rule
     resourceIds,
   ]);
 
-/** How many rules each of the organisation's resources has. Only those that are not deleted are there. */
-export async function countRulesByResource(query: Query, orgId: string): Promise<Map<string, number>> {
-  const rows = await query<{ id: string; count: number }>(
-    `SELECT id, (SELECT count(*)::int FROM availability_rules WHERE resource_id = resources.id) AS count
-       FROM resources WHERE org_id = $1 AND NOT archived`,
-    [orgId],
-  );
-  return new Map(rows.map(({ id, count }) => [id, count]));
+export interface RuleCounts {
+  ofOrganisation: number;
+  /** A resource that is deleted, or another organisation's, is not there. */
+  byResource: Record<string, number>;
 }
+
+export const countRules = (query: Query, orgId: string, resourceIds: string[]): Promise<RuleCounts> =>
+  query<RuleCounts>(
+    `SELECT (SELECT count(*)::int FROM availability_rules WHERE org_id = $1) AS "ofOrganisation",
+            coalesce(json_object_agg(id, (SELECT count(*) FROM availability_rules WHERE resource_id = resources.id)), '{}')
+              AS "byResource"
+       FROM unnest($2::uuid[]) id JOIN resources USING (id) WHERE org_id = $1 AND NOT archived`,
+    [orgId, resourceIds],
+  ).then(found('resource'));
 
 export const insertRule = (query: Query, orgId: string, rule: RuleInput): Promise<Rule> =>
   query<Rule>(

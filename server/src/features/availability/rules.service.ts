@@ -15,13 +15,14 @@ import { selectCapabilityIds } from '#server/features/catalogue/capabilities.que
 import { changeCatalogue, requireWithin } from '#server/features/catalogue/catalogue.service';
 import { selectResource } from '#server/features/catalogue/resources.queries';
 import {
-  countRulesByResource,
+  countRules,
   deleteRule,
   insertRule,
   selectRule,
   selectRules,
   selectRulesOf,
   updateRule,
+  type RuleCounts,
 } from './rules.queries';
 
 export async function listRules(
@@ -43,17 +44,10 @@ async function requireLinks(query: Query, orgId: string, rule: RuleInput): Promi
   if (!rule.capabilityIds.every((id) => known.includes(id))) throw notFound('capability');
 }
 
-/** `counts` are the rules that each resource has now. */
-export function requireRoom(
-  counts: ReadonlyMap<string, number>,
-  additions: readonly { resourceId: string }[],
-): void {
+export function requireRoom(counts: RuleCounts, additions: readonly { resourceId: string }[]): void {
   for (const [id, added] of byResource(additions))
-    requireWithin('rulesPerResource', (counts.get(id) ?? 0) + added.length);
-  requireWithin(
-    'rulesPerOrganisation',
-    [...counts.values()].reduce((sum, count) => sum + count, additions.length),
-  );
+    requireWithin('rulesPerResource', (counts.byResource[id] ?? 0) + added.length);
+  requireWithin('rulesPerOrganisation', counts.ofOrganisation + additions.length);
 }
 
 export const addRule = (services: Services, manager: Member, rule: RuleInput): Promise<Created<Rule>> =>
@@ -63,7 +57,7 @@ export const addRule = (services: Services, manager: Member, rule: RuleInput): P
       read: (id) => selectRule(query, manager.orgId, id),
       async create() {
         await requireLinks(query, manager.orgId, rule);
-        requireRoom(await countRulesByResource(query, manager.orgId), [rule]);
+        requireRoom(await countRules(query, manager.orgId, [rule.resourceId]), [rule]);
         news.rules(rule.resourceId);
         return insertRule(query, manager.orgId, rule);
       },
