@@ -43,6 +43,15 @@ test('a time is free if one resource has it, and the free ones are given in name
   expect(outcome(await book(ann, monday('08:00'), ANY))).toBe('422 slot_not_offered');
 });
 
+test("a day's count holds a time that only the last of like resources has free", async () => {
+  const { book, ann, ask, two, ten } = await threeCourts();
+  const count = async () => (await ask(ann, '/slots/days', { from: MONDAY })).items[0].free;
+  await ok(book(ann, monday('09:00'), { resourceId: two.id }));
+  expect(await count()).toBe(3);
+  await ok(book(ann, monday('09:00'), { resourceId: ten.id }));
+  expect(await count()).toBe(2);
+});
+
 test('a repeated key gives the same resource, and Book can open on the last choice', async () => {
   const { book, ann, court, match } = await threeCourts();
   expect(await ok(ann.get('/bookings/standing'))).toEqual({ futureBookings: 0, lastChoice: null });

@@ -57,7 +57,7 @@ export function requireOffered(schedule: Schedule, wanted: WantedSlot, now: numb
     ...describeSpan(day, span),
     capability: { id: capability.id, name: capability.name },
     freeOn: offering
-      .filter(({ free }) => free.some(isWanted))
+      .filter(({ free }) => free().some(isWanted))
       .map(({ resource: { id, name } }) => ({ id, name })),
     yours: offering.every(({ resource }) =>
       schedule.booked.get(resource.id)?.every((booked) => booked.yours || !overlaps(booked, span)),

@@ -23,7 +23,8 @@ export interface ResourceOffer {
   generated: readonly Span[];
   future: readonly Span[];
   open: readonly Span[];
-  free: readonly Span[];
+  /** Worked out on demand, as counting a day's times seldom needs every resource. */
+  free: () => readonly Span[];
 }
 
 export const closedSpans = (closures: readonly PlannedClosure[], day: ZonedDay): ClosedSpan[] =>
@@ -66,6 +67,8 @@ export function offersOn(
 ): ResourceOffer[] {
   if (day.number - ZonedDay.at(schedule.timeZone, now).number > BOOKING_WINDOW_DAYS) return [];
   const wholeDay = { start: day.start, end: day.end };
+  const bookedOn = ({ id }: PlannedResource): Span[] =>
+    schedule.booked.get(id)?.filter((span) => overlaps(span, wholeDay)) ?? [];
   const byRules = new Map<readonly RuleWindow[], Pick<ResourceOffer, 'generated' | 'future' | 'open'>>();
   const closedForAll = closedSpans(schedule.closures, day);
   const offers: ResourceOffer[] = [];
@@ -81,9 +84,9 @@ export function offersOn(
       byRules.set(rules, slots);
     }
     const { generated, future } = slots;
-    const open = clearOf(slots.open, closedSpans(resource.closures, day));
-    const booked = schedule.booked.get(resource.id)?.filter((span) => overlaps(span, wholeDay)) ?? [];
-    offers.push({ resource, generated, future, open, free: clearOf(open, booked) });
+    const open =
+      resource.closures.length > 0 ? clearOf(slots.open, closedSpans(resource.closures, day)) : slots.open;
+    offers.push({ resource, generated, future, open, free: () => clearOf(open, bookedOn(resource)) });
   }
   return offers;
 }

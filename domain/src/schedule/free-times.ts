@@ -17,7 +17,7 @@ import { ZonedDay } from '../zoned-day';
 function freeTimes(offers: readonly ResourceOffer[]): Map<number, Span & { free: number }> {
   // Resources with the same hours and nothing in the way share one list.
   const lists = new Map<readonly Span[], number>();
-  for (const { free } of offers) lists.set(free, (lists.get(free) ?? 0) + 1);
+  for (const slots of offers.map(({ free }) => free())) lists.set(slots, (lists.get(slots) ?? 0) + 1);
   const times = new Map<number, Span & { free: number }>();
   for (const [slots, resources] of lists) {
     for (const { start, end } of slots) {
@@ -29,8 +29,20 @@ function freeTimes(offers: readonly ResourceOffer[]): Map<number, Span & { free:
   return times;
 }
 
-function stateOf(offers: readonly ResourceOffer[]): DayState {
-  if (offers.some(({ free }) => free.length > 0)) return 'free';
+/** A time counts once, so a resource is passed over when all its times are free on others. */
+function countFreeTimes(offers: readonly ResourceOffer[]): number {
+  const starts = new Set<number>();
+  const allFree = new Set<readonly Span[]>();
+  for (const { open, free } of offers) {
+    if (allFree.has(open)) continue;
+    for (const { start } of free()) starts.add(start);
+    if (open.every(({ start }) => starts.has(start))) allFree.add(open);
+  }
+  return starts.size;
+}
+
+function stateOf(offers: readonly ResourceOffer[], freeCount: number): DayState {
+  if (freeCount > 0) return 'free';
   if (offers.some(({ open }) => open.length > 0)) return 'full';
   if (offers.some(({ future }) => future.length > 0)) return 'closed';
   return offers.some(({ generated }) => generated.length > 0) ? 'over' : 'none';
@@ -61,12 +73,13 @@ export function listFreeSlots(
 ): DaySlots {
   const day = ZonedDay.of(schedule.timeZone, date);
   const offers = offersOn(schedule, capability, day, now);
+  const times = freeTimes(offers);
   return {
-    items: [...freeTimes(offers).values()]
+    items: [...times.values()]
       .sort((a, b) => a.start - b.start)
       .map((time) => (counted ? { ...describeSpan(day, time), free: time.free } : describeSpan(day, time))),
     next: null,
-    state: stateOf(offers),
+    state: stateOf(offers, times.size),
     closed: closuresFelt(schedule, offers, day).map((span) => describeClosed(day, span)),
   };
 }
@@ -78,7 +91,8 @@ export function countFreeSlots(
   now: number,
 ): DayCount {
   const offers = offersOn(schedule, capability, ZonedDay.of(schedule.timeZone, date), now);
-  return { date, free: freeTimes(offers).size, state: stateOf(offers) };
+  const free = countFreeTimes(offers);
+  return { date, free, state: stateOf(offers, free) };
 }
 
 /** The hours that a resource's rules give on a day, to one capability or to any. */
@@ -106,7 +120,9 @@ export function describeResourceDay(
   const alone = { ...schedule, resources: [resource] };
   const free = schedule.capabilities
     .filter(({ id }) => resource.rules.has(id))
-    .flatMap((capability) => offersOn(alone, capability, day, now).flatMap((offer) => joinSpans(offer.free)));
+    .flatMap((capability) =>
+      offersOn(alone, capability, day, now).flatMap((offer) => joinSpans(offer.free())),
+    );
   return {
     resource: { id: resource.id, name: resource.name },
     open: openHours(resource, day).map((span) => describeSpan(day, span)),

@@ -32,7 +32,7 @@ export interface BookedSpan extends Span {
 
 /** A plan with the active bookings of some days, by resource. */
 export interface Schedule extends Plan {
-  booked: ReadonlyMap<string, readonly BookedSpan[]>;
+  booked: Pick<ReadonlyMap<string, readonly BookedSpan[]>, 'get'>;
 }
 
 export interface PlanRecords extends Pick<Plan, 'timeZone' | 'capabilities'> {

@@ -22,7 +22,7 @@ function lanesOf(width: number): Lanes {
 export const inWriteLane = lanesOf(3);
 export const inReadLane = lanesOf(3);
 
-/** For a read that may keep a core of the database busy. It is entered from the read lane. */
+/** For a read that may keep a core busy, here or in the database. It is entered from the read lane. */
 export const oneAtATime = lanesOf(1);
 
 const waiting = new Map<string, Promise<unknown>>();

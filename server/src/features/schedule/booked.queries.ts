@@ -80,8 +80,11 @@ export async function readBookedOfOrganisation(query: Query, question: BookedQue
     OF_ORGANISATION,
     valuesOf([{ ...question, resourceId: undefined }]),
   );
-  const held = Object.entries(row?.held ?? {});
-  return { stamp: row?.stamp ?? null, booked: new Map(held.map(([id, packed]) => [id, packed.map(unpack)])) };
+  // A count of days looks at few of the resources, so each is unpacked when it is first asked for.
+  const unpacked = new Map<string, BookedSpan[] | undefined>();
+  const get = (id: string): BookedSpan[] | undefined =>
+    unpacked.get(id) ?? unpacked.set(id, row?.held?.[id]?.map(unpack)).get(id);
+  return { stamp: row?.stamp ?? null, booked: { get } };
 }
 
 export async function isVisibleBooking(

@@ -33,7 +33,8 @@ export async function readDaySchedule(
   );
 
   const plan = await inTurn(orgId, () => buildPlan(records));
-  const schedule = { ...plan, booked: new Map(held.flatMap(({ booked }) => [...booked])) };
+  const booked = new Map(resourceIds.map((id, index) => [id, held[index]?.booked.get(id) ?? []]));
+  const schedule = { ...plan, booked };
   const items: ResourceDay[] = [];
   let spans = 0;
   for (const resource of plan.resources) {

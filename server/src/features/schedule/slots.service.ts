@@ -48,6 +48,19 @@ export function slotReader({ database, now }: Services): SlotReader {
     return readSchedule({ orgId, resourceId, capabilityId, consumerId, movingId, during }, now());
   }
 
+  const countByDay: SlotReader['countByDay'] = async (member, asked) => {
+    const at = now();
+    const from = asked.from ?? localDateAt(member.timeZone, at);
+    const schedule = await scheduleFor(member, asked, from, shiftDate(from, STRIP_DAYS - 1));
+    const capability = capabilityIn(schedule, asked.capability);
+    const items = await Promise.all(
+      datesFrom(from, STRIP_DAYS).map((date) =>
+        inTurn(member.orgId, () => countFreeSlots(schedule, capability, date, at)),
+      ),
+    );
+    return { items, next: null, lastDate: lastBookableDate(member.timeZone, at) };
+  };
+
   return {
     async list(member, asked) {
       const { date, resource } = asked;
@@ -58,19 +71,10 @@ export function slotReader({ database, now }: Services): SlotReader {
       );
     },
 
-    async countByDay(member, asked) {
-      const at = now();
-      const from = asked.from ?? localDateAt(member.timeZone, at);
-      const read = (): Promise<Schedule> => scheduleFor(member, asked, from, shiftDate(from, STRIP_DAYS - 1));
-      const schedule = await (asked.resource === ANY_RESOURCE ? oneAtATime(member.orgId, read) : read());
-      const capability = capabilityIn(schedule, asked.capability);
-      const items = await Promise.all(
-        datesFrom(from, STRIP_DAYS).map((date) =>
-          inTurn(member.orgId, () => countFreeSlots(schedule, capability, date, at)),
-        ),
-      );
-      return { items, next: null, lastDate: lastBookableDate(member.timeZone, at) };
-    },
+    countByDay: (member, asked) =>
+      asked.resource === ANY_RESOURCE
+        ? oneAtATime(member.orgId, () => countByDay(member, asked))
+        : countByDay(member, asked),
 
     async check(member, asked) {
       const date = localDateAt(member.timeZone, Date.parse(asked.startsAt));
