@@ -2,7 +2,7 @@
 import { ok } from '../server/test/support/api-client';
 import { foundClub, foundEmptyClub, freshEmail, MONDAY, onMonday, register, upcoming } from './support/club';
 import { expect, test } from './support/fixtures';
-import { gate, onNextCall, withoutLiveEvents } from './support/network';
+import { bookScreenDownloaded, gate, onNextCall, withoutLiveEvents } from './support/network';
 import { raisedNotifications, recordNotifications, tapNotification } from './support/notifications';
 import {
   alert,
@@ -252,6 +252,7 @@ test('10. Offline behaviour', async ({ open, club }) => {
   const page = await open(ada);
   await expect(bookingCards(page)).toHaveCount(1);
   await expect.poll(() => storedOnDevice(page)).toMatch(/(?=.*capabilityIds)(?=.*durationMin)/);
+  await bookScreenDownloaded(page);
 
   await page.context().setOffline(true);
   await button(page, 'Book').click();

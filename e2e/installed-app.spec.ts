@@ -7,6 +7,7 @@ import { namesSpelledIn } from '../scripts/build-web/icons';
 import { inProject } from '../scripts/tools';
 import { PASSWORD } from '../server/test/support/club';
 import { test as base, expect } from './support/fixtures';
+import { bookScreenDownloaded } from './support/network';
 import { alert, bookingCards, button, field, heading } from './support/screen';
 
 // The server has a copy of the build, which a test can replace.
@@ -188,8 +189,7 @@ test('without a service worker, as on plain HTTP, an open page still works offli
       await page.addInitScript(() => delete (Navigator.prototype as any).serviceWorker);
     },
   });
-  await page.waitForResponse(/book\.screen/);
-  await page.waitForLoadState('networkidle');
+  await bookScreenDownloaded(page);
   // The four of every screen, and the one slice that holds the Ł of the greeting.
   expect(fonts.map((url) => /\/(\w+)-\w+\.woff2/.exec(url)?.[1]).slice(4)).toEqual([
     'PlusJakartaSans_700Bold',

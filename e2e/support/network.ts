@@ -1,7 +1,13 @@
-import type { Page, Route } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 
 /** Leaves the page without live events, as behind a proxy that blocks WebSockets. */
 export const withoutLiveEvents = (page: Page) => page.routeWebSocket(/socket\.io/, () => undefined);
+
+/** Waits for the code of Book, which the app fetches once its first screen is up. */
+export const bookScreenDownloaded = (page: Page) =>
+  expect
+    .poll(() => page.evaluate(() => Object.keys((self as any).appParts).join()))
+    .toMatch(/(?=.*\/book\.screen-)(?=.*\/shared-)/);
 
 export function gate() {
   let open!: () => void;
